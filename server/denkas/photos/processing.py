@@ -1,0 +1,117 @@
+"""Turns an uploaded file into the upright, metadata-free sRGB JPEGs that the API serves."""
+
+import io
+from dataclasses import dataclass
+from typing import BinaryIO
+
+import imagehash
+from PIL import ExifTags, Image
+from pillow_heif import register_heif_opener
+
+from denkas.errors import ApiError, ErrorCode
+from denkas.photos.pixels import convert_to_srgb, decode_downscaled, fit_size
+
+MAX_BYTE_COUNT = 20 * 1024 * 1024
+MAX_PIXEL_COUNT = 64_000_000
+FULL_SIDE = 1600
+THUMBNAIL_SIDE = 600
+JPEG_QUALITY = 82
+
+# Pillow's JPEG plugin also opens MPO, the format that it reports for iPhone JPEGs.
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF", "GIF")
+
+# Pillow's plugins have no common exception type for malformed data.
+_DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+
+_TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
+
+
+@dataclass(frozen=True)
+class ProcessedPhoto:
+    full: bytes
+    thumbnail: bytes
+    perceptual_hash: int
+    """A difference hash in the range of a signed 64-bit integer."""
+
+
+def process_photo(source: BinaryIO) -> ProcessedPhoto:
+    """Process the seekable file `source`. This is CPU-bound: call it off the event loop.
+
+    Raises `ApiError` if `source` exceeds a limit or is not a readable photo.
+    """
+    _check_byte_count(source)
+    try:
+        full = _decode_photo(source)
+    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+        raise _build_pixel_count_error() from error
+    except _DECODE_ERRORS as error:
+        raise ApiError(
+            ErrorCode.PHOTO_UNREADABLE,
+            f"The file is truncated, corrupt or not one of: {', '.join(ACCEPTED_FORMATS)}.",
+        ) from error
+    thumbnail = full.resize(fit_size(full.size, THUMBNAIL_SIDE), Image.Resampling.HAMMING)
+    return ProcessedPhoto(
+        full=_encode_jpeg(full),
+        thumbnail=_encode_jpeg(thumbnail),
+        perceptual_hash=_compute_perceptual_hash(thumbnail),
+    )
+
+
+def _check_byte_count(source: BinaryIO) -> None:
+    byte_count = source.seek(0, io.SEEK_END)
+    source.seek(0)
+    if byte_count > MAX_BYTE_COUNT:
+        raise ApiError(
+            ErrorCode.PHOTO_TOO_LARGE,
+            f"The file has {byte_count} bytes; the limit is {MAX_BYTE_COUNT}.",
+        )
+
+
+def _build_pixel_count_error() -> ApiError:
+    return ApiError(
+        ErrorCode.PHOTO_TOO_MANY_PIXELS, f"The photo has more than {MAX_PIXEL_COUNT} pixels."
+    )
+
+
+def _decode_photo(source: BinaryIO) -> Image.Image:
+    with Image.open(source, formats=ACCEPTED_FORMATS) as original:
+        if original.width * original.height > MAX_PIXEL_COUNT:
+            raise _build_pixel_count_error()
+        photo = decode_downscaled(original, FULL_SIDE)
+        transpose = _read_transpose(original)
+        icc_profile = original.info.get("icc_profile")
+    del original  # Releases the decoded source pixels before the next copies are allocated.
+    if transpose is not None:
+        photo = photo.transpose(transpose)
+    photo = convert_to_srgb(photo, icc_profile)
+    photo.info.clear()
+    return photo
+
+
+def _read_transpose(image: Image.Image) -> Image.Transpose | None:
+    """Return the operation that makes `image` upright. Unreadable EXIF counts as upright."""
+    try:
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except _DECODE_ERRORS:
+        return None
+    return _TRANSPOSE_BY_ORIENTATION.get(orientation)
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = io.BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def _compute_perceptual_hash(image: Image.Image) -> int:
+    return int.from_bytes(bytes.fromhex(str(imagehash.dhash(image))), signed=True)
