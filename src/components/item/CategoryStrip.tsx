@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useCategories } from '@/hooks/useCategories';
+
+interface CategoryStripProps {
+  /** `null` selects all categories. */
+  value: string | null;
+  onChange: (categoryId: string | null) => void;
+}
+
+/** Underlined category tabs, for the `strip` of `GradientHeader`. */
+export function CategoryStrip({ value, onChange }: CategoryStripProps) {
+  const { t } = useTranslation();
+  const { activeCategories } = useCategories();
+
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-1.5"
+    >
+      {[{ id: null, name: t('common.all') }, ...activeCategories].map(({ id, name }) => {
+        const isSelected = id === value;
+        return (
+          <Pressable
+            key={id}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(id)}
+            className="gap-1.5 px-2.5 pb-3 pt-3.5 active:opacity-70"
+          >
+            <Text
+              weight={isSelected ? 'bold' : 'regular'}
+              color={isSelected ? 'onPrimary' : 'onGradientMuted'}
+            >
+              {name}
+            </Text>
+            <View
+              className={`h-0.5 rounded-full ${isSelected ? 'bg-on-primary' : 'bg-transparent'}`}
+            />
+          </Pressable>
+        );
+      })}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ItemCard as ItemCardData } from '@/api/generated';
+import { Card } from '@/components/ui/Card';
+import { IconText } from '@/components/ui/IconText';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useCities } from '@/hooks/useCities';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useWantedLabel } from '@/hooks/useWantedLabel';
+import { formatAge } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+import { BandLabel } from './BandLabel';
+import { Photo } from './Photo';
+import { TimeLeftPill } from './TimeLeftPill';
+
+type CardItem = Pick<
+  ItemCardData,
+  | 'title'
+  | 'band'
+  | 'thumbnailUrl'
+  | 'openToAll'
+  | 'wantedCategoryIds'
+  | 'auctionEndsAt'
+  | 'cityCode'
+  | 'district'
+  | 'publishedAt'
+  | 'mutualFit'
+>;
+
+interface ItemCardProps {
+  item: CardItem;
+  onPress?: () => void;
+  /** A control over the top right corner, such as the save button. */
+  action?: ReactNode;
+  /** Replaces the auction and mutual-fit pills. */
+  pill?: ReactNode;
+}
+
+/** The card of two-column item grids. */
+export function ItemCard({ item, onPress, action, pill }: ItemCardProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { getCityName } = useCities();
+  const wantedLabel = useWantedLabel(item);
+
+  return (
+    <View className="grow">
+      <Card onPress={onPress} className="grow">
+        <Photo url={item.thumbnailUrl} className="aspect-[8/7] w-full">
+          <View className="absolute inset-x-2 bottom-2 items-start gap-1">
+            {pill ?? (
+              <>
+                {item.mutualFit && (
+                  <Pill tone="success" icon="sparkles" label={t('common.item.mutualFit')} />
+                )}
+                {item.auctionEndsAt ? (
+                  <TimeLeftPill icon="hammer" endsAt={item.auctionEndsAt} />
+                ) : null}
+              </>
+            )}
+          </View>
+        </Photo>
+        <View className="gap-[3px] p-2.5">
+          <Text variant="label" numberOfLines={1}>
+            {item.title}
+          </Text>
+          <BandLabel band={item.band} />
+          <IconText icon="swap-horizontal" numberOfLines={1}>
+            {wantedLabel}
+          </IconText>
+          <IconText icon="location-outline" numberOfLines={1}>
+            {joinDetails(
+              item.district ?? getCityName(item.cityCode),
+              item.publishedAt && formatAge(item.publishedAt, language),
+            )}
+          </IconText>
+        </View>
+      </Card>
+      <View className="absolute right-0.5 top-0.5">{action}</View>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { resolveServerUrl } from '@/api/serverUrl';
+import { Icon } from '@/components/ui/Icon';
+import { joinClassNames } from '@/utils/classNames';
+
+interface PhotoProps {
+  /** A server path, or the URI of a local file. `null` shows a placeholder icon. */
+  url: string | null | undefined;
+  /** Makes a rounded square. Otherwise `className` gives the size and radius. */
+  size?: number;
+  round?: boolean;
+  /** The accessible name. Omit it for a decorative photo. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  className?: string;
+  /** Absolutely positioned overlays. */
+  children?: ReactNode;
+}
+
+export function Photo({
+  url,
+  size,
+  round = false,
+  label,
+  contentFit = 'cover',
+  className,
+  children,
+}: PhotoProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View
+      className={joinClassNames('items-center justify-center overflow-hidden bg-fill', className)}
+      style={
+        size !== undefined && {
+          width: size,
+          height: size,
+          borderRadius: round ? size / 2 : Math.min(size / 4, 12),
+        }
+      }
+    >
+      {url ? (
+        <Image
+          source={{ uri: url.startsWith('/') ? resolveServerUrl(url) : url }}
+          recyclingKey={url}
+          contentFit={contentFit}
+          transition={isMotionReduced ? 0 : 180}
+          accessible={label !== undefined}
+          accessibilityLabel={label ?? ''}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-outline" size={size ? size * 0.42 : 32} color="muted" />
+      )}
+      {children}
+    </View>
+  );
+}

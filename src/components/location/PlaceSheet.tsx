@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { type Option, OptionRow } from '@/components/ui/OptionRow';
+import { QueryState } from '@/components/ui/QueryState';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useCities } from '@/hooks/useCities';
+import { compareTurkish, matchesSearchQuery } from '@/utils/text';
+
+interface PlaceSheetProps<Value> extends SheetVisibilityProps {
+  title: string;
+  searchPlaceholder: string;
+  options: Option<Value>[];
+  /** Adds a first option whose value is `null`. */
+  nullLabel?: string;
+  value: Value | null;
+  onSelect: (value: Value | null) => void;
+}
+
+/** A searchable list of place names in Turkish alphabetical order. */
+export function PlaceSheet<Value extends string | number>({
+  open,
+  onClose,
+  title,
+  searchPlaceholder,
+  options,
+  nullLabel,
+  value,
+  onSelect,
+}: PlaceSheetProps<Value>) {
+  const { t } = useTranslation();
+  const { query } = useCities();
+  const [searchText, setSearchText] = useState('');
+  const matches = options
+    .filter(({ label }) => matchesSearchQuery(label, searchText))
+    .sort((first, second) => compareTurkish(first.label, second.label));
+
+  function handleClose() {
+    setSearchText('');
+    onClose();
+  }
+
+  function handleSelect(selectedValue: Value | null) {
+    handleClose();
+    onSelect(selectedValue);
+  }
+
+  return (
+    <Sheet
+      open={open}
+      onClose={handleClose}
+      title={title}
+      fullHeight
+      header={
+        <SearchField
+          surface="fill"
+          placeholder={searchPlaceholder}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={8} thumbnailSize={28} />}>
+        {() => (
+          <View role="radiogroup">
+            {nullLabel && searchText === '' ? (
+              <OptionRow
+                label={nullLabel}
+                selected={value === null}
+                onPress={() => handleSelect(null)}
+              />
+            ) : null}
+            {matches.map((option) => (
+              <OptionRow
+                key={option.value}
+                label={option.label}
+                selected={option.value === value}
+                onPress={() => handleSelect(option.value)}
+              />
+            ))}
+            {matches.length === 0 && (
+              <EmptyState
+                icon="search"
+                title={t('common.noResults')}
+                message={t('common.noResultsHint')}
+              />
+            )}
+          </View>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { joinClassNames } from '@/utils/classNames';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  hideLabel?: boolean;
+  /** Text at the end of the label row, such as `3 / 6` or `Optional`. */
+  labelDetail?: string;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+/** The label, hint and error around any form control. */
+export function Field({
+  label,
+  hideLabel = false,
+  labelDetail,
+  hint,
+  error,
+  className,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View className={joinClassNames('gap-1.5', className)}>
+      {!hideLabel && (
+        <View className="flex-row justify-between gap-3">
+          <Text variant="secondary" weight="semibold" className="shrink">
+            {label}
+          </Text>
+          <Text variant="secondary" weight="medium" color={error ? 'accent' : 'muted'} tabular>
+            {labelDetail}
+          </Text>
+        </View>
+      )}
+      {children}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }) {
+  return (
+    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+      <Icon name="alert-circle" size={16} color="accent" />
+      <Text variant="secondary" color="accent" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export function getFieldBoxClassName(isHighlighted: boolean): string {
+  return joinClassNames(
+    'min-h-[52px] flex-row items-center gap-2.5 rounded-control border bg-card px-3.5',
+    isHighlighted ? 'border-accent' : 'border-border',
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { type Option, OptionRow } from './OptionRow';
+import { Sheet, type SheetVisibilityProps } from './Sheet';
+
+interface OptionSheetProps<Value> extends SheetVisibilityProps {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onSelect: (value: Value) => void;
+}
+
+/** A single-choice list that closes on selection. */
+export function OptionSheet<Value extends string | number | null>({
+  open,
+  onClose,
+  title,
+  options,
+  value,
+  onSelect,
+}: OptionSheetProps<Value>) {
+  return (
+    <Sheet open={open} onClose={onClose} title={title}>
+      <View role="radiogroup">
+        {options.map((option) => (
+          <OptionRow
+            key={option.value}
+            {...option}
+            selected={option.value === value}
+            onPress={() => {
+              onClose();
+              onSelect(option.value);
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

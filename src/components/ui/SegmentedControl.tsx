@@ -1,0 +1,62 @@
+import { Pressable, View } from 'react-native';
+
+import { joinClassNames } from '@/utils/classNames';
+
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  onGradient?: boolean;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number | boolean>({
+  options,
+  value,
+  onChange,
+  onGradient = false,
+  className,
+}: SegmentedControlProps<Value>) {
+  const unselectedColor = onGradient ? 'onPrimary' : 'muted';
+  return (
+    <View
+      role="tablist"
+      className={joinClassNames(
+        'flex-row rounded-control px-[3px]',
+        onGradient ? 'bg-glass' : 'bg-fill',
+        className,
+      )}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 py-[3px] active:opacity-70"
+          >
+            <View
+              className={joinClassNames(
+                'grow justify-center rounded-[11px] p-1',
+                isSelected ? 'bg-card' : 'bg-transparent',
+              )}
+            >
+              <Text
+                variant="secondary"
+                weight="semibold"
+                color={isSelected ? 'text' : unselectedColor}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

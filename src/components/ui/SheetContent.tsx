@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './Text';
+
+/** Height of the backdrop that stays visible above the tallest sheet. */
+const TOP_MARGIN = 40;
+
+export interface SheetContentProps {
+  title?: string;
+  subtitle?: string;
+  /** Fixed between the title and the scrolling body, such as a search field. */
+  header?: ReactNode;
+  /** Fixed under the scrolling body and above the keyboard: buttons and text fields. */
+  footer?: ReactNode;
+  /** Keeps the maximum height, for a body whose length changes while the user types. */
+  fullHeight?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  subtitle,
+  header,
+  footer,
+  fullHeight = false,
+  children,
+  onClose,
+}: SheetContentProps & { onClose: () => void }) {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = windowHeight - insets.top - TOP_MARGIN - keyboardHeight;
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="gap-3"
+      style={{
+        maxHeight,
+        height: fullHeight ? maxHeight : undefined,
+        paddingBottom: Math.max(keyboardHeight > 0 ? 0 : insets.bottom, 16),
+      }}
+    >
+      <View className="mt-2.5 h-[5px] w-10 self-center rounded-full bg-border" />
+      {title ? (
+        <View className="gap-0.5 px-4">
+          <Text variant="subtitle" role="heading">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+      {header ? <View className="px-4">{header}</View> : null}
+      {children ? (
+        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <View className="gap-3 px-4">{children}</View>
+        </ScrollView>
+      ) : null}
+      {footer ? <View className="gap-3 px-4">{footer}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { joinClassNames } from '@/utils/classNames';
+
+import { DividedList } from './Card';
+
+/** A placeholder block. `className` gives its size and radius. */
+export function Skeleton({ className }: { className: string }) {
+  return <View className={joinClassNames('bg-border', className)} />;
+}
+
+/** Pulses its `Skeleton` blocks together and announces them once as loading. */
+export function SkeletonGroup({
+  children,
+  className,
+}: {
+  children: ReactNode;
+  className?: string;
+}) {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={animatedStyle}
+    >
+      <View className={className}>{children}</View>
+    </Animated.View>
+  );
+}
+
+interface ListSkeletonProps {
+  rowCount?: number;
+  thumbnailSize?: number;
+  className?: string;
+}
+
+export function ListSkeleton({ rowCount = 4, thumbnailSize = 52, className }: ListSkeletonProps) {
+  return (
+    <SkeletonGroup className={className}>
+      <DividedList>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} className="flex-row items-center gap-3 px-3 py-2.5">
+            <View style={{ width: thumbnailSize, height: thumbnailSize }}>
+              <Skeleton className="flex-1 rounded-xl" />
+            </View>
+            <View className="flex-1 gap-2">
+              <Skeleton className="h-3.5 w-3/4 rounded-full" />
+              <Skeleton className="h-3 w-1/2 rounded-full" />
+            </View>
+          </View>
+        ))}
+      </DividedList>
+    </SkeletonGroup>
+  );
+}

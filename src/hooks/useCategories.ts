@@ -1,0 +1,42 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { useListCategoriesQuery } from '@/api';
+import type { IconName } from '@/components/ui/Icon';
+
+import { useLanguage } from './useLanguage';
+
+const DEFAULT_CATEGORY_ICON: IconName = 'pricetag-outline';
+
+export interface LocalizedCategory {
+  id: string;
+  name: string;
+  icon: IconName;
+  active: boolean;
+}
+
+function isIconName(name: string): name is IconName {
+  return name in Ionicons.glyphMap;
+}
+
+/** Returns the categories in the app's language. The getters also resolve inactive categories. */
+export function useCategories() {
+  const language = useLanguage();
+  const query = useListCategoriesQuery();
+  const categories = (query.data?.results ?? []).map(
+    ({ id, nameTr, nameEn, icon, active }): LocalizedCategory => ({
+      id,
+      name: language === 'tr' ? nameTr : nameEn,
+      icon: isIconName(icon) ? icon : DEFAULT_CATEGORY_ICON,
+      active,
+    }),
+  );
+  const findCategory = (categoryId: string) => categories.find(({ id }) => id === categoryId);
+
+  return {
+    query,
+    activeCategories: categories.filter(({ active }) => active),
+    getCategoryName: (categoryId: string) => findCategory(categoryId)?.name ?? '',
+    getCategoryIcon: (categoryId: string) =>
+      findCategory(categoryId)?.icon ?? DEFAULT_CATEGORY_ICON,
+  };
+}

@@ -1,0 +1,9 @@
+export const navigation = {
+  home: 'Home',
+  auctions: 'Auctions',
+  addItem: 'Add item',
+  messages: 'Messages',
+  review: 'Review',
+  profile: 'Profile',
+  tabWithBadge: '{{label}}, {{badge}} new',
+};
