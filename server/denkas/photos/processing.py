@@ -4,12 +4,17 @@ import io
 from dataclasses import dataclass
 from typing import BinaryIO
 
-import imagehash
 from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
 from denkas.errors import ApiError, ErrorCode
-from denkas.photos.pixels import convert_to_srgb, decode_downscaled, fit_size
+from denkas.photos.pixels import (
+    convert_to_srgb,
+    decode_downscaled,
+    decode_heif_downscaled,
+    fit_size,
+    resize_image,
+)
 
 MAX_BYTE_COUNT = 20 * 1024 * 1024
 MAX_PIXEL_COUNT = 64_000_000
@@ -59,7 +64,7 @@ def process_photo(source: BinaryIO) -> ProcessedPhoto:
             ErrorCode.PHOTO_UNREADABLE,
             f"The file is truncated, corrupt or not one of: {', '.join(ACCEPTED_FORMATS)}.",
         ) from error
-    thumbnail = full.resize(fit_size(full.size, THUMBNAIL_SIDE), Image.Resampling.HAMMING)
+    thumbnail = resize_image(full, fit_size(full.size, THUMBNAIL_SIDE))
     return ProcessedPhoto(
         full=_encode_jpeg(full),
         thumbnail=_encode_jpeg(thumbnail),
@@ -87,10 +92,12 @@ def _decode_photo(source: BinaryIO) -> Image.Image:
     with Image.open(source, formats=ACCEPTED_FORMATS) as original:
         if original.width * original.height > MAX_PIXEL_COUNT:
             raise _build_pixel_count_error()
-        photo = decode_downscaled(original, FULL_SIDE)
+        if original.format == "HEIF":
+            photo = decode_heif_downscaled(source, FULL_SIDE)
+        else:
+            photo = decode_downscaled(original, FULL_SIDE)
         transpose = _read_transpose(original)
         icc_profile = original.info.get("icc_profile")
-    del original  # Releases the decoded source pixels before the next copies are allocated.
     if transpose is not None:
         photo = photo.transpose(transpose)
     photo = convert_to_srgb(photo, icc_profile)
@@ -114,4 +121,7 @@ def _encode_jpeg(image: Image.Image) -> bytes:
 
 
 def _compute_perceptual_hash(image: Image.Image) -> int:
+    # ImageHash imports NumPy, which only a process that handles uploads should load.
+    import imagehash
+
     return int.from_bytes(bytes.fromhex(str(imagehash.dhash(image))), signed=True)

@@ -1,51 +1,82 @@
-"""The rules of each safety signal: which vocabularies must occur together."""
+"""The rules of each safety signal: which vocabularies must, or must not, occur together.
 
-from denkas.safety import vocabulary as terms
-from denkas.safety.matching import Rule
+A rule does not match where its subject is refused ("kapora istemiyorum"); see `negation`.
+"""
+
+from denkas.safety.matching import Rule, compile_sequence
+from denkas.safety.vocabulary import handover, online, payment
 
 IBAN = (
-    Rule(terms.IBAN_NUMBER, is_negatable=False),
-    Rule(terms.FOREIGN_IBAN_NUMBER, is_negatable=False),
-    Rule(terms.CARD_NUMBER, is_negatable=False),
-    Rule(terms.BANK_DETAILS),
+    Rule(payment.IBAN_NUMBER, is_negatable=False),
+    Rule(payment.CARD_NUMBER, is_negatable=False),
+    Rule(payment.BANK_DETAILS),
 )
 
 EXTERNAL_LINK = (
-    Rule(terms.URL, is_negatable=False),
-    Rule(terms.SPELLED_URL, is_negatable=False),
-    Rule(terms.LINK, near=(terms.FOLLOW_LINK,)),
-    Rule(terms.PAYMENT_PAGE),
+    Rule(online.URL, is_negatable=False),
+    Rule(online.SPELLED_URL, is_negatable=False),
+    Rule(online.LINK, near=(online.FOLLOW_LINK,)),
+    Rule(online.EXTERNAL_PAGE),
 )
 
 VERIFICATION_CODE = (
-    Rule(terms.ONE_TIME_CODE, near=(terms.DISCLOSE,)),
-    Rule(terms.CODE, near=(terms.CODE_DELIVERY, terms.DISCLOSE)),
-    Rule(terms.DIGITS, near=(terms.CODE_DELIVERY, terms.DISCLOSE)),
+    Rule(online.ONE_TIME_CODE, unless=(online.ITEM_CODE,)),
+    Rule(online.CODE_REQUEST, unless=(online.ITEM_CODE, handover.SHIPPING)),
+    Rule(online.ACCOUNT_PASSWORD, near=(online.DISCLOSE,), unless=(online.ITEM_CODE,)),
+    Rule(online.CODE, near=(online.CODE_DELIVERY, online.DISCLOSE)),
 )
 
+_INNOCENT_PAYMENT = (payment.AT_THE_MEETING, payment.OTHER_SENDABLE)
 ADVANCE_PAYMENT = (
-    Rule(terms.DEPOSIT),
-    Rule(terms.MONEY, near=(terms.SEND, terms.IN_ADVANCE), unless=terms.AT_THE_MEETING),
-    Rule(terms.PAY, near=(terms.IN_ADVANCE,), unless=terms.AT_THE_MEETING),
-    Rule(terms.TRANSFER, near=(terms.IN_ADVANCE,), unless=terms.AT_THE_MEETING),
-    Rule(terms.TRANSFER, near=(terms.MONEY,), unless=terms.AT_THE_MEETING),
-    Rule(terms.TRANSFER, near=(terms.SEND,), unless=terms.AT_THE_MEETING),
-    Rule(terms.MONEY_ARRIVES, unless=terms.AT_THE_MEETING),
+    Rule(payment.DEPOSIT),
+    Rule(compile_sequence(payment.MONEY, payment.SEND), near=(payment.BEFORE_THE_MEETING,)),
+    Rule(payment.PAYMENT_FIRST),
+    Rule(compile_sequence(payment.BARE_AMOUNT, payment.SEND), unless=_INNOCENT_PAYMENT),
+    Rule(payment.SEND, near=(payment.MONEY,), unless=(*_INNOCENT_PAYMENT, handover.SHIPPING)),
+    Rule(payment.SEND, near=(payment.BARE_AMOUNT, payment.BEFORE_THE_MEETING)),
+    Rule(
+        compile_sequence(payment.BARE_AMOUNT, payment.SEND_SLANG, max_gap=0),
+        unless=_INNOCENT_PAYMENT,
+    ),
+    Rule(compile_sequence(payment.MONEY, payment.SEND_SLANG, max_gap=0), unless=_INNOCENT_PAYMENT),
+    Rule(
+        payment.MONEY,
+        near=(payment.BEFORE_THE_MEETING,),
+        unless=(*_INNOCENT_PAYMENT, payment.NEGOTIATION),
+    ),
+    Rule(payment.PAYMENT_REQUEST, unless=(payment.AT_THE_MEETING,)),
+    Rule(payment.PAY, near=(payment.BEFORE_THE_MEETING,), unless=(payment.AT_THE_MEETING,)),
+    Rule(payment.PAY, near=(payment.SOON,), unless=(payment.AT_THE_MEETING,)),
+    Rule(payment.TRANSFER, near=(payment.BEFORE_THE_MEETING,)),
+    Rule(payment.TRANSFER, unless=(payment.AT_THE_MEETING,)),
+    Rule(payment.MONEY_ARRIVES, unless=(payment.AT_THE_MEETING,)),
 )
 
-SHIPPING = (Rule(terms.SHIPPING, unless=terms.PAST_DELIVERY),)
+SHIPPING = (
+    Rule(handover.SHIPPING, unless=(handover.NOT_A_SHIPMENT,)),
+    Rule(compile_sequence(handover.CARRIER, handover.DISPATCH), unless=(handover.NOT_A_SHIPMENT,)),
+    Rule(handover.SENDING_THE_ITEM, unless=(payment.OTHER_SENDABLE,)),
+)
 
 PRIVATE_LOCATION = (
-    Rule(terms.COME_ALONE, is_negatable=False),
-    Rule(terms.HOME_VISIT),
-    Rule(terms.RIDE),
-    Rule(terms.HOME, near=(terms.INVITATION,), unless=terms.PUBLIC_PLACE),
-    Rule(terms.ISOLATED_PLACE, near=(terms.INVITATION,)),
+    Rule(handover.COME_ALONE, is_negatable=False),
+    Rule(handover.HOME_VISIT, unless=(handover.PUBLIC_PLACE,)),
+    Rule(handover.RIDE),
+    Rule(
+        handover.HOME,
+        near=(handover.INVITATION,),
+        unless=(handover.PUBLIC_PLACE, handover.GOING_HOME),
+    ),
+    Rule(handover.ISOLATED_PLACE, near=(handover.INVITATION,), unless=(handover.PUBLIC_PLACE,)),
+    Rule(handover.AT_HOME, near=(handover.COME,), unless=(handover.PUBLIC_PLACE,)),
+    Rule(handover.LATE_NIGHT, near=(handover.INVITATION,), unless=(handover.PUBLIC_PLACE,)),
+    Rule(handover.NO_WITNESSES, unless=(handover.PUBLIC_PLACE,)),
 )
 
 OFF_PLATFORM_CONTACT = (
-    Rule(terms.PHONE_NUMBER, is_negatable=False),
-    Rule(terms.EMAIL_OR_HANDLE, is_negatable=False),
-    Rule(terms.MESSENGER, near=(terms.CONTACT,), unless=terms.DEVICE_FEATURE),
-    Rule(terms.CONTACT_REQUEST),
+    Rule(online.PHONE_NUMBER, is_negatable=False),
+    Rule(online.EMAIL_OR_HANDLE, is_negatable=False),
+    Rule(online.MESSAGING_APP, unless=(online.DEVICE_FEATURE,)),
+    Rule(online.SOCIAL_NETWORK, near=(online.CONTACT,), unless=(online.DEVICE_FEATURE,)),
+    Rule(online.CONTACT_REQUEST, unless=(online.ITEM_NUMBER,)),
 )

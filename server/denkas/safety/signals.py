@@ -5,7 +5,7 @@ from enum import StrEnum
 from denkas.safety import rules
 from denkas.safety.matching import Rule, prepare_text
 from denkas.safety.negation import is_negated
-from denkas.safety.vocabulary import LOOK_ALIKES
+from denkas.safety.vocabulary.look_alikes import LOOK_ALIKES
 
 
 class SafetySignal(StrEnum):

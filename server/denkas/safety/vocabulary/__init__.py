@@ -1,0 +1,1 @@
+"""Named Turkish and English vocabularies. `denkas.safety.matching` explains their notation."""
