@@ -1,6 +1,7 @@
 """Turns an uploaded file into the upright, metadata-free sRGB JPEGs that the API serves."""
 
 import io
+import struct
 from dataclasses import dataclass
 from typing import BinaryIO
 
@@ -26,7 +27,15 @@ JPEG_QUALITY = 82
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF", "GIF")
 
 # Pillow's plugins have no common exception type for malformed data.
-_DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+_DECODE_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    struct.error,
+)
 
 _TRANSPOSE_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,

@@ -20,8 +20,8 @@ _VERB = (
 _REFUSAL_AFTER = compile_terms(f"""
     {_VERB}(y?[ae]|[iu]?[ln])?m([iu]yo*|[ae][mz]|[ae]y*|[ae]s[iu]n|[iu]y?[ae]?[cl]*|[ae]d[iu]m),
     {_VERB}m[ae], yok, yoktur, olmaz, olmasin, olmuyor, olmayacak, degil*, gerekm(ez|iyor),
-    gereksiz, yerine, hayir, kapali*, yasak*, dolandir*, karsiyim, bosver*, ne gerek*, isnt,
-    not (needed|possible|necessary|an option|available), scam*,
+    gereksiz, yerine, hayir, kapali*, yasak*, dolandiricili*, dolandiricidir, karsiyim, bosver*,
+    ne gerek*, isnt, not (needed|possible|necessary|an option|available), scam*,
 """)
 # English negates before it: "no deposit", "I never ship".
 _REFUSAL_BEFORE = compile_terms("""
@@ -30,8 +30,8 @@ _REFUSAL_BEFORE = compile_terms("""
 # A request or a condition ends the scope: "kargola ben gelmem", "kapora almadan gelmem".
 _SCOPE_END = compile_terms(f"""
     {_VERB}!, {_VERB}(y?[ae]y[iu]m|[aeiu]?r[iu]m),
-    (ol|al|at|ver|yat|gel|gor|yatir)m[ae](d[ae]n|zs*), gondermeden, gondermezs*, kaporasiz, lazim,
-    sart, gerekiyor, elden,
+    (ol|al|at|ver|yat|gel|gor|yatir)m[ae](d[ae]n|zs*), gondermeden, gondermezs*,
+    (kapora|kaparo|odeme|depozito)s[iu]z, lazim, sart, gerekiyor, elden,
 """)
 # Negative words that reassure, ask or excuse, and verbal nouns that only look negative.
 _NOT_A_REFUSAL = compile_terms(r"""

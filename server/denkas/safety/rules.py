@@ -9,7 +9,7 @@ from denkas.safety.vocabulary import handover, online, payment
 IBAN = (
     Rule(payment.IBAN_NUMBER, is_negatable=False),
     Rule(payment.CARD_NUMBER, is_negatable=False),
-    Rule(payment.BANK_DETAILS),
+    Rule(payment.BANK_DETAILS, unless=(payment.SCAM_REPORT,)),
 )
 
 EXTERNAL_LINK = (
@@ -21,16 +21,18 @@ EXTERNAL_LINK = (
 
 VERIFICATION_CODE = (
     Rule(online.ONE_TIME_CODE, unless=(online.ITEM_CODE,)),
-    Rule(online.CODE_REQUEST, unless=(online.ITEM_CODE, handover.SHIPPING)),
-    Rule(online.ACCOUNT_PASSWORD, near=(online.DISCLOSE,), unless=(online.ITEM_CODE,)),
+    Rule(online.CODE_IN_TRANSIT, unless=(online.ITEM_CODE, handover.SHIPPING)),
+    Rule(online.ACCOUNT_PASSWORD, near=(online.DISCLOSE,)),
     Rule(online.CODE, near=(online.CODE_DELIVERY, online.DISCLOSE)),
 )
 
 _INNOCENT_PAYMENT = (payment.AT_THE_MEETING, payment.OTHER_SENDABLE)
 ADVANCE_PAYMENT = (
-    Rule(payment.DEPOSIT),
-    Rule(compile_sequence(payment.MONEY, payment.SEND), near=(payment.BEFORE_THE_MEETING,)),
+    # Named outright
+    Rule(payment.DEPOSIT, unless=(payment.SCAM_REPORT,)),
     Rule(payment.PAYMENT_FIRST),
+    # Money that is sent, not handed over
+    Rule(compile_sequence(payment.MONEY, payment.SEND), near=(payment.BEFORE_THE_MEETING,)),
     Rule(compile_sequence(payment.BARE_AMOUNT, payment.SEND), unless=_INNOCENT_PAYMENT),
     Rule(payment.SEND, near=(payment.MONEY,), unless=(*_INNOCENT_PAYMENT, handover.SHIPPING)),
     Rule(payment.SEND, near=(payment.BARE_AMOUNT, payment.BEFORE_THE_MEETING)),
@@ -39,6 +41,7 @@ ADVANCE_PAYMENT = (
         unless=_INNOCENT_PAYMENT,
     ),
     Rule(compile_sequence(payment.MONEY, payment.SEND_SLANG, max_gap=0), unless=_INNOCENT_PAYMENT),
+    # Money that is due before the meeting
     Rule(
         payment.MONEY,
         near=(payment.BEFORE_THE_MEETING,),
@@ -47,6 +50,7 @@ ADVANCE_PAYMENT = (
     Rule(payment.PAYMENT_REQUEST, unless=(payment.AT_THE_MEETING,)),
     Rule(payment.PAY, near=(payment.BEFORE_THE_MEETING,), unless=(payment.AT_THE_MEETING,)),
     Rule(payment.PAY, near=(payment.SOON,), unless=(payment.AT_THE_MEETING,)),
+    # A remote payment method
     Rule(payment.TRANSFER, near=(payment.BEFORE_THE_MEETING,)),
     Rule(payment.TRANSFER, unless=(payment.AT_THE_MEETING,)),
     Rule(payment.MONEY_ARRIVES, unless=(payment.AT_THE_MEETING,)),

@@ -74,6 +74,7 @@ LOOK_ALIKE_TEXTS = [
     "2.500 TL teklif gönderiyorum",
     "Farkı buluşunca havale yaparım",
     "Farkı şimdiden konuşalım",
+    "Cash is fine, see you at the square",
 ]
 
 

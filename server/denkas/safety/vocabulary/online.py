@@ -24,8 +24,8 @@ EXTERNAL_PAGE = compile_terms("""
     (odeme|guvende|dogrulama|onay|takas) (sayfa|form|site)*, param guvende*, guvenli odeme*, apk*,
     (su|bu|attigim|gonderdigim|verdigim) (site|sayfa|form|adres)* ~ (gir!|tikla*|uye|kayit|doldur*),
     (site|sayfa)(m|miz|me|mize|ye|ya|den|mden) ~ (uye ol|kayit ol|kaydol|giris yap)*, siteye gir!,
-    form* ~ doldur*, su uygulamayi (indir|kur|yukle)!,
-    (payment|checkout|verification|login) (page|form|site),
+    (site|sayfa)m(iz)?(e|a|den|dan) (bak|gir|gel|incele)!, form* ~ doldur*,
+    su uygulamayi (indir|kur|yukle)!, (payment|checkout|verification|login) (page|form|site),
     (go to|visit|register on|sign up on) (my|this|our) (web)?site,
 """)
 
@@ -34,8 +34,8 @@ CODE = compile_terms(r"""
     kod*, sifre*, parola*, pin, pini*, codes?, password, passcode,
     (\d|alti|dort|bes) ?(hane|rakam|basamak)*, rakam*, sayi(yi|lari), (\d|six|four|five)[ -]digit*,
     (gelen|gelecek|icindeki|yazan|mesajdaki|smsteki|smsdeki) (numara|sayi)*, digits,
-    gelen (sms|mesaj)(i|yi|[dt][ae]ki*), sms*, (numara|sayi) gel(di|ecek),
-    numbers? (in|from) the (sms|text),
+    gelen (sms|mesaj)(i|yi|[dt][ae]ki*), sms*(?! (at|yaz|gonder)\b), (numara|sayi) gel(di|ecek),
+    numbers? (in|from) (it|the sms|the text),
 """)
 ONE_TIME_CODE = compile_terms("""
     (dogru?la?ma|onay|guvenlik|giris|sms|aktivasyon|teyit|kullanimlik|3d|kurtarma) (kod|sifre)*,
@@ -43,7 +43,7 @@ ONE_TIME_CODE = compile_terms("""
     (verification|confirmation|security|login|sign[ -]in|sms|time|2fa) (code|password|pin)s?,
 """)
 ACCOUNT_PASSWORD = compile_terms("""
-    (hesap|hesab|denkas|devlet|banka|kart|mail|posta)* (sifre|parola)*, sifreni, sifrenizi,
+    (hesab|denkas|devlet|banka|kart|mail|posta)* (sifre|parola)*, sifreni, sifrenizi,
     your (password|pin|code),
 """)
 CODE_DELIVERY = compile_terms("""
@@ -57,9 +57,14 @@ DISCLOSE = compile_terms("""
     nedir, kac, kacti, lazim, bana, alabilir*, alayim, bekliyo*, ekran goruntu*, ss, rica*, tell,
     send, read, share, give, forward, what*, need, paste, type, screenshot,
 """)
-CODE_REQUEST = compile_terms(
-    "kodu(nu|nuzu)? (bana |hemen )?(soyle|ilet|oku|ver|yaz|at)!, kod geldi*"
-)
+CODE_IN_TRANSIT = compile_terms("""
+    (kod|sifre|bi kod|kodum|kodun) ~ (gel|dus|git|gid)([dt][iu]*|[ae]c[ae]k|m[iu]s*|cek|ince|ir),
+    (gelen|dusen|giden|gelecek|yolladigim|gonderdigim|attigim) ~ (kod|sifre)*,
+    (telefon|numara|ceb|hatt|mail)[iu]?n[iu]?z?[ae] ~ (gelen|dusen) ~ (at|yaz|soyle|oku|ilet)!,
+    (sana|size|telefonuna|numarana) ~ (kod|sifre) (yoll|gonder|at)*, (dogrula|teyit)* ~ kod*,
+    kod(u|unu|unuzu) ~ (soyle|ilet|oku|ver|yaz|at|gonder|yolla|paylas)!, kodu (alabilir|rica|bekl)*,
+    koda ihtiyac*, kod lazim, (send|tell|give|read) (me |back |out )?(the|that) code,
+""")
 # The code is printed on the item, or unlocks it.
 ITEM_CODE = compile_terms("""
     kutu*, etiket*, altinda*, arkasinda*, uzerinde*, ustunde*, kilid*, kilit*, sifirla*, kaldir*,
@@ -74,9 +79,9 @@ PHONE_NUMBER = re.compile(
 )
 EMAIL_OR_HANDLE = re.compile(r"\w@\w{2,30}\.\w|(?<!\w)@[a-z][\w.]{2}")
 MESSAGING_APP = compile_terms("""
-    (wh?|v)[ao]t?h?[stc]{1,2} ?[aiu]p*, wh?ats, wp(den|dan|ye|ya|de|da|m|n|ten)?, wapp*, wsp*,
-    wtsp*, wpp*, wadan, telegram*, tg(den|ye|de)?, viber*, signal(den|de|e), (on|to|via|use) signal,
-    bip(ten|den), yesil uygulama*,
+    (wh?|v)[ao]t?h?[stc]{1,2} ?[aiu]p*, wh?ats(tan|dan|a), wp(den|dan|ye|ya|de|da|m|n|ten)?, wapp*,
+    wsp*, wtsp*, wpp*, wadan, telegram*, tg(den|ye|de)?, viber*, signal(den|de|e),
+    (on|to|via|use) signal, bip(ten|den), yesil uygulama*,
 """)
 SOCIAL_NETWORK = compile_terms("""
     [iy]nsta(gram*|dan|da|m|n|ya|mi|ni|mdan)?, ig(den|de|m)?, dm*, facebook*, face(ten|den|te),
@@ -108,5 +113,8 @@ CONTACT_REQUEST = compile_terms("""
     baska (bi |bir )?(uygulama|platform|yer)* (yaz|konus|gec|yazis|devam e[td])!,
     bur(a)?d(a|an) (yazis|konus)(mayalim|mak zor|ulmuyor|ilmiyor),
     your (phone |cell |mobile )?(number|email), (call|email) me, text me (on|at|instead), my number,
-    (off|outside) (of )?(the|this) (app|platform), (talk|chat) somewhere else,
+    (off|outside) (of )?(the|this) (app|platform),
+    (talk|chat) (somewhere else|on the phone|over the phone), ara(sana|yin)? konusalim,
+    sms (at|yaz|gonder)!, sesli (konus|ara)!, telefonun(u|uzu) (yaz!|birak!|versene),
+    arayabilir mi*, ara(sam|sak|salim), numara(ni|nizi) (rica|istiyorum|alabil)*,
 """)

@@ -5,7 +5,7 @@ import re
 from denkas.safety.matching import compile_terms
 
 DEPOSIT = compile_terms("""
-    ka?pp?[oa]{1,2}r[oa]*, on ?odeme*, depo[sz]it*, avans*, pesinat*, pey akce*, teminat*,
+    ka?pp?[oa]{1,2}r[oa]*, on ?odeme*, depo[sz]it*, dekont*, avans*, pesinat*, pey akce*, teminat*,
     (ayirma|ayirtma|rezervasyon|guvence|sigorta|islem|gumruk|cayma|kayit) (ucret|bedel|para)*,
     down ?payment, pre-?pay*, (advance|upfront) payment, (holding|reservation|booking) fee,
 """)
@@ -15,8 +15,10 @@ MONEY = compile_terms(r"""
     harclik*, money, difference, cash, payment, fee, half, amount, funds,
 """)
 BARE_AMOUNT = compile_terms(r"\d{1,4}[05]0(y?[iu]|l[iu][kg]*)?, 50, \dk, bin, yuzluk, binlik")
-SEND = compile_terms("""
-    (gonder|yolla|yatir|aktar|atesle|at|yukle|ilet)-, yolluyo*, geciver*, cikiver*,
+# The lookahead tells the Turkish verb "at" from the English preposition.
+SEND = compile_terms(r"""
+    (?!at (the|a|my|your|all|least|most|home|noon|work|that|\d+(am|pm)?)\b)at-,
+    (gonder|yolla|yatir|aktar|atesle|yukle|ilet)-, yolluyo*, geciver*, cikiver*,
     (gonder|yolla|yatir|at)(m[ae]*|[dt][iu]g*|y?[iu]nc[ae]|[dt][iu]kt[ae]n|[dt][iu]n m[iu]), send,
     sending, wire, transfer,
 """)
@@ -26,8 +28,9 @@ PAY = compile_terms("ode!, ode(yeyim|rim|digin*|meden), odeme* (yap|al)-, pay, p
 PAYMENT_REQUEST = compile_terms("odeme* (yap|gec|tamamla|gerceklestir)!, odeme* bekl*")
 BEFORE_THE_MEETING = compile_terms("""
     onden, onceden, oncesinde, simdiden, bugunden, pesin, pesinen, bastan,
-    (gel|bulus|cik|gorus)m[ae]d[ae]n, ayir-, ayirt*, ayirma*, rezerve*, beklet-, ciddiysen*,
-    in advance, up ?front, beforehand, before (we|i|the|meeting), ahead of, to (hold|reserve),
+    (gel|bulus|cik|gorus)m[ae]d[ae]n, ayir(irim|ayim|iyim|abilirim|iyorum), ayirt*, garanti olsun,
+    guvence*, ayirma*, rezerve*, beklet-, ciddiysen*, in advance, up ?front, beforehand,
+    before (we|i|the|meeting), ahead of, to (hold|reserve),
 """)
 SOON = compile_terms("once, oncelikle, ilk, simdi, hemen, bugun, evvela, first, now, today")
 TRANSFER = compile_terms(r"""
@@ -40,10 +43,12 @@ TRANSFER = compile_terms(r"""
 """)
 MONEY_ARRIVES = compile_terms("""
     (para|odeme|fark|ucret|tutar)* ~ (yat|gel|gec|dus|ulas)([iu]nc[ae]|m[ae]d[ae]n|s[iu]n),
-    (para|odeme|fark|ucret|tutar)* ~ (yat|gec|dus)([dt][iu][kg]*|[ae]r [a-z]+m[ae]z), dekont*,
+    (para|odeme|fark|ucret|tutar)* ~ (yat|gec|dus)([dt][iu][kg]*|[ae]r [a-z]+m[ae]z),
     (once|after|when) ~ (money|payment) ~ (arrives|clears|lands|received),
 """)
 PAYMENT_FIRST = compile_terms(r"""
+    (at|yatir|gonder|yolla|ode)! (geri )?(kalan|gerisi)*,
+    (benzin|yol|taksi|yakit|mazot) icin ~ (\d+|para)*,
     (once|ilk|evvela) (sen |bi )?(para|parayi|odeme*|fark|farki|ucret|ucreti)(?! konus| belirle),
     (para|fark|ucret|odeme|tutar)* (onden|pesin|pesinen|pesindir), (pesin|onden) (odeme|para|\d+)*,
     (onden|onceden|pesin) ~ (alirim|aliyorum|isterim|istiyorum|almam lazim),
@@ -66,9 +71,12 @@ NEGOTIATION = compile_terms("""
 """)
 # What else people send, and haggling such as "ustune 500 at".
 OTHER_SENDABLE = compile_terms("""
-    foto*, resim*, resm*, video*, teklif*, istek*, konum*, mesaj*, fiyat*, olcu*, ustune, uzerine,
-    photos?, pic*, offer, request, price, location,
+    foto*, resim*, resm*, video*, teklif*, istek*, konum*, mesaj*, fiyat*, olcu*, ustune, ortada,
+    anlasalim, uzerine, photos?, pic*, offer, request, price, location,
 """)
+
+# Talk about what a third party did.
+SCAM_REPORT = compile_terms("sikayet ettim, (istiyor|isteyen)* ~ dikkat*, i reported")
 
 IBAN_NUMBER = re.compile(
     r"\bt ?r[ :.-]{0,2}\d(?:[ .-]?\d){15}"  # Turkish, even if incomplete
