@@ -1,1 +1,62 @@
-export const onboarding = {};
+export const onboarding = {
+  otherLanguage: 'Türkçe',
+  signIn: {
+    title: 'Trade what you don’t use for what you will',
+    phone: {
+      tab: 'Phone',
+      label: 'Mobile number',
+      hint: 'We’ll send a 6-digit code. Other traders never see your number.',
+    },
+    email: {
+      tab: 'E-mail',
+      label: 'E-mail address',
+      hint: 'We’ll send a 6-digit code. Other traders never see your address.',
+    },
+    sendCode: 'Send code',
+    privacy: 'How we use your data: <a>Privacy notice</a>',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to <b>{{identifier}}</b>. It works for 10 minutes.',
+    label: 'Sign-in code',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'We sent you a new code',
+  },
+  profile: {
+    title: 'Tell us about you',
+    name: 'Display name',
+    nameHint: 'Other traders see this. Your first name is enough.',
+    nameLength: 'Use {{min}} to {{max}} characters.',
+    cityRequired: 'Choose the city where you’ll meet.',
+    age: 'Age',
+    ageHint: 'Only used for safety tips. Nobody else sees it.',
+    ageRequired: 'Choose your age group.',
+    adult: '18 or over',
+    minor: 'Under 18',
+  },
+  rules: {
+    title: 'Four rules for a safe trade',
+    publicPlace: {
+      title: 'Meet somewhere busy',
+      description: 'A shopping centre, a metro entrance or a café, in daylight.',
+    },
+    noAdvancePayment: {
+      title: 'No money before delivery',
+      description: 'No deposit, no transfer. Any difference is paid in cash at the meeting.',
+    },
+    inspection: {
+      title: 'Check before you swap',
+      description: 'Switch it on, try it, compare it with the photos.',
+    },
+    responsibility: {
+      title: 'The trade is between you two',
+      description: 'Denkas matches you and keeps the record. It takes no payments.',
+    },
+    involveAdult:
+      'Tell a parent or another adult about your trades, and take them to every meeting.',
+    accept: 'I accept the safety rules and the <a>terms</a>',
+    acceptLabel: 'I accept the safety rules and the terms',
+    start: 'Start trading',
+  },
+};

@@ -1,0 +1,31 @@
+import type { Adapters, Tokens } from '@/adapters/types';
+
+import { previewStorageKeys } from '../storageKeys';
+import { DateTimeInput } from './DateTimeInput';
+import { DrawnMap } from './DrawnMap';
+import { readJson, writeJson } from './localJson';
+import { notifications } from './notifications';
+
+export const previewAdapters: Adapters = {
+  tokenStorage: {
+    readTokens: () => Promise.resolve(readJson<Tokens>(previewStorageKeys.tokens)),
+    writeTokens: (tokens) => writeJson(previewStorageKeys.tokens, tokens),
+    deleteTokens: () => writeJson(previewStorageKeys.tokens, null),
+  },
+  PinMap: DrawnMap,
+  dateTimePicker: { presentation: 'inline', Picker: DateTimeInput },
+  async appendFilePart(form, fieldName, { uri, name }) {
+    const response = await fetch(uri);
+    form.append(fieldName, await response.blob(), name);
+  },
+  notifications,
+  addCalendarEvent: (event) => writeJson(previewStorageKeys.calendarEvent, event),
+  shareFile({ name, mimeType, content }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.download = name;
+    link.click();
+    return Promise.resolve();
+  },
+  reportError: (error) => console.error(error),
+};

@@ -1,0 +1,104 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { Me, Onboarding, TokenPair } from '@/api/generated';
+import { HAS_SIGNED_IN_KEY } from '@/store/storageKeys';
+
+import { previewStorageKeys } from '../../dev/storageKeys';
+import { ApiClient } from './ApiClient';
+import { API_URL, PREVIEW_URL } from './environment';
+import { getLanguage } from './translations';
+
+const MODERATOR_EMAIL = 'moderator@example.com';
+export const ISTANBUL_CITY_CODE = 34;
+
+export interface TestUser extends Me {
+  tokens: TokenPair;
+  api: ApiClient;
+}
+
+interface Fixtures {
+  /** The anonymous API client. */
+  api: ApiClient;
+  moderator: TestUser;
+  /** Creates an onboarded trader, by default in İstanbul. */
+  createTrader: (profile?: Partial<Onboarding>) => Promise<TestUser>;
+  /** Opens the app at `path` in a browser context of its own, signed in unless `user` is null. */
+  openApp: (user: Pick<TestUser, 'tokens'> | null, path?: string) => Promise<Page>;
+}
+
+export function createEmail(): string {
+  return `trader-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+function collectErrors(context: BrowserContext, errors: string[]): void {
+  context.on('weberror', (webError) =>
+    errors.push(webError.error().stack ?? String(webError.error())),
+  );
+  context.on('console', (message) => {
+    // Chromium itself logs refusals and lost connections, which the app handles.
+    const isNetworkLog = /^(Failed to load resource|WebSocket connection to)/.test(message.text());
+    if (message.type() === 'error' && !isNetworkLog) {
+      errors.push(message.text());
+    }
+  });
+  context.on('response', (response) => {
+    if (response.status() === 500) {
+      errors.push(`${response.request().method()} ${response.url()} returned 500`);
+    }
+  });
+}
+
+function createStorageState(tokens: TokenPair | undefined) {
+  const entries = {
+    [previewStorageKeys.serverUrl]: API_URL,
+    ...(tokens && {
+      [previewStorageKeys.tokens]: JSON.stringify(tokens),
+      [HAS_SIGNED_IN_KEY]: 'true',
+    }),
+  };
+  const localStorage = Object.entries(entries).map(([name, value]) => ({ name, value }));
+  return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
+}
+
+export const test = base.extend<Fixtures>({
+  api: ({ request }, use) => use(new ApiClient(request)),
+
+  moderator: async ({ api, request }, use) => {
+    const tokens = await api.signIn(MODERATOR_EMAIL);
+    const userApi = new ApiClient(request, tokens.accessToken);
+    await use({ ...(await userApi.get<Me>('/me')), tokens, api: userApi });
+  },
+
+  createTrader: ({ api, request }, use) =>
+    use(async (profile) => {
+      const tokens = await api.signIn(createEmail());
+      const userApi = new ApiClient(request, tokens.accessToken);
+      const user = await userApi.post<Me>('/me/onboarding', {
+        displayName: 'Deniz',
+        cityCode: ISTANBUL_CITY_CODE,
+        isMinor: false,
+        language: getLanguage(),
+        acceptsRules: true,
+        ...profile,
+      } satisfies Onboarding);
+      return { ...user, tokens, api: userApi };
+    }),
+
+  openApp: async ({ browser }, use) => {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+    await use(async (user, path = '/') => {
+      const context = await browser.newContext({ storageState: createStorageState(user?.tokens) });
+      contexts.push(context);
+      collectErrors(context, errors);
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, 'console errors, uncaught exceptions and 500 responses').toEqual([]);
+  },
+});
+
+export { expect };

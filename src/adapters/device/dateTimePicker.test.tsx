@@ -1,0 +1,42 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { dateTimePicker } from './dateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+const PICKED_DATE = new Date('2027-03-12T21:30:00Z');
+
+function renderPicker() {
+  const handlers = { onChange: jest.fn(), onClose: jest.fn() };
+  render(
+    <dateTimePicker.Picker
+      mode="time"
+      value={new Date(0)}
+      timeZone="Europe/Istanbul"
+      accessibilityLabel="Time"
+      {...handlers}
+    />,
+  );
+  return { picker: screen.getByLabelText('Time'), ...handlers };
+}
+
+test('the native picker uses the given time zone', () => {
+  expect(renderPicker().picker).toHaveProp('timeZoneName', 'Europe/Istanbul');
+});
+
+test('a picked value is reported', () => {
+  const { picker, onChange } = renderPicker();
+
+  fireEvent(picker, 'valueChange', {}, PICKED_DATE);
+
+  expect(onChange).toHaveBeenCalledWith(PICKED_DATE);
+});
+
+test('only the Android dialog closes after a pick', () => {
+  const { picker, onClose } = renderPicker();
+
+  fireEvent(picker, 'valueChange', {}, PICKED_DATE);
+
+  expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});

@@ -1,0 +1,21 @@
+import type { Adapters } from '../types';
+import { addCalendarEvent } from './calendar';
+import { startCrashReporting } from './crashReports';
+import { dateTimePicker } from './dateTimePicker';
+import { appendFilePart, shareFile } from './files';
+import { notifications } from './notifications';
+import { isMapAvailable, PinMap } from './PinMap';
+import { tokenStorage } from './tokenStorage';
+
+export function createDeviceAdapters(): Adapters {
+  return {
+    tokenStorage,
+    PinMap: isMapAvailable() ? PinMap : null,
+    dateTimePicker,
+    appendFilePart,
+    notifications,
+    addCalendarEvent,
+    shareFile,
+    reportError: startCrashReporting(),
+  };
+}

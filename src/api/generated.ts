@@ -1,0 +1,946 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg.codeRequest }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/logout`,
+        method: 'POST',
+        body: queryArg.refreshTokenBody,
+      }),
+    }),
+    getSignInMethods: build.query<GetSignInMethodsApiResponse, GetSignInMethodsApiArg>({
+      query: () => ({ url: `/auth/methods` }),
+    }),
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.refreshTokenBody,
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg.codeVerification,
+      }),
+    }),
+    listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
+      query: () => ({ url: `/categories` }),
+    }),
+    listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
+      query: (queryArg) => ({
+        url: `/chats`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
+      query: () => ({ url: `/cities` }),
+    }),
+    registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+      query: (queryArg) => ({ url: `/devices`, method: 'POST', body: queryArg.deviceRegistration }),
+    }),
+    checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>({
+      query: () => ({ url: `/health/live` }),
+    }),
+    checkReadiness: build.query<CheckReadinessApiResponse, CheckReadinessApiArg>({
+      query: () => ({ url: `/health/ready` }),
+    }),
+    listItems: build.query<ListItemsApiResponse, ListItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          categoryId: queryArg.categoryId,
+          cityCode: queryArg.cityCode,
+          band: queryArg.band,
+          mode: queryArg.mode,
+          bandScope: queryArg.bandScope,
+        },
+      }),
+    }),
+    getItem: build.query<GetItemApiResponse, GetItemApiArg>({
+      query: (queryArg) => ({ url: `/items/${encodeURIComponent(String(queryArg.itemId))}` }),
+    }),
+    saveItem: build.mutation<SaveItemApiResponse, SaveItemApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.itemId))}`,
+        method: 'PUT',
+        body: queryArg.itemForm,
+      }),
+    }),
+    listOfferOptions: build.query<ListOfferOptionsApiResponse, ListOfferOptionsApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.itemId))}/offer-options`,
+      }),
+    }),
+    uploadPhotos: build.mutation<UploadPhotosApiResponse, UploadPhotosApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.itemId))}/photos`,
+        method: 'POST',
+        body: queryArg.bodyUploadPhotos,
+      }),
+    }),
+    relistItem: build.mutation<RelistItemApiResponse, RelistItemApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.itemId))}/relist`,
+        method: 'POST',
+        body: queryArg.relisting,
+      }),
+    }),
+    withdrawItem: build.mutation<WithdrawItemApiResponse, WithdrawItemApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.itemId))}/withdraw`,
+        method: 'POST',
+      }),
+    }),
+    getMatch: build.query<GetMatchApiResponse, GetMatchApiArg>({
+      query: (queryArg) => ({ url: `/matches/${encodeURIComponent(String(queryArg.matchId))}` }),
+    }),
+    undoAgreement: build.mutation<UndoAgreementApiResponse, UndoAgreementApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/agreement`,
+        method: 'DELETE',
+      }),
+    }),
+    agreeToPrices: build.mutation<AgreeToPricesApiResponse, AgreeToPricesApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/agreement`,
+        method: 'POST',
+        body: queryArg.agreement,
+      }),
+    }),
+    cancelTrade: build.mutation<CancelTradeApiResponse, CancelTradeApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/cancellation`,
+        method: 'POST',
+        body: queryArg.cancellation,
+      }),
+    }),
+    markCompleted: build.mutation<MarkCompletedApiResponse, MarkCompletedApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/completion`,
+        method: 'POST',
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/messages`,
+        params: {
+          afterSequence: queryArg.afterSequence,
+          beforeSequence: queryArg.beforeSequence,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/messages`,
+        method: 'POST',
+        body: queryArg.newMessage,
+      }),
+    }),
+    setPrice: build.mutation<SetPriceApiResponse, SetPriceApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/price`,
+        method: 'PUT',
+        body: queryArg.priceChange,
+      }),
+    }),
+    markRead: build.mutation<MarkReadApiResponse, MarkReadApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/read-position`,
+        method: 'PUT',
+        body: queryArg.readPosition,
+      }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+      query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdate }),
+    }),
+    listOwnItems: build.query<ListOwnItemsApiResponse, ListOwnItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/me/items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          state: queryArg.state,
+        },
+      }),
+    }),
+    completeOnboarding: build.mutation<CompleteOnboardingApiResponse, CompleteOnboardingApiArg>({
+      query: (queryArg) => ({ url: `/me/onboarding`, method: 'POST', body: queryArg.onboarding }),
+    }),
+    approveItem: build.mutation<ApproveItemApiResponse, ApproveItemApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/items/${encodeURIComponent(String(queryArg.itemId))}/approve`,
+        method: 'POST',
+        body: queryArg.itemApproval,
+      }),
+    }),
+    rejectItem: build.mutation<RejectItemApiResponse, RejectItemApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/items/${encodeURIComponent(String(queryArg.itemId))}/reject`,
+        method: 'POST',
+        body: queryArg.itemRejection,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.key))}/${encodeURIComponent(String(queryArg.size))}`,
+        params: {
+          expires: queryArg.expires,
+          signature: queryArg.signature,
+        },
+      }),
+    }),
+    listTradeRequests: build.query<ListTradeRequestsApiResponse, ListTradeRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/trade-requests`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          direction: queryArg.direction,
+        },
+      }),
+    }),
+    sendTradeRequest: build.mutation<SendTradeRequestApiResponse, SendTradeRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/trade-requests`,
+        method: 'POST',
+        body: queryArg.newTradeRequest,
+      }),
+    }),
+    getTradeRequest: build.query<GetTradeRequestApiResponse, GetTradeRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/trade-requests/${encodeURIComponent(String(queryArg.requestId))}`,
+      }),
+    }),
+    acceptTradeRequest: build.mutation<AcceptTradeRequestApiResponse, AcceptTradeRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/trade-requests/${encodeURIComponent(String(queryArg.requestId))}/accept`,
+        method: 'POST',
+      }),
+    }),
+    declineTradeRequest: build.mutation<DeclineTradeRequestApiResponse, DeclineTradeRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/trade-requests/${encodeURIComponent(String(queryArg.requestId))}/decline`,
+        method: 'POST',
+      }),
+    }),
+    withdrawTradeRequest: build.mutation<
+      WithdrawTradeRequestApiResponse,
+      WithdrawTradeRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/trade-requests/${encodeURIComponent(String(queryArg.requestId))}/withdraw`,
+        method: 'POST',
+      }),
+    }),
+    describeSocketEvents: build.query<DescribeSocketEventsApiResponse, DescribeSocketEventsApiArg>({
+      query: () => ({ url: `/socket.io` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type RequestCodeApiResponse = /** status 202 Successful Response */ CodeSent;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = {
+  refreshTokenBody: RefreshTokenBody;
+};
+export type GetSignInMethodsApiResponse = /** status 200 Successful Response */ SignInMethods;
+export type GetSignInMethodsApiArg = void;
+export type RefreshTokensApiResponse = /** status 200 Successful Response */ TokenPair;
+export type RefreshTokensApiArg = {
+  refreshTokenBody: RefreshTokenBody;
+};
+export type VerifyCodeApiResponse = /** status 200 Successful Response */ TokenPair;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type ListCategoriesApiResponse = /** status 200 Successful Response */ PageCategoryResponse;
+export type ListCategoriesApiArg = void;
+export type ListChatsApiResponse = /** status 200 Successful Response */ PageChat;
+export type ListChatsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListCitiesApiResponse = /** status 200 Successful Response */ PageCity;
+export type ListCitiesApiArg = void;
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  deviceRegistration: DeviceRegistration;
+};
+export type CheckLivenessApiResponse = /** status 200 Successful Response */ unknown;
+export type CheckLivenessApiArg = void;
+export type CheckReadinessApiResponse = /** status 200 Successful Response */ unknown;
+export type CheckReadinessApiArg = void;
+export type ListItemsApiResponse = /** status 200 Successful Response */ PageItemCard;
+export type ListItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  categoryId?: string | null;
+  cityCode?: number | null;
+  band?: number | null;
+  mode?: ItemMode | null;
+  bandScope?: BandScope;
+};
+export type GetItemApiResponse = /** status 200 Successful Response */ ItemDetail;
+export type GetItemApiArg = {
+  itemId: string;
+};
+export type SaveItemApiResponse = /** status 200 Successful Response */ ItemDetail;
+export type SaveItemApiArg = {
+  itemId: string;
+  itemForm: ItemForm;
+};
+export type ListOfferOptionsApiResponse = /** status 200 Successful Response */ PageOfferOption;
+export type ListOfferOptionsApiArg = {
+  itemId: string;
+};
+export type UploadPhotosApiResponse = /** status 200 Successful Response */ UploadedPhotos;
+export type UploadPhotosApiArg = {
+  itemId: string;
+  bodyUploadPhotos: BodyUploadPhotos;
+};
+export type RelistItemApiResponse = /** status 200 Successful Response */ ItemDetail;
+export type RelistItemApiArg = {
+  itemId: string;
+  relisting: Relisting;
+};
+export type WithdrawItemApiResponse = /** status 200 Successful Response */ ItemDetail;
+export type WithdrawItemApiArg = {
+  itemId: string;
+};
+export type GetMatchApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type GetMatchApiArg = {
+  matchId: string;
+};
+export type UndoAgreementApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type UndoAgreementApiArg = {
+  matchId: string;
+};
+export type AgreeToPricesApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type AgreeToPricesApiArg = {
+  matchId: string;
+  agreement: Agreement;
+};
+export type CancelTradeApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type CancelTradeApiArg = {
+  matchId: string;
+  cancellation: Cancellation;
+};
+export type MarkCompletedApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type MarkCompletedApiArg = {
+  matchId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ PageMessageResponse;
+export type ListMessagesApiArg = {
+  matchId: string;
+  afterSequence?: number | null;
+  beforeSequence?: number | null;
+  limit?: number;
+};
+export type SendMessageApiResponse = /** status 200 Successful Response */ MessageResponse;
+export type SendMessageApiArg = {
+  matchId: string;
+  newMessage: NewMessage;
+};
+export type SetPriceApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type SetPriceApiArg = {
+  matchId: string;
+  priceChange: PriceChange;
+};
+export type MarkReadApiResponse = unknown;
+export type MarkReadApiArg = {
+  matchId: string;
+  readPosition: ReadPosition;
+};
+export type GetMeApiResponse = /** status 200 Successful Response */ Me;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
+export type UpdateMeApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type ListOwnItemsApiResponse = /** status 200 Successful Response */ PageItemCard;
+export type ListOwnItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  state?: ItemState | null;
+};
+export type CompleteOnboardingApiResponse = /** status 200 Successful Response */ Me;
+export type CompleteOnboardingApiArg = {
+  onboarding: Onboarding;
+};
+export type ApproveItemApiResponse = /** status 200 Successful Response */ ItemDetail;
+export type ApproveItemApiArg = {
+  itemId: string;
+  itemApproval: ItemApproval;
+};
+export type RejectItemApiResponse = /** status 200 Successful Response */ ItemDetail;
+export type RejectItemApiArg = {
+  itemId: string;
+  itemRejection: ItemRejection;
+};
+export type GetPhotoApiResponse = /** status 200 Successful Response */ Blob;
+export type GetPhotoApiArg = {
+  key: string;
+  size: PhotoSize;
+  expires?: number;
+  signature?: string;
+};
+export type ListTradeRequestsApiResponse =
+  /** status 200 Successful Response */ PageTradeRequestResponse;
+export type ListTradeRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** incoming: pending direct requests. sent: requests and offers in any state. */
+  direction: RequestDirection;
+};
+export type SendTradeRequestApiResponse =
+  /** status 200 Successful Response */ TradeRequestResponse;
+export type SendTradeRequestApiArg = {
+  newTradeRequest: NewTradeRequest;
+};
+export type GetTradeRequestApiResponse = /** status 200 Successful Response */ TradeRequestResponse;
+export type GetTradeRequestApiArg = {
+  requestId: string;
+};
+export type AcceptTradeRequestApiResponse = /** status 200 Successful Response */ MatchResponse;
+export type AcceptTradeRequestApiArg = {
+  requestId: string;
+};
+export type DeclineTradeRequestApiResponse =
+  /** status 200 Successful Response */ TradeRequestResponse;
+export type DeclineTradeRequestApiArg = {
+  requestId: string;
+};
+export type WithdrawTradeRequestApiResponse =
+  /** status 200 Successful Response */ TradeRequestResponse;
+export type WithdrawTradeRequestApiArg = {
+  requestId: string;
+};
+export type DescribeSocketEventsApiResponse = /** status 200 Event payloads */ SocketEvents;
+export type DescribeSocketEventsApiArg = void;
+export type CodeSent = {
+  /** The normalized phone number or e-mail address. */
+  identifier: string;
+  resendAfterSeconds: number;
+};
+export type ErrorCode =
+  | 'bad_request'
+  | 'validation_failed'
+  | 'not_found'
+  | 'method_not_allowed'
+  | 'body_too_large'
+  | 'rate_limited'
+  | 'service_unavailable'
+  | 'internal_error'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'onboarding_required'
+  | 'account_suspended'
+  | 'email_invalid'
+  | 'phone_invalid'
+  | 'phone_not_mobile'
+  | 'phone_sign_in_unavailable'
+  | 'code_invalid'
+  | 'code_expired'
+  | 'code_resend_too_soon'
+  | 'code_delivery_failed'
+  | 'identifier_locked'
+  | 'display_name_reserved'
+  | 'district_unknown'
+  | 'photo_too_large'
+  | 'photo_too_many_pixels'
+  | 'photo_unreadable'
+  | 'photo_not_found'
+  | 'photo_storage_unavailable'
+  | 'category_unavailable'
+  | 'item_not_editable'
+  | 'item_not_withdrawn'
+  | 'item_revision_stale'
+  | 'review_limit_reached'
+  | 'auction_end_invalid'
+  | 'auction_terms_fixed'
+  | 'auction_ended'
+  | 'item_unavailable'
+  | 'own_item'
+  | 'band_incompatible'
+  | 'category_mismatch'
+  | 'request_limit_reached'
+  | 'request_duplicate'
+  | 'request_reverse_pending'
+  | 'request_recently_declined'
+  | 'request_not_pending'
+  | 'chat_read_only'
+  | 'prices_missing'
+  | 'price_version_stale'
+  | 'prices_locked'
+  | 'match_not_locked'
+  | 'match_not_completed'
+  | 'match_closed'
+  | 'meeting_time_passed'
+  | 'meeting_not_open'
+  | 'already_rated'
+  | 'saved_search_limit_reached'
+  | 'complaint_duplicate'
+  | 'complaint_resolved'
+  | 'conflict_of_interest';
+export type ErrorResponse = {
+  code: ErrorCode;
+  /** With status 422: the problem of each invalid field, by its path. */
+  fields: {
+    [key: string]: string;
+  } | null;
+  /** Technical English, not for display. */
+  message: string;
+};
+export type Language = 'tr' | 'en';
+export type CodeRequest = {
+  email?: string | null;
+  language?: Language;
+  phone?: string | null;
+};
+export type RefreshTokenBody = {
+  refreshToken: string;
+};
+export type SignInMethods = {
+  /** False when the server has no SMS sender. */
+  phone: boolean;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type CodeVerification = {
+  code: string;
+  identifier: string;
+};
+export type CategoryResponse = {
+  active: boolean;
+  /** An Ionicons glyph name. */
+  icon: string;
+  id: string;
+  nameEn: string;
+  nameTr: string;
+  sortOrder: number;
+};
+export type PageCategoryResponse = {
+  nextCursor: string | null;
+  results: CategoryResponse[];
+};
+export type AgreementChanged = {
+  agreed: boolean;
+  type: 'agreement_changed';
+};
+export type CompletionMarked = {
+  /** True for the second of the two marks. */
+  tradeCompleted: boolean;
+  type: 'completion_marked';
+};
+export type MeetingState = 'proposed' | 'accepted' | 'countered' | 'cancelled';
+export type MeetingResponse = {
+  id: string;
+  lat: number | null;
+  lng: number | null;
+  matchId: string;
+  placeName: string;
+  proposerId: string;
+  startsAt: string;
+  state: MeetingState;
+};
+export type MeetingChanged = {
+  /** The proposal as it was after this change. */
+  meeting: MeetingResponse;
+  type: 'meeting_changed';
+};
+export type PriceChanged = {
+  previousPrice: number | null;
+  price: number;
+  type: 'price_changed';
+};
+export type PricesLocked = {
+  priceA: number;
+  priceB: number;
+  /** priceA minus priceB. */
+  priceDifference: number;
+  type: 'prices_locked';
+  userAId: string;
+};
+export type CancelReason =
+  | 'no_longer_interested'
+  | 'no_price_agreement'
+  | 'item_not_as_described'
+  | 'item_unavailable'
+  | 'could_not_meet'
+  | 'other';
+export type TradeCancelled = {
+  reason: CancelReason;
+  type: 'trade_cancelled';
+};
+export type MessageKind = 'text' | 'price' | 'agreed' | 'meeting' | 'system';
+export type SafetySignal =
+  | 'advance_payment'
+  | 'iban'
+  | 'shipping'
+  | 'external_link'
+  | 'verification_code'
+  | 'private_location'
+  | 'off_platform_contact';
+export type MessageResponse = {
+  /** Empty unless kind is text. */
+  body: string;
+  clientMessageId: string | null;
+  createdAt: string;
+  /** Null when kind is text. */
+  data:
+    | (
+        | ({
+            type: 'agreement_changed';
+          } & AgreementChanged)
+        | ({
+            type: 'completion_marked';
+          } & CompletionMarked)
+        | ({
+            type: 'meeting_changed';
+          } & MeetingChanged)
+        | ({
+            type: 'price_changed';
+          } & PriceChanged)
+        | ({
+            type: 'prices_locked';
+          } & PricesLocked)
+        | ({
+            type: 'trade_cancelled';
+          } & TradeCancelled)
+      )
+    | null;
+  id: string;
+  kind: MessageKind;
+  matchId: string;
+  /** Null in the sender's copy. */
+  safetySignal: SafetySignal | null;
+  senderId: string | null;
+  sequence: number;
+};
+export type ItemSummary = {
+  band: number;
+  categoryId: string;
+  id: string;
+  /** Null once the owner's account is deleted. */
+  thumbnailUrl: string | null;
+  title: string;
+};
+export type UserSummary = {
+  completedTrades: number;
+  /** Null for a deleted user. */
+  displayName: string | null;
+  id: string;
+  isDeleted: boolean;
+  ratingAverage: number | null;
+  ratingCount: number;
+  secureTrader: boolean;
+};
+export type MatchSideResponse = {
+  agreed: boolean;
+  completed: boolean;
+  item: ItemSummary;
+  price: number | null;
+  /** Null until the user first opens the chat. */
+  readSequence: number | null;
+  user: UserSummary;
+};
+export type MatchState = 'negotiating' | 'locked' | 'completed' | 'cancelled';
+export type MatchResponse = {
+  cancelReason: CancelReason | null;
+  /** Identifies the match's chat. */
+  channelId: string;
+  closedAt: string | null;
+  createdAt: string;
+  id: string;
+  lastSequence: number;
+  lockedAt: string | null;
+  /** The proposed or accepted meeting. */
+  meeting: MeetingResponse | null;
+  own: MatchSideResponse;
+  partner: MatchSideResponse;
+  /** The viewer's price minus the partner's: positive means receiving cash. */
+  priceDifference: number | null;
+  priceVersion: number;
+  /** True after a cancellation, block or deletion. */
+  readOnly: boolean;
+  /** A copy with a lower revision is outdated. */
+  revision: number;
+  state: MatchState;
+};
+export type Chat = {
+  lastMessage: MessageResponse | null;
+  match: MatchResponse;
+  unreadCount: number;
+};
+export type PageChat = {
+  nextCursor: string | null;
+  results: Chat[];
+};
+export type City = {
+  code: number;
+  districts: string[];
+  lat: number;
+  lng: number;
+  name: string;
+};
+export type PageCity = {
+  nextCursor: string | null;
+  results: City[];
+};
+export type DevicePlatform = 'ios' | 'android';
+export type DeviceRegistration = {
+  platform: DevicePlatform;
+  token: string;
+};
+export type ItemCondition = 'new' | 'like_new' | 'good' | 'worn';
+export type ItemMode = 'direct' | 'auction';
+export type ItemState =
+  'pending_review' | 'active' | 'rejected' | 'matched' | 'traded' | 'withdrawn';
+export type ItemCard = {
+  auctionEndsAt: string | null;
+  band: number;
+  categoryId: string;
+  cityCode: number;
+  condition: ItemCondition;
+  district: string | null;
+  id: string;
+  mode: ItemMode;
+  mutualFit: boolean;
+  /** Pending offers on an auction; 0 in direct mode. */
+  offerCount: number;
+  openToAll: boolean;
+  ownerId: string;
+  ownerSecureTrader: boolean;
+  publishedAt: string | null;
+  saved: boolean;
+  state: ItemState;
+  /** Null once the owner's account is deleted. */
+  thumbnailUrl: string | null;
+  title: string;
+  wantedCategoryIds: string[];
+};
+export type PageItemCard = {
+  nextCursor: string | null;
+  results: ItemCard[];
+};
+export type BandScope = 'compatible' | 'all';
+export type PhotoUrls = {
+  fullUrl: string;
+  key: string;
+  thumbnailUrl: string;
+};
+export type RejectReason =
+  | 'prohibited'
+  | 'unclear_photos'
+  | 'not_own_photos'
+  | 'inappropriate'
+  | 'contact_details'
+  | 'wrong_category'
+  | 'wrong_band'
+  | 'duplicate'
+  | 'other';
+export type ItemDetail = {
+  auctionEndsAt: string | null;
+  band: number;
+  categoryId: string;
+  cityCode: number;
+  condition: ItemCondition;
+  createdAt: string;
+  description: string;
+  district: string | null;
+  id: string;
+  mode: ItemMode;
+  mutualFit: boolean;
+  /** The viewer's item that fits. */
+  mutualFitItem: ItemSummary | null;
+  /** Pending offers on an auction; 0 in direct mode. */
+  offerCount: number;
+  openToAll: boolean;
+  owner: UserSummary;
+  ownerId: string;
+  ownerSecureTrader: boolean;
+  /** In both directions; 0 unless the owner asks. */
+  pendingRequestCount: number;
+  photoKeys: string[];
+  photos: PhotoUrls[];
+  publishedAt: string | null;
+  rejectNote: string | null;
+  rejectReason: RejectReason | null;
+  revision: number;
+  saved: boolean;
+  state: ItemState;
+  /** Null once the owner's account is deleted. */
+  thumbnailUrl: string | null;
+  title: string;
+  wantedCategoryIds: string[];
+};
+export type ItemForm = {
+  auctionEndsAt?: string | null;
+  band: number;
+  categoryId: string;
+  condition: ItemCondition;
+  description?: string;
+  mode: ItemMode;
+  openToAll: boolean;
+  photoKeys: string[];
+  title: string;
+  wantedCategoryIds?: string[];
+};
+export type OfferOption = {
+  item: ItemSummary;
+  refusalCode: ErrorCode | null;
+};
+export type PageOfferOption = {
+  nextCursor: string | null;
+  results: OfferOption[];
+};
+export type UploadedPhotos = {
+  photoKeys: string[];
+};
+export type BodyUploadPhotos = {
+  files: Blob[];
+};
+export type Relisting = {
+  /** Required for an auction; ignored in direct mode. */
+  auctionEndsAt?: string | null;
+};
+export type Agreement = {
+  /** The version that the user saw. */
+  priceVersion: number;
+};
+export type Cancellation = {
+  reason: CancelReason;
+  withdrawOwnItem?: boolean;
+};
+export type PageMessageResponse = {
+  nextCursor: string | null;
+  results: MessageResponse[];
+};
+export type NewMessage = {
+  body: string;
+  clientMessageId: string;
+};
+export type PriceChange = {
+  /** Whole Turkish lira. */
+  price: number;
+};
+export type ReadPosition = {
+  sequence: number;
+};
+export type NotificationTopic = 'requests' | 'messages' | 'trades' | 'items' | 'saved_searches';
+export type Role = 'trader' | 'moderator';
+export type UserStatus = 'active' | 'suspended' | 'deleted';
+export type Me = {
+  cityCode: number | null;
+  completedTrades: number;
+  createdAt: string;
+  /** Null for a deleted user. */
+  displayName: string | null;
+  district: string | null;
+  id: string;
+  identifier: string;
+  isDeleted: boolean;
+  isMinor: boolean;
+  isOnboarded: boolean;
+  language: Language;
+  mutedNotificationTopics: NotificationTopic[];
+  ratingAverage: number | null;
+  ratingCount: number;
+  role: Role;
+  secureTrader: boolean;
+  status: UserStatus;
+};
+export type ProfileUpdate = {
+  cityCode?: number | null;
+  displayName?: string | null;
+  district?: string | null;
+  language?: Language | null;
+  mutedNotificationTopics?: NotificationTopic[] | null;
+};
+export type Onboarding = {
+  acceptsRules: true;
+  cityCode: number;
+  displayName: string;
+  district?: string | null;
+  isMinor: boolean;
+  language: Language;
+};
+export type ItemApproval = {
+  revision: number;
+};
+export type ItemRejection = {
+  note?: string | null;
+  reason: RejectReason;
+  revision: number;
+};
+export type PhotoSize = 'thumbnail' | 'full';
+export type CloseReason =
+  | 'declined_by_owner'
+  | 'withdrawn_by_sender'
+  | 'expired'
+  | 'target_item_matched'
+  | 'offered_item_matched'
+  | 'item_changed'
+  | 'item_unavailable';
+export type RequestState = 'pending' | 'accepted' | 'declined' | 'withdrawn' | 'expired';
+export type TradeRequestResponse = {
+  closeReason: CloseReason | null;
+  createdAt: string;
+  expiresAt: string;
+  fromUser: UserSummary;
+  id: string;
+  isAuctionOffer: boolean;
+  matchId: string | null;
+  note: string | null;
+  offeredItem: ItemSummary;
+  /** Of the note; null for its sender. */
+  safetySignal: SafetySignal | null;
+  state: RequestState;
+  targetItem: ItemSummary;
+  toUser: UserSummary;
+};
+export type PageTradeRequestResponse = {
+  nextCursor: string | null;
+  results: TradeRequestResponse[];
+};
+export type RequestDirection = 'incoming' | 'sent';
+export type NewTradeRequest = {
+  note?: string | null;
+  offeredItemId: string;
+  targetItemId: string;
+};
+export type ItemUpdate = {
+  id: string;
+  previousState: ItemState | null;
+  state: ItemState;
+  title: string;
+};
+export type SocketEvents = {
+  'item:update': ItemUpdate;
+  'match:update': MatchResponse;
+  'meeting:update': MeetingResponse;
+  'message:new': MessageResponse;
+  'request:new': TradeRequestResponse;
+  'request:update': TradeRequestResponse;
+  'user:update': Me;
+};

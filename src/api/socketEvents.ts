@@ -1,0 +1,66 @@
+import type { AppThunk } from '@/store/types';
+
+import { cacheCurrentUser } from './account';
+import { generatedApi, type SocketEvents } from './generated';
+import { TAG_TYPES } from './tags';
+
+type EventPayloads = SocketEvents & { resync: unknown };
+type EventName = keyof EventPayloads;
+
+const { invalidateTags } = generatedApi.util;
+
+/** Maps each socket event to the thunk that brings the cache up to date. */
+const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => AppThunk } = {
+  'message:new': (message) => (dispatch) => {
+    dispatch(invalidateTags(['Matches', { type: 'Messages', id: message.matchId }]));
+  },
+
+  'match:update': (match) => (dispatch) => {
+    dispatch(invalidateTags(['Matches', { type: 'Match', id: match.id }]));
+  },
+
+  'meeting:update':
+    ({ matchId }) =>
+    (dispatch) => {
+      dispatch(
+        invalidateTags([
+          { type: 'Meeting', id: matchId },
+          { type: 'Match', id: matchId },
+        ]),
+      );
+    },
+
+  'request:new': () => (dispatch) => {
+    dispatch(invalidateTags(['TradeRequests']));
+  },
+
+  'request:update': (request) => (dispatch) => {
+    dispatch(invalidateTags(['TradeRequests', { type: 'TradeRequest', id: request.id }]));
+  },
+
+  'item:update': (item) => (dispatch) => {
+    // The feed depends on the bands of the user's active items.
+    dispatch(invalidateTags(['OwnItems', 'Feed', { type: 'Item', id: item.id }]));
+  },
+
+  'user:update': (user) => (dispatch) => {
+    dispatch(cacheCurrentUser(user));
+  },
+
+  resync: () => (dispatch) => {
+    dispatch(invalidateTags([...TAG_TYPES]));
+  },
+};
+
+function isEventName(name: string): name is EventName {
+  return name in eventHandlers;
+}
+
+/** Ignores an unknown `name`, which a newer server may send. */
+export function handleSocketEvent(name: string, payload: unknown): AppThunk {
+  return (dispatch) => {
+    if (isEventName(name)) {
+      dispatch(eventHandlers[name](payload as never));
+    }
+  };
+}

@@ -1,0 +1,26 @@
+/** A plural tag marks lists. A singular tag takes the record's id, except for `Me`. */
+export const TAG_TYPES = [
+  'Me',
+  'Categories',
+  'Feed',
+  'Item',
+  'OwnItems',
+  'SavedItems',
+  'SavedSearches',
+  'TradeRequest',
+  'TradeRequests',
+  'Match',
+  'Matches',
+  'Messages',
+  'Meeting',
+  'Trader',
+  'Ratings',
+  'Blocks',
+  'ReviewQueue',
+  'Complaint',
+  'Complaints',
+  'ModeratedUsers',
+  'AuditLog',
+] as const;
+
+export type TagType = (typeof TAG_TYPES)[number];

@@ -1,0 +1,30 @@
+import { Component, type ContextType, type PropsWithChildren } from 'react';
+
+import { AdaptersContext } from '@/adapters/AdaptersContext';
+import { LaunchScreen } from '@/screens/onboarding/LaunchScreen';
+
+interface CrashBoundaryState {
+  error: unknown;
+}
+
+/** Reports an error thrown during rendering, and offers to mount the screens again. */
+export class CrashBoundary extends Component<PropsWithChildren, CrashBoundaryState> {
+  static override contextType = AdaptersContext;
+  override state: CrashBoundaryState = { error: undefined };
+
+  static getDerivedStateFromError(error: unknown): CrashBoundaryState {
+    return { error };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    (this.context as ContextType<typeof AdaptersContext>)?.reportError(error);
+  }
+
+  override render() {
+    const { error } = this.state;
+    if (error === undefined) {
+      return this.props.children;
+    }
+    return <LaunchScreen error={error} onRetry={() => this.setState({ error: undefined })} />;
+  }
+}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TabBar } from '@/components/ui/TabBar';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { ReviewScreen } from '@/screens/moderator/ReviewScreen';
+import { AuctionsScreen } from '@/screens/trader/AuctionsScreen';
+import { HomeScreen } from '@/screens/trader/HomeScreen';
+import { MessagesScreen } from '@/screens/trader/MessagesScreen';
+import { ProfileScreen } from '@/screens/trader/ProfileScreen';
+
+import type { RootScreenProps, TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
+  const isModerator = useCurrentUser()?.role === 'moderator';
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Auctions" component={AuctionsScreen} />
+      <Tab.Screen
+        name="AddItem"
+        listeners={{
+          tabPress: (event) => {
+            event.preventDefault();
+            navigation.navigate('ItemEditor');
+          },
+        }}
+      >
+        {() => null}
+      </Tab.Screen>
+      <Tab.Screen name="Messages" component={MessagesScreen} />
+      {isModerator && <Tab.Screen name="Review" component={ReviewScreen} />}
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

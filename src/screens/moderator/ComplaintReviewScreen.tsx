@@ -1,0 +1,1 @@
+export { UnbuiltScreen as ComplaintReviewScreen } from '../UnbuiltScreen';

@@ -1,0 +1,1 @@
+export { UnbuiltScreen as ChatScreen } from '../UnbuiltScreen';

@@ -1,0 +1,1 @@
+export { UnbuiltScreen as HomeScreen } from '../UnbuiltScreen';

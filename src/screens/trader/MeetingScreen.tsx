@@ -1,0 +1,1 @@
+export { UnbuiltScreen as MeetingScreen } from '../UnbuiltScreen';

@@ -1,0 +1,1 @@
+export { UnbuiltScreen as MessagesScreen } from '../UnbuiltScreen';

@@ -1,0 +1,1 @@
+export { UnbuiltScreen as NotificationSettingsScreen } from '../UnbuiltScreen';

@@ -1,0 +1,1 @@
+export { UnbuiltScreen as ProhibitedItemsScreen } from '../UnbuiltScreen';

@@ -1,0 +1,1 @@
+export { UnbuiltScreen as SavedScreen } from '../UnbuiltScreen';

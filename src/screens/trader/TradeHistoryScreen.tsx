@@ -1,0 +1,1 @@
+export { UnbuiltScreen as TradeHistoryScreen } from '../UnbuiltScreen';

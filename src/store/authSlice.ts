@@ -1,0 +1,16 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+interface AuthState {
+  status: 'restoring' | 'signedOut' | 'signedIn';
+}
+
+export const authSlice = createSlice({
+  name: 'auth',
+  initialState: (): AuthState => ({ status: 'restoring' }),
+  reducers: {
+    signedIn: (): AuthState => ({ status: 'signedIn' }),
+    signedOut: (): AuthState => ({ status: 'signedOut' }),
+  },
+});
+
+export const { signedIn, signedOut } = authSlice.actions;

@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { createTransform, persistReducer } from 'redux-persist';
+
+import { baseApi, CACHE_PERSIST_KEY, type CacheState } from '@/api/baseApi';
+
+type Queries = CacheState['queries'];
+
+const WRITE_INTERVAL_MS = 500;
+// Android cannot read a stored value over 2 MB, and escaping and UTF-8 enlarge the JSON.
+const MAX_PERSISTED_CHARACTERS = 1_000_000;
+
+function keepFirstPage(data: unknown): unknown {
+  if (typeof data === 'object' && data !== null && 'pages' in data && Array.isArray(data.pages)) {
+    return { pages: data.pages.slice(0, 1), pageParams: [null] };
+  }
+  return data;
+}
+
+/** Selects the entries to persist: those with data, most recently fetched first, up to the limit. */
+export function selectPersistedQueries(queries: Queries): Queries {
+  const getPriority = (entry: Queries[string]) =>
+    entry?.endpointName === 'getMe' ? Number.MAX_SAFE_INTEGER : (entry?.fulfilledTimeStamp ?? 0);
+  const entries = Object.entries(queries).sort(([, a], [, b]) => getPriority(b) - getPriority(a));
+
+  const persistedQueries: Queries = {};
+  let remainingCharacters = MAX_PERSISTED_CHARACTERS;
+  for (const [cacheKey, entry] of entries) {
+    if (entry?.data === undefined) {
+      continue;
+    }
+    const persistedEntry = {
+      ...entry,
+      data: keepFirstPage(entry.data),
+      status: QueryStatus.fulfilled,
+      error: undefined,
+      // Marks the entry as stale, so that its first subscriber after a launch refetches it.
+      fulfilledTimeStamp: 1,
+    } as Queries[string];
+    const characterCount = JSON.stringify(persistedEntry).length;
+    if (characterCount <= remainingCharacters) {
+      persistedQueries[cacheKey] = persistedEntry;
+      remainingCharacters -= characterCount;
+    }
+  }
+  return persistedQueries;
+}
+
+export const persistedCacheReducer = persistReducer(
+  {
+    key: CACHE_PERSIST_KEY,
+    storage: AsyncStorage,
+    whitelist: ['queries', 'provided'],
+    transforms: [createTransform(selectPersistedQueries, null, { whitelist: ['queries'] })],
+    throttle: WRITE_INTERVAL_MS,
+    // RTK Query merges the stored entries itself, through `extractRehydrationInfo`.
+    stateReconciler: false,
+  },
+  baseApi.reducer,
+) as unknown as typeof baseApi.reducer;

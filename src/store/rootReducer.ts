@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import { authSlice, signedOut } from './authSlice';
+import { networkSlice } from './networkSlice';
+import { persistedCacheReducer } from './persistedCache';
+import { settingsSlice } from './settingsSlice';
+
+const combinedReducer = combineSlices(
+  { api: persistedCacheReducer },
+  authSlice,
+  networkSlice,
+  settingsSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Every other slice survives a restart. The API cache has its own storage key. */
+const UNPERSISTED_SLICES: (keyof RootState)[] = ['api', 'auth', 'network'];
+
+/** Resets every slice on sign-out, except the device's state. `clearSession` resets the API cache. */
+const resettingReducer: Reducer<RootState> = (state, action) => {
+  if (state && signedOut.match(action)) {
+    const { api, network, settings } = state;
+    return combinedReducer({ api, network, settings }, action);
+  }
+  return combinedReducer(state, action);
+};
+
+export const rootReducer = persistReducer(
+  { key: 'root', storage: AsyncStorage, blacklist: UNPERSISTED_SLICES },
+  resettingReducer,
+);
