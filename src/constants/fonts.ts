@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -6,6 +7,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { fontFamilies } from './typography';
 
 export const fontAssets = {
+  ...Ionicons.font,
   [fontFamilies.regular]: Inter_400Regular,
   [fontFamilies.medium]: Inter_500Medium,
   [fontFamilies.semibold]: Inter_600SemiBold,

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { useListCategoriesQuery } from '@/api';
+import { useListCategoriesQuery } from '@/api/catalog';
 import type { IconName } from '@/components/ui/Icon';
 
 import { useLanguage } from './useLanguage';

@@ -1,4 +1,4 @@
-import { useListCitiesQuery } from '@/api';
+import { useListCitiesQuery } from '@/api/catalog';
 
 export function useCities() {
   const query = useListCitiesQuery();

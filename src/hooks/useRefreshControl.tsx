@@ -6,7 +6,7 @@ import { useThemeColors } from './useThemeColors';
 /** Returns a themed `refreshControl` that spins for a user's pull only, not for background refetches. */
 export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
   const colors = useThemeColors();
-  const { run, isPending } = useAsyncAction(async () => onRefresh?.());
+  const { run, isPending } = useAsyncAction(() => Promise.resolve(onRefresh?.()));
   return (
     onRefresh && (
       <RefreshControl

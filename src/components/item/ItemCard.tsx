@@ -51,7 +51,7 @@ export function ItemCard({ item, onPress, action, pill }: ItemCardProps) {
     <View className="grow">
       <Card onPress={onPress} className="grow">
         <Photo url={item.thumbnailUrl} className="aspect-[8/7] w-full">
-          <View className="absolute inset-x-2 bottom-2 items-start gap-1">
+          <View className="absolute bottom-2 left-2 right-0.5 items-start gap-1">
             {pill ?? (
               <>
                 {item.mutualFit && (

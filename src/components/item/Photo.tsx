@@ -44,7 +44,7 @@ export function Photo({
     >
       {url ? (
         <Image
-          source={{ uri: url.startsWith('/') ? resolveServerUrl(url) : url }}
+          source={{ uri: resolveServerUrl(url) }}
           recyclingKey={url}
           contentFit={contentFit}
           transition={isMotionReduced ? 0 : 180}

@@ -31,9 +31,11 @@ interface CelebrationProps {
 
 /** A short overlay with haptics that plays on mount and lets touches through. Render it last in a screen. */
 export function Celebration({ icon, title, message, onDone }: CelebrationProps) {
+  const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const handleTimeout = useEffectEvent(onDone);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() * 0.7 }));
   const cardStyle = useAnimatedStyle(() => ({
     opacity: Math.min(progress.get() * 3, 1),
     transform: [{ scale: Math.min(0.7 + progress.get() / 2, 1) }],
@@ -49,6 +51,9 @@ export function Celebration({ icon, title, message, onDone }: CelebrationProps) 
 
   return (
     <View className="absolute inset-0 z-20 items-center justify-center" style={styles.overlay}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, backdropStyle]}
+      />
       {!isMotionReduced &&
         Array.from({ length: PARTICLE_COUNT }, (_, index) => (
           <Particle key={index} index={index} progress={progress} />

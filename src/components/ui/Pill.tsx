@@ -20,7 +20,7 @@ export function Pill({ label, tone = 'neutral', icon, className }: PillProps) {
   return (
     <View
       className={joinClassNames(
-        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-full px-2 py-1',
         className,
       )}
       style={{ backgroundColor: colors[background] }}

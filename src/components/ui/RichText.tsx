@@ -19,7 +19,8 @@ interface RichTextProps extends Omit<TextProps, 'children'> {
 export function RichText({ i18nKey, values, onLinkPress, ...textProps }: RichTextProps) {
   const { t } = useTranslation();
   // With no post-processor, `values` remain escaped until the tags have been parsed.
-  const segments = t(i18nKey, { ...values, postProcess: [] }).split(TAGGED_SEGMENT_PATTERN);
+  const taggedText: string = t(i18nKey, { ...values, postProcess: [] });
+  const segments = taggedText.split(TAGGED_SEGMENT_PATTERN);
 
   return (
     <Text {...textProps}>

@@ -80,6 +80,7 @@ function PresentedSheet({ open, onClose, ...contentProps }: SheetProps) {
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       enableOverDrag={false}
+      overDragResistanceFactor={0}
       activeOffsetY={[-16, 16]}
       animationConfigs={animationConfigs}
       backdropComponent={SheetBackdrop}

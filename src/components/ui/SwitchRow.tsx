@@ -1,6 +1,5 @@
-import { Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
 import { joinClassNames } from '@/utils/classNames';
 
 import type { IconName } from './Icon';
@@ -27,20 +26,33 @@ export function SwitchRow({
   disabled,
   className = 'px-3',
 }: SwitchRowProps) {
-  const colors = useThemeColors();
   return (
-    <View className={joinClassNames('min-h-[52px] flex-row items-center gap-3 py-2', className)}>
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={joinClassNames(
+        'min-h-[52px] flex-row items-center gap-3 py-2 active:opacity-70',
+        disabled && 'opacity-50',
+        className,
+      )}
+    >
       {icon && <IconCircle icon={icon} size={36} />}
       <RowLabel label={label} description={description} />
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        hitSlop={12}
-        trackColor={{ false: colors.muted, true: colors.primary }}
-        thumbColor={colors.onPrimary}
-      />
-    </View>
+      <View
+        className={joinClassNames(
+          'h-7 w-12 justify-center rounded-full px-[3px]',
+          value ? 'items-end bg-primary' : 'items-start border-[1.5px] border-muted bg-fill',
+        )}
+      >
+        <View
+          className={
+            value ? 'size-[22px] rounded-full bg-on-primary' : 'size-[18px] rounded-full bg-muted'
+          }
+        />
+      </View>
+    </Pressable>
   );
 }

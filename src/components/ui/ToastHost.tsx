@@ -3,10 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { shadows } from '@/constants/shadows';
-import type { Tone } from '@/constants/tones';
+import { type Tone, tones } from '@/constants/tones';
 
 import type { IconName } from './Icon';
 import { Notice } from './Notice';
+import { Text } from './Text';
 import type { ToastType } from './toast';
 
 function createToastRenderer(tone: Tone, icon: IconName) {
@@ -19,7 +20,13 @@ function createToastRenderer(tone: Tone, icon: IconName) {
           className="rounded-control"
           style={shadows.floating}
         >
-          <Notice tone={tone} icon={icon} title={text1} message={text2} />
+          <Notice tone={tone} icon={icon} title={text1}>
+            {text2 ? (
+              <Text variant="secondary" color={tones[tone].foreground}>
+                {text2}
+              </Text>
+            ) : null}
+          </Notice>
         </Pressable>
       </View>
     );
