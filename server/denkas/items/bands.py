@@ -1,0 +1,13 @@
+"""The six value bands, from 0 (under 1,000 TL) to 5 (over 50,000 TL)."""
+
+from typing import Annotated
+
+from pydantic import Field
+
+BANDS = range(6)
+
+Band = Annotated[int, Field(ge=BANDS[0], le=BANDS[-1])]
+
+
+def are_bands_compatible(first_band: int, second_band: int) -> bool:
+    return abs(first_band - second_band) <= 1

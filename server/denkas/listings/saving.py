@@ -1,0 +1,109 @@
+"""Creates and edits items. Saving the same form twice changes nothing the second time."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from denkas.categories.service import check_categories_active
+from denkas.errors import ApiError, ErrorCode, NotFoundError
+from denkas.items.access import lock_items
+from denkas.items.deadlines import check_auction_end
+from denkas.items.models import Item, ItemState
+from denkas.items.state import set_item_state
+from denkas.listings.lifecycle import check_editable, check_review_limit, submit_for_review
+from denkas.listings.schemas import ItemForm
+from denkas.photos.service import attach_photos
+from denkas.runtime import Transaction
+from denkas.safety.signals import detect_safety_signal
+from denkas.trade_requests.closing import close_item_requests, close_mismatched_requests
+from denkas.trade_requests.models import CloseReason, TradeRequest
+from denkas.users.access import lock_users
+from denkas.users.models import User
+
+# A change to one of these makes the item something other than what was offered.
+_OFFERED_FIELDS = {"photo_keys", "title", "description", "condition", "category_id", "band"}
+_TEXT_FIELDS = {"title", "description"}
+_AUCTION_FIELDS = {"mode", "auction_ends_at"}
+
+
+async def save_item(transaction: Transaction, owner: User, item_id: UUID, form: ItemForm) -> Item:
+    await lock_users(transaction, owner)
+    item = (await lock_items(transaction, item_id)).get(item_id)
+    if item is None:
+        return await _create_item(transaction, owner, item_id, form)
+    if item.owner_id != owner.id:
+        raise NotFoundError("Item", item_id)
+    await _edit_item(transaction, item, form)
+    return item
+
+
+async def _create_item(
+    transaction: Transaction, owner: User, item_id: UUID, form: ItemForm
+) -> Item:
+    await check_review_limit(transaction, owner.id)
+    await check_categories_active(transaction, {form.category_id, *form.wanted_category_ids})
+    if form.auction_ends_at is not None:
+        check_auction_end(form.auction_ends_at, transaction.now)
+    item = Item(
+        **dict(form),
+        id=item_id,
+        owner_id=owner.id,
+        city_code=owner.city_code,
+        district=owner.district,
+        state=ItemState.PENDING_REVIEW,
+        created_at=transaction.now,
+        submitted_at=transaction.now,
+    )
+    await attach_photos(transaction, item)
+    transaction.session.add(item)
+    await transaction.session.flush()
+    return item
+
+
+async def _edit_item(transaction: Transaction, item: Item, form: ItemForm) -> None:
+    check_editable(item)
+    changed_fields = {name for name, value in form if getattr(item, name) != value}
+    if not changed_fields and item.state != ItemState.REJECTED:
+        return
+    await _check_edit(transaction, item, form, changed_fields)
+
+    for name, value in form:
+        setattr(item, name, value)
+    await attach_photos(transaction, item)
+    if changed_fields & _OFFERED_FIELDS:
+        await close_item_requests(transaction, item, CloseReason.ITEM_CHANGED)
+    elif "wanted_category_ids" in changed_fields:
+        await close_mismatched_requests(transaction, item)
+
+    needs_review = _needs_review(item, changed_fields)
+    if needs_review:
+        item.relists_without_review = False
+    if item.state == ItemState.REJECTED or (needs_review and item.state == ItemState.ACTIVE):
+        await submit_for_review(transaction, item)
+    else:
+        await set_item_state(transaction, item, item.state)
+
+
+async def _check_edit(
+    transaction: Transaction, item: Item, form: ItemForm, changed_fields: set[str]
+) -> None:
+    old_category_ids = {item.category_id, *item.wanted_category_ids}
+    new_category_ids = {form.category_id, *form.wanted_category_ids} - old_category_ids
+    await check_categories_active(transaction, new_category_ids)
+    if not changed_fields & _AUCTION_FIELDS:
+        return
+    has_offer = exists().where(
+        TradeRequest.target_item_id == item.id, TradeRequest.is_pending_at(transaction.now)
+    )
+    if await transaction.session.scalar(select(has_offer)):
+        raise ApiError(
+            ErrorCode.AUCTION_TERMS_FIXED,
+            f"mode and auctionEndsAt are fixed because item {item.id} has an offer.",
+        )
+    if form.auction_ends_at is not None:
+        check_auction_end(form.auction_ends_at, transaction.now)
+
+
+def _needs_review(item: Item, changed_fields: set[str]) -> bool:
+    changed_texts = [getattr(item, name) for name in changed_fields & _TEXT_FIELDS]
+    return "photo_keys" in changed_fields or any(map(detect_safety_signal, changed_texts))

@@ -1,0 +1,71 @@
+"""Device registration and the writing side of the push outbox."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from denkas.notifications.models import DeviceToken, NotificationTopic, PendingPush
+from denkas.notifications.schemas import DeviceRegistration
+from denkas.runtime import Transaction
+from denkas.users.models import Language, User
+
+
+@dataclass(frozen=True)
+class PushTemplate:
+    """The text of one kind of notification. Each feature lists its own in `pushes.py`."""
+
+    topic: NotificationTopic
+    # The deep-link path that a tap opens. Like the texts, it is a `str.format` template.
+    path: str
+    title_and_body: Mapping[Language, tuple[str, str]]
+
+
+async def register_device(
+    transaction: Transaction, user: User, sign_in_session_id: UUID, body: DeviceRegistration
+) -> None:
+    # A phone that changes accounts must not receive the previous account's pending pushes.
+    await transaction.session.execute(
+        delete(DeviceToken).where(
+            DeviceToken.token == body.token, DeviceToken.sign_in_session_id != sign_in_session_id
+        )
+    )
+    await transaction.session.execute(
+        insert(DeviceToken)
+        .values(
+            token=body.token,
+            platform=body.platform,
+            user_id=user.id,
+            sign_in_session_id=sign_in_session_id,
+        )
+        .on_conflict_do_nothing()
+    )
+
+
+async def queue_push(
+    transaction: Transaction, recipient_id: UUID, template: PushTemplate, **parameters: object
+) -> None:
+    """Add a push for each of the recipient's devices to the outbox, in their language."""
+    if transaction.runtime.push_sender is None:
+        return
+    devices = await transaction.session.execute(
+        select(DeviceToken.token, User.language)
+        .join(User)
+        .where(User.id == recipient_id, ~User.muted_notification_topics.contains([template.topic]))
+        # Keeps a concurrent sign-out from deleting the token before the push refers to it.
+        .with_for_update(read=True, key_share=True, of=DeviceToken)
+    )
+    for token, language in devices:
+        title, body = template.title_and_body[language]
+        transaction.session.add(
+            PendingPush(
+                token=token,
+                title=title.format(**parameters),
+                body=body.format(**parameters),
+                data={"path": template.path.format(**parameters)},
+                created_at=transaction.now,
+                next_attempt_at=transaction.now,
+            )
+        )

@@ -1,0 +1,1 @@
+"""The production entry points. They refuse to start without their settings."""

@@ -1,0 +1,38 @@
+"""The base class and the text types of all request and response bodies."""
+
+import re
+from typing import Annotated
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic.alias_generators import to_camel
+
+_UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
+_CONTROL_CHARACTERS = re.compile(r"[\x01-\x08\x0b-\x1f\x7f]")
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def _clean_text(value: object) -> str:
+    if not isinstance(value, str):
+        raise ValueError("Input should be a string")
+    if _UNSTORABLE_CHARACTERS.search(value):
+        raise ValueError("Text must not contain NUL or an unpaired surrogate")
+    return _CONTROL_CHARACTERS.sub("", value).strip()
+
+
+def _clean_line(value: object) -> str:
+    return " ".join(_clean_text(value).split())
+
+
+# Every string that a client sends has one of these types. Lengths count code points.
+MultilineText = Annotated[str, BeforeValidator(_clean_text)]
+SingleLineText = Annotated[str, BeforeValidator(_clean_line)]

@@ -1,0 +1,30 @@
+"""Configuration, read from environment variables with the upper-case field names."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import EmailStr, Field, PostgresDsn, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class DatabaseSettings(BaseSettings):
+    """All that migrations and server commands need."""
+
+    database_url: PostgresDsn
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    photo_directory: Path
+    support_email: EmailStr
+    hourly_code_quota_per_identifier: int = 5
+    hourly_code_quota_per_address: int = 100
+
+
+class SmtpSettings(BaseSettings):
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str

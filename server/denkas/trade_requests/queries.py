@@ -1,0 +1,77 @@
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from denkas.errors import ApiError, NotFoundError
+from denkas.items.access import get_visible_item
+from denkas.items.presenters import list_active_items
+from denkas.items.snapshots import present_snapshot
+from denkas.pagination import Page, fetch_page
+from denkas.runtime import Transaction
+from denkas.trade_requests.models import RequestState, TradeRequest
+from denkas.trade_requests.presenters import present_requests
+from denkas.trade_requests.rules import DECLINE_COOLDOWN, check_new_request
+from denkas.trade_requests.schemas import (
+    OfferOption,
+    RequestDirection,
+    TradeRequestResponse,
+    TradeRequestsQuery,
+)
+from denkas.users.models import User
+
+
+async def get_request(transaction: Transaction, user: User, request_id: UUID) -> TradeRequest:
+    """A request exists only for its sender and its recipient."""
+    request = await transaction.session.get(TradeRequest, request_id)
+    if request is None or user.id not in request.user_ids:
+        raise NotFoundError("Trade request", request_id)
+    return request
+
+
+async def list_requests(
+    transaction: Transaction, user: User, query: TradeRequestsQuery
+) -> Page[TradeRequestResponse]:
+    if query.direction == RequestDirection.SENT:
+        statement = select(TradeRequest).where(TradeRequest.from_user_id == user.id)
+    else:
+        statement = select(TradeRequest).where(
+            TradeRequest.to_user_id == user.id,
+            TradeRequest.is_pending_at(transaction.now),
+            ~TradeRequest.is_auction_offer,
+        )
+    requests, next_cursor = await fetch_page(
+        transaction.session, statement, query, TradeRequest.created_at
+    )
+    results = await present_requests(transaction, user.id, requests)
+    return Page(results=results, next_cursor=next_cursor)
+
+
+async def list_recent_requests(
+    transaction: Transaction, item_ids: Collection[UUID]
+) -> Sequence[TradeRequest]:
+    """List the requests of these items that can stand in the way of a new one."""
+    statement = select(TradeRequest).where(
+        TradeRequest.involves_items(item_ids),
+        (TradeRequest.state == RequestState.PENDING)
+        | (TradeRequest.closed_at > transaction.now - DECLINE_COOLDOWN),
+    )
+    return (await transaction.session.scalars(statement)).all()
+
+
+async def list_offer_options(
+    transaction: Transaction, user: User, target_item_id: UUID
+) -> Page[OfferOption]:
+    target = await get_visible_item(transaction, user, target_item_id)
+    own_items = await list_active_items(transaction, user)
+    earlier_requests = await list_recent_requests(transaction, [item.id for item in own_items])
+    options = []
+    for item in own_items:
+        refusal_code = None
+        try:
+            check_new_request(item, target, earlier_requests, transaction.now)
+        except ApiError as refusal:
+            refusal_code = refusal.code
+        summary = present_snapshot(item.id, item.take_snapshot())
+        options.append(OfferOption(item=summary, refusal_code=refusal_code))
+    return Page(results=options, next_cursor=None)

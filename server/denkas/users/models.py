@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum, auto
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from denkas.database import Record
+
+
+class Role(StrEnum):
+    TRADER = auto()
+    MODERATOR = auto()
+
+
+class UserStatus(StrEnum):
+    ACTIVE = auto()
+    SUSPENDED = auto()
+    DELETED = auto()
+
+
+class Language(StrEnum):
+    TR = auto()
+    EN = auto()
+
+
+class User(Record):
+    """An account. Profile fields are null before onboarding and after deletion."""
+
+    __tablename__ = "users"
+
+    identifier: Mapped[str | None] = mapped_column(unique=True)
+    display_name: Mapped[str | None]
+    city_code: Mapped[int | None]
+    district: Mapped[str | None]
+    is_minor: Mapped[bool] = mapped_column(default=False)
+    language: Mapped[Language] = mapped_column(default=Language.TR)
+    muted_notification_topics: Mapped[list[str]] = mapped_column(default=list)
+    rules_accepted_at: Mapped[datetime | None]
+
+    role: Mapped[Role] = mapped_column(default=Role.TRADER)
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    secure_trader: Mapped[bool] = mapped_column(default=False)
+    completed_trades: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def is_onboarded(self) -> bool:
+        return self.rules_accepted_at is not None

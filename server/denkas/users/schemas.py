@@ -1,0 +1,57 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, Strict, StrictBool
+
+from denkas.cities.schemas import CityCode
+from denkas.notifications.models import NotificationTopic
+from denkas.schemas import Schema, SingleLineText
+from denkas.users.models import Language, Role, UserStatus
+
+DisplayName = Annotated[SingleLineText, Field(min_length=2, max_length=30)]
+District = Annotated[SingleLineText, Field(min_length=1, max_length=40)]
+
+
+class UserSummary(Schema):
+    """What other users may see of a user."""
+
+    id: UUID
+    display_name: str | None = Field(description="Null for a deleted user.")
+    secure_trader: bool
+    completed_trades: int
+    rating_average: float | None
+    rating_count: int
+    is_deleted: bool
+
+
+class Me(UserSummary):
+    identifier: str
+    city_code: int | None
+    district: str | None
+    is_minor: bool
+    language: Language
+    muted_notification_topics: list[NotificationTopic]
+    is_onboarded: bool
+    role: Role
+    status: UserStatus
+    created_at: datetime
+
+
+class Onboarding(Schema):
+    display_name: DisplayName
+    city_code: Annotated[CityCode, Strict()]
+    district: District | None = None
+    is_minor: StrictBool
+    language: Language
+    accepts_rules: Literal[True]
+
+
+class ProfileUpdate(Schema):
+    """An absent or null field keeps its value, except that `cityCode` also sets `district`."""
+
+    display_name: DisplayName | None = None
+    city_code: Annotated[CityCode, Strict()] | None = None
+    district: District | None = None
+    language: Language | None = None
+    muted_notification_topics: set[NotificationTopic] | None = None

@@ -1,0 +1,1 @@
+"""Development entry points, fake senders and seed data. Production never imports them."""
