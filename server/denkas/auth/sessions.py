@@ -13,6 +13,7 @@ from denkas.errors import ApiError, ErrorCode
 from denkas.realtime.events import disconnect_room, get_session_room
 from denkas.runtime import Transaction
 from denkas.users.models import User
+from denkas.users.retained_identifiers import claim_identifier
 
 SESSION_IDLE_LIFETIME = timedelta(days=90)
 
@@ -25,6 +26,7 @@ async def start_session(transaction: Transaction, identifier: str) -> TokenPair:
         user = User(identifier=identifier, created_at=transaction.now)
         session.add(user)
         await session.flush()
+        await claim_identifier(transaction, user, identifier)
     sign_in_session = SignInSession(
         user_id=user.id,
         created_at=transaction.now,

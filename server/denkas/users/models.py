@@ -1,9 +1,11 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from denkas.database import Record
+from denkas.database import Base, Record
 
 
 class Role(StrEnum):
@@ -44,3 +46,15 @@ class User(Record):
     @property
     def is_onboarded(self) -> bool:
         return self.rules_accepted_at is not None
+
+
+class RetainedIdentifier(Base):
+    """The keyed hash of a deleted user's identifier, while moderation needs it."""
+
+    __tablename__ = "retained_identifiers"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    identifier_hash: Mapped[str] = mapped_column(index=True)
+    is_suspended: Mapped[bool]
+    # The newest account that was created with the same identifier.
+    successor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

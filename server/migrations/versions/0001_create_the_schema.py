@@ -208,6 +208,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("detached_at IS NOT NULL AND NOT in_match_snapshot"),
     )
     op.create_table(
+        "retained_identifiers",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column("is_suspended", sa.Boolean(), nullable=False),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["successor_id"], ["users.id"], name=op.f("fk_retained_identifiers_successor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_retained_identifiers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_retained_identifiers")),
+    )
+    op.create_index(
+        op.f("ix_retained_identifiers_identifier_hash"),
+        "retained_identifiers",
+        ["identifier_hash"],
+        unique=False,
+    )
+    op.create_table(
         "sign_in_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
