@@ -58,11 +58,16 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          query: queryArg.query,
           categoryId: queryArg.categoryId,
           cityCode: queryArg.cityCode,
+          district: queryArg.district,
           band: queryArg.band,
+          condition: queryArg.condition,
           mode: queryArg.mode,
           bandScope: queryArg.bandScope,
+          offeredItemId: queryArg.offeredItemId,
+          mutualFit: queryArg.mutualFit,
         },
       }),
     }),
@@ -292,11 +297,21 @@ export type ListItemsApiResponse = /** status 200 Successful Response */ PageIte
 export type ListItemsApiArg = {
   cursor?: string | null;
   limit?: number;
+  /** Prefixes of words in the title. */
+  query?: string | null;
   categoryId?: string | null;
   cityCode?: number | null;
+  district?: string | null;
   band?: number | null;
+  condition?: ItemCondition | null;
+  /** `auction` sorts by the end time instead of newest first. */
   mode?: ItemMode | null;
+  /** A viewer without active items has no range yet, and sees every band. */
   bandScope?: BandScope;
+  /** Only what this active item of the viewer can be offered for. */
+  offeredItemId?: string | null;
+  /** Only items that are a mutual fit. */
+  mutualFit?: boolean;
 };
 export type GetItemApiResponse = /** status 200 Successful Response */ ItemDetail;
 export type GetItemApiArg = {

@@ -4,9 +4,11 @@ from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from denkas.database import Record
+from denkas.items.search import build_title_prefixes
 
 
 class ItemState(StrEnum):
@@ -51,6 +53,27 @@ class ItemSnapshot(TypedDict):
     cover_key: str
 
 
+IS_ACTIVE = text("state = 'active'")
+IS_ACTIVE_AUCTION = text("state = 'active' AND mode = 'auction'")
+
+# A list reads one ordered index range per band. The columns after `id` do not narrow that range;
+# they reject an entry without a read of its table row.
+_FEED_KEY = ("band", "published_at", "id", "condition")
+_AUCTION_KEY = ("band", "auction_ends_at", "id", "condition")
+_FEED_INDEXES = {
+    "ix_items_feed": _FEED_KEY,
+    "ix_items_feed_category": ("category_id", *_FEED_KEY),
+    "ix_items_feed_city": ("city_code", *_FEED_KEY),
+    "ix_items_feed_city_category": ("city_code", "category_id", *_FEED_KEY),
+    "ix_items_feed_district": ("city_code", "district", *_FEED_KEY, "category_id"),
+}
+_AUCTION_INDEXES = {
+    "ix_items_auctions": _AUCTION_KEY,
+    "ix_items_auctions_category": ("category_id", *_AUCTION_KEY),
+    "ix_items_auctions_city": ("city_code", *_AUCTION_KEY, "category_id", "district"),
+}
+
+
 class Item(Record):
     __tablename__ = "items"
     __table_args__ = (
@@ -64,10 +87,22 @@ class Item(Record):
             "id",
             postgresql_where=text("state = 'pending_review'"),
         ),
+        *(Index(name, *key, postgresql_where=IS_ACTIVE) for name, key in _FEED_INDEXES.items()),
+        *(
+            Index(name, *key, postgresql_where=IS_ACTIVE_AUCTION)
+            for name, key in _AUCTION_INDEXES.items()
+        ),
+        Index(
+            "ix_items_title_prefixes",
+            "title_prefixes",
+            postgresql_using="gin",
+            postgresql_where=IS_ACTIVE,
+        ),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     title: Mapped[str]
+    title_prefixes: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     description: Mapped[str]
     category_id: Mapped[str] = mapped_column(ForeignKey("categories.id"))
     condition: Mapped[ItemCondition]
@@ -88,6 +123,11 @@ class Item(Record):
     relists_without_review: Mapped[bool] = mapped_column(default=False)
     reject_reason: Mapped[RejectReason | None]
     reject_note: Mapped[str | None]
+
+    @validates("title")
+    def _update_title_prefixes(self, _attribute_name: str, title: str) -> str:
+        self.title_prefixes = build_title_prefixes(title)
+        return title
 
     def take_snapshot(self) -> ItemSnapshot:
         return ItemSnapshot(

@@ -98,6 +98,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("title_prefixes", postgresql.TSVECTOR(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("category_id", sa.Text(), nullable=False),
         sa.Column(
@@ -177,6 +178,62 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_items_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
     )
+    op.create_index(
+        "ix_items_auctions",
+        "items",
+        ["band", "auction_ends_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active' AND mode = 'auction'"),
+    )
+    op.create_index(
+        "ix_items_auctions_category",
+        "items",
+        ["category_id", "band", "auction_ends_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active' AND mode = 'auction'"),
+    )
+    op.create_index(
+        "ix_items_auctions_city",
+        "items",
+        ["city_code", "band", "auction_ends_at", "id", "condition", "category_id", "district"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active' AND mode = 'auction'"),
+    )
+    op.create_index(
+        "ix_items_feed",
+        "items",
+        ["band", "published_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_items_feed_category",
+        "items",
+        ["category_id", "band", "published_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_items_feed_city",
+        "items",
+        ["city_code", "band", "published_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_items_feed_city_category",
+        "items",
+        ["city_code", "category_id", "band", "published_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_items_feed_district",
+        "items",
+        ["city_code", "district", "band", "published_at", "id", "condition", "category_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
     op.create_index("ix_items_owner", "items", ["owner_id", "created_at", "id"], unique=False)
     op.create_index(
         "ix_items_review_queue",
@@ -184,6 +241,14 @@ def upgrade() -> None:
         ["submitted_at", "id"],
         unique=False,
         postgresql_where=sa.text("state = 'pending_review'"),
+    )
+    op.create_index(
+        "ix_items_title_prefixes",
+        "items",
+        ["title_prefixes"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("state = 'active'"),
     )
     op.create_table(
         "photos",

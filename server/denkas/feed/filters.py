@@ -1,0 +1,36 @@
+"""Turns search filters into SQL conditions on items."""
+
+from collections.abc import Iterable
+
+from sqlalchemy import ColumnElement, bindparam, cast
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from denkas.feed.schemas import SearchFilters
+from denkas.items.models import Item
+from denkas.items.search import build_title_query
+
+_COLUMN_FILTER_NAMES = ("category_id", "city_code", "district", "band", "condition")
+
+TITLE_QUERY = cast(bindparam("title_query"), TSQUERY)
+MATCHES_TITLE = Item.title_prefixes.bool_op("@@")(TITLE_QUERY)
+
+
+def get_column_filters(filters: SearchFilters) -> dict[str, object]:
+    """Return the value of each filter that is set and compares the item column of its name."""
+    values = {name: getattr(filters, name) for name in _COLUMN_FILTER_NAMES}
+    return {name: value for name, value in values.items() if value is not None}
+
+
+def build_column_conditions(filter_names: Iterable[str]) -> list[ColumnElement[bool]]:
+    """Compare each named column with the bind parameter of the same name."""
+    return [getattr(Item, name) == bindparam(name) for name in filter_names]
+
+
+def build_search_conditions(filters: SearchFilters) -> list[ColumnElement[bool]]:
+    """Return the conditions of `filters` with their values bound. Visibility is not among them."""
+    values = get_column_filters(filters)
+    conditions = build_column_conditions(values)
+    if filters.query:
+        values["title_query"] = build_title_query(filters.query)
+        conditions.append(MATCHES_TITLE)
+    return [condition.unique_params(values) for condition in conditions]
