@@ -3,6 +3,7 @@ import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
 import { authSlice, signedOut } from './authSlice';
+import { homeFiltersSlice } from './homeFiltersSlice';
 import { networkSlice } from './networkSlice';
 import { persistedCacheReducer } from './persistedCache';
 import { settingsSlice } from './settingsSlice';
@@ -10,6 +11,7 @@ import { settingsSlice } from './settingsSlice';
 const combinedReducer = combineSlices(
   { api: persistedCacheReducer },
   authSlice,
+  homeFiltersSlice,
   networkSlice,
   settingsSlice,
 );
@@ -17,7 +19,7 @@ const combinedReducer = combineSlices(
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** Every other slice survives a restart. The API cache has its own storage key. */
-const UNPERSISTED_SLICES: (keyof RootState)[] = ['api', 'auth', 'network'];
+const UNPERSISTED_SLICES: (keyof RootState)[] = ['api', 'auth', 'homeFilters', 'network'];
 
 /** Resets every slice on sign-out, except the device's state. `clearSession` resets the API cache. */
 const resettingReducer: Reducer<RootState> = (state, action) => {
