@@ -81,6 +81,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.itemForm,
       }),
     }),
+    assessItemEdit: build.mutation<AssessItemEditApiResponse, AssessItemEditApiArg>({
+      query: (queryArg) => ({
+        url: `/items/${encodeURIComponent(String(queryArg.itemId))}/edit-impact`,
+        method: 'POST',
+        body: queryArg.itemForm,
+      }),
+    }),
     listOfferOptions: build.query<ListOfferOptionsApiResponse, ListOfferOptionsApiArg>({
       query: (queryArg) => ({
         url: `/items/${encodeURIComponent(String(queryArg.itemId))}/offer-options`,
@@ -171,6 +178,9 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdate }),
+    }),
+    countOwnItems: build.query<CountOwnItemsApiResponse, CountOwnItemsApiArg>({
+      query: () => ({ url: `/me/item-counts` }),
     }),
     listOwnItems: build.query<ListOwnItemsApiResponse, ListOwnItemsApiArg>({
       query: (queryArg) => ({
@@ -322,6 +332,11 @@ export type SaveItemApiArg = {
   itemId: string;
   itemForm: ItemForm;
 };
+export type AssessItemEditApiResponse = /** status 200 Successful Response */ EditImpact;
+export type AssessItemEditApiArg = {
+  itemId: string;
+  itemForm: ItemForm;
+};
 export type ListOfferOptionsApiResponse = /** status 200 Successful Response */ PageOfferOption;
 export type ListOfferOptionsApiArg = {
   itemId: string;
@@ -390,6 +405,8 @@ export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type CountOwnItemsApiResponse = /** status 200 Successful Response */ ItemCounts;
+export type CountOwnItemsApiArg = void;
 export type ListOwnItemsApiResponse = /** status 200 Successful Response */ PageItemCard;
 export type ListOwnItemsApiArg = {
   cursor?: string | null;
@@ -821,6 +838,11 @@ export type ItemForm = {
   title: string;
   wantedCategoryIds?: string[];
 };
+export type EditImpact = {
+  closedRequestCount: number;
+  /** An active item would go back to review. */
+  leavesFeed: boolean;
+};
 export type OfferOption = {
   item: ItemSummary;
   refusalCode: ErrorCode | null;
@@ -891,6 +913,15 @@ export type ProfileUpdate = {
   district?: string | null;
   language?: Language | null;
   mutedNotificationTopics?: NotificationTopic[] | null;
+};
+export type ItemCounts = {
+  active: number;
+  matched: number;
+  pendingReview: number;
+  rejected: number;
+  total: number;
+  traded: number;
+  withdrawn: number;
 };
 export type Onboarding = {
   acceptsRules: true;

@@ -78,5 +78,7 @@ async def relist_item(
         item.published_at = transaction.now
         await set_item_state(transaction, item, ItemState.ACTIVE)
     else:
+        # Approval then treats it as a new listing: first in the feed, with a full auction day.
+        item.published_at = None
         await submit_for_review(transaction, item)
     return item

@@ -1,9 +1,9 @@
-from sqlalchemy import select
+from sqlalchemy import func, select
 
-from denkas.items.models import Item
+from denkas.items.models import Item, ItemState
 from denkas.items.presenters import present_cards
 from denkas.items.schemas import ItemCard
-from denkas.listings.schemas import OwnItemsQuery
+from denkas.listings.schemas import ItemCounts, OwnItemsQuery
 from denkas.pagination import Page, fetch_page
 from denkas.runtime import Transaction
 from denkas.users.models import User
@@ -17,3 +17,11 @@ async def list_own_items(
         statement = statement.where(Item.state == query.state)
     items, next_cursor = await fetch_page(transaction.session, statement, query, Item.created_at)
     return Page(results=await present_cards(transaction, owner, items), next_cursor=next_cursor)
+
+
+async def count_own_items(transaction: Transaction, owner: User) -> ItemCounts:
+    statement = select(
+        func.count().label("total"),
+        *(func.count().filter(Item.state == state).label(state.value) for state in ItemState),
+    ).where(Item.owner_id == owner.id)
+    return ItemCounts.model_validate((await transaction.session.execute(statement)).one())

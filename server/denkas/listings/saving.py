@@ -7,22 +7,19 @@ from sqlalchemy import exists, select
 from denkas.categories.service import check_categories_active
 from denkas.errors import ApiError, ErrorCode, NotFoundError
 from denkas.items.access import lock_items
-from denkas.items.deadlines import check_auction_end
+from denkas.items.deadlines import check_auction_end, has_auction_ended
 from denkas.items.models import Item, ItemState
 from denkas.items.state import set_item_state
+from denkas.listings.edit_impact import OFFERED_FIELDS, find_changed_fields, is_review_required
 from denkas.listings.lifecycle import check_editable, check_review_limit, submit_for_review
 from denkas.listings.schemas import ItemForm
 from denkas.photos.service import attach_photos
 from denkas.runtime import Transaction
-from denkas.safety.signals import detect_safety_signal
 from denkas.trade_requests.closing import close_item_requests, close_mismatched_requests
 from denkas.trade_requests.models import CloseReason, TradeRequest
 from denkas.users.access import lock_users
 from denkas.users.models import User
 
-# A change to one of these makes the item something other than what was offered.
-_OFFERED_FIELDS = {"photo_keys", "title", "description", "condition", "category_id", "band"}
-_TEXT_FIELDS = {"title", "description"}
 _AUCTION_FIELDS = {"mode", "auction_ends_at"}
 
 
@@ -62,7 +59,7 @@ async def _create_item(
 
 async def _edit_item(transaction: Transaction, item: Item, form: ItemForm) -> None:
     check_editable(item)
-    changed_fields = {name for name, value in form if getattr(item, name) != value}
+    changed_fields = find_changed_fields(item, form)
     if not changed_fields and item.state != ItemState.REJECTED:
         return
     await _check_edit(transaction, item, form, changed_fields)
@@ -70,12 +67,12 @@ async def _edit_item(transaction: Transaction, item: Item, form: ItemForm) -> No
     for name, value in form:
         setattr(item, name, value)
     await attach_photos(transaction, item)
-    if changed_fields & _OFFERED_FIELDS:
+    if changed_fields & OFFERED_FIELDS:
         await close_item_requests(transaction, item, CloseReason.ITEM_CHANGED)
     elif "wanted_category_ids" in changed_fields:
         await close_mismatched_requests(transaction, item)
 
-    needs_review = _needs_review(item, changed_fields)
+    needs_review = is_review_required(form, changed_fields)
     if needs_review:
         item.relists_without_review = False
     if item.state == ItemState.REJECTED or (needs_review and item.state == ItemState.ACTIVE):
@@ -90,7 +87,10 @@ async def _check_edit(
     old_category_ids = {item.category_id, *item.wanted_category_ids}
     new_category_ids = {form.category_id, *form.wanted_category_ids} - old_category_ids
     await check_categories_active(transaction, new_category_ids)
-    if not changed_fields & _AUCTION_FIELDS:
+    resubmits_ended_auction = item.state == ItemState.REJECTED and has_auction_ended(
+        item, transaction.now
+    )
+    if not changed_fields & _AUCTION_FIELDS and not resubmits_ended_auction:
         return
     has_offer = exists().where(
         TradeRequest.target_item_id == item.id, TradeRequest.is_pending_at(transaction.now)
@@ -102,8 +102,3 @@ async def _check_edit(
         )
     if form.auction_ends_at is not None:
         check_auction_end(form.auction_ends_at, transaction.now)
-
-
-def _needs_review(item: Item, changed_fields: set[str]) -> bool:
-    changed_texts = [getattr(item, name) for name in changed_fields & _TEXT_FIELDS]
-    return "photo_keys" in changed_fields or any(map(detect_safety_signal, changed_texts))

@@ -44,3 +44,22 @@ class Relisting(Schema):
 
 class OwnItemsQuery(PageQuery):
     state: ItemState | None = None
+
+
+class ItemCounts(Schema):
+    """Every field but `total` has the name of the `ItemState` that it counts."""
+
+    total: int
+    pending_review: int
+    active: int
+    rejected: int
+    matched: int
+    traded: int
+    withdrawn: int
+
+
+class EditImpact(Schema):
+    """What saving a form would do besides changing the item's fields."""
+
+    closed_request_count: int
+    leaves_feed: bool = Field(description="An active item would go back to review.")

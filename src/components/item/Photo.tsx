@@ -10,6 +10,8 @@ import { joinClassNames } from '@/utils/classNames';
 interface PhotoProps {
   /** A server path, or the URI of a local file. `null` shows a placeholder icon. */
   url: string | null | undefined;
+  /** A smaller copy, shown while `url` loads. */
+  placeholderUrl?: string | null;
   /** Makes a rounded square. Otherwise `className` gives the size and radius. */
   size?: number;
   round?: boolean;
@@ -23,6 +25,7 @@ interface PhotoProps {
 
 export function Photo({
   url,
+  placeholderUrl,
   size,
   round = false,
   label,
@@ -45,6 +48,8 @@ export function Photo({
       {url ? (
         <Image
           source={{ uri: resolveServerUrl(url) }}
+          placeholder={placeholderUrl ? { uri: resolveServerUrl(placeholderUrl) } : null}
+          placeholderContentFit={contentFit}
           recyclingKey={url}
           contentFit={contentFit}
           transition={isMotionReduced ? 0 : 180}

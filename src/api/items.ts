@@ -1,0 +1,72 @@
+import type { AppThunk } from '@/store/types';
+
+import { generatedApi, type ItemDetail, type UploadedPhotos } from './generated';
+
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+interface PhotoUploadArg {
+  itemId: string;
+  form: FormData;
+  /** Receives the sent fraction, from 0 to 1. */
+  onProgress: (progress: number) => void;
+}
+
+interface ItemMutationLifecycle {
+  dispatch: (thunk: AppThunk) => void;
+  queryFulfilled: Promise<{ data: ItemDetail }>;
+}
+
+/** The options of a mutation that responds with the user's own changed item. */
+const ownItemMutation = {
+  invalidatesTags: ['OwnItems', 'Feed', 'TradeRequests'] as const,
+  onQueryStarted: (_arg: unknown, { dispatch, queryFulfilled }: ItemMutationLifecycle) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(cacheItem(data)),
+      // The caller receives the same error from `unwrap`.
+      () => undefined,
+    ),
+};
+
+export const itemsApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getItem: { providesTags: (_item, _error, { itemId }) => [{ type: 'Item', id: itemId }] },
+      countOwnItems: { providesTags: ['OwnItems'] },
+      saveItem: ownItemMutation,
+      withdrawItem: ownItemMutation,
+      relistItem: ownItemMutation,
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      // The generated `uploadPhotos` sends JSON and reports no progress.
+      uploadPhotoForm: build.mutation<UploadedPhotos, PhotoUploadArg>({
+        query: ({ itemId, form, onProgress }) => ({
+          url: `/items/${itemId}/photos`,
+          method: 'POST',
+          body: form,
+          timeout: UPLOAD_TIMEOUT_MS,
+          onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+        }),
+      }),
+    }),
+  });
+
+export function cacheItem(item: ItemDetail): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      generatedApi.util.upsertQueryEntries([
+        { endpointName: 'getItem', arg: { itemId: item.id }, value: item },
+      ]),
+    );
+  };
+}
+
+export const {
+  useAssessItemEditMutation,
+  useCountOwnItemsQuery,
+  useGetItemQuery,
+  useRelistItemMutation,
+  useSaveItemMutation,
+  useWithdrawItemMutation,
+} = itemsApi;

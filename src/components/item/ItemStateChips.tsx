@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ItemCounts, ItemState } from '@/api/generated';
+import { useCountOwnItemsQuery } from '@/api/items';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { joinDetails } from '@/utils/text';
+
+const STATES: readonly ItemState[] = [
+  'active',
+  'pending_review',
+  'rejected',
+  'matched',
+  'traded',
+  'withdrawn',
+];
+
+/** Returns the total if `state` is undefined. */
+export function getItemCount(counts: ItemCounts, state: ItemState | undefined): number {
+  return counts[state === 'pending_review' ? 'pendingReview' : (state ?? 'total')];
+}
+
+interface ItemStateChipsProps {
+  value: ItemState | undefined;
+  onChange: (state: ItemState | undefined) => void;
+}
+
+/** One chip per state in which the user has items. The parent has 16-point gutters. */
+export function ItemStateChips({ value, onChange }: ItemStateChipsProps) {
+  const { t } = useTranslation();
+  const { data: counts } = useCountOwnItemsQuery();
+  if (!counts?.total) {
+    return null;
+  }
+  const states = STATES.filter((state) => state === value || getItemCount(counts, state) > 0);
+
+  return (
+    <ChipRow className="-mx-4 -my-1">
+      {[undefined, ...states].map((state) => (
+        <Chip
+          key={state ?? 'all'}
+          label={joinDetails(
+            t(state ? `common.itemState.${state}` : 'common.all'),
+            String(getItemCount(counts, state)),
+          )}
+          selected={state === value}
+          onPress={() => onChange(state)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

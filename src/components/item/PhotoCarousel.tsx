@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
+
+import type { PhotoUrls } from '@/api/generated';
+import { Pill } from '@/components/ui/Pill';
+
+import { Photo } from './Photo';
+
+interface PhotoCarouselProps {
+  photos: Pick<PhotoUrls, 'thumbnailUrl' | 'fullUrl'>[];
+  height: number;
+  /** The distance from the bottom edge to the counter. */
+  counterOffset?: number;
+}
+
+/** Leaves vertical drags to the enclosing scroll view. */
+function configurePanGesture(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-10, 10]).failOffsetY([-12, 12]);
+}
+
+/** An item's photos, at the width of the parent. A tap opens the full-screen viewer. */
+export function PhotoCarousel({ photos, height, counterOffset = 12 }: PhotoCarouselProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const urls = photos.map(({ fullUrl }) => fullUrl);
+
+  return (
+    <View className="bg-fill">
+      <Carousel
+        data={photos}
+        loop={false}
+        scrollEnabled={photos.length > 1}
+        style={{ width: '100%', height }}
+        onConfigurePanGesture={configurePanGesture}
+        onSnapToItem={setCurrentIndex}
+        renderItem={({ item, index }) => (
+          <Pressable
+            role="button"
+            aria-label={t('item.photos.open', { position: index + 1, total: photos.length })}
+            onPress={() => navigation.navigate('PhotoViewer', { urls, index })}
+            className="flex-1"
+          >
+            <Photo url={item.fullUrl} placeholderUrl={item.thumbnailUrl} className="flex-1" />
+          </Pressable>
+        )}
+      />
+      {photos.length > 1 && (
+        <View className="absolute right-4" style={{ bottom: counterOffset, pointerEvents: 'none' }}>
+          <Pill
+            tone="scrim"
+            label={`${Math.min(currentIndex + 1, photos.length)} / ${photos.length}`}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
