@@ -64,5 +64,7 @@ module.exports = defineConfig([
   // Playwright's fixtures call a function named `use` and need a destructured first parameter.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Node evaluates this file, so Metro's rules for inlining variables do not apply.
+  { files: ['app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   prettierConfig,
 ]);

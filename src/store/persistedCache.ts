@@ -53,6 +53,7 @@ export const persistedCacheReducer = persistReducer(
     whitelist: ['queries', 'provided'],
     transforms: [createTransform(selectPersistedQueries, null, { whitelist: ['queries'] })],
     throttle: WRITE_INTERVAL_MS,
+    timeout: 0,
     // RTK Query merges the stored entries itself, through `extractRehydrationInfo`.
     stateReconciler: false,
   },

@@ -31,6 +31,7 @@ const resettingReducer: Reducer<RootState> = (state, action) => {
 };
 
 export const rootReducer = persistReducer(
-  { key: 'root', storage: AsyncStorage, blacklist: UNPERSISTED_SLICES },
+  // After a read timeout, redux-persist would overwrite the stored slices with initial state.
+  { key: 'root', storage: AsyncStorage, blacklist: UNPERSISTED_SLICES, timeout: 0 },
   resettingReducer,
 );

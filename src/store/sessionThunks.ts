@@ -32,7 +32,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if ((await AsyncStorage.getItem(HAS_SIGNED_IN_KEY)) !== null) {
       await session.loadTokens().catch(adapters.reportError);
     }
-    await dispatch(session.getTokens() ? startSession() : clearSession());
+    if (session.getTokens()) {
+      dispatch(startSession());
+    } else {
+      await dispatch(clearSession());
+    }
   };
 }
 
