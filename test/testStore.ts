@@ -1,3 +1,4 @@
+import { cleanup as unmountComponents } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { persistStore } from 'redux-persist';
 
@@ -42,6 +43,7 @@ export function createFakeAdapters(initialTokens: Tokens | null = null): Adapter
 const cleanups: (() => Promise<void>)[] = [];
 
 afterEach(async () => {
+  unmountComponents();
   await Promise.all(cleanups.splice(0).map((cleanUp) => cleanUp()));
 });
 
