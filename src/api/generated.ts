@@ -28,6 +28,27 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.codeVerification,
       }),
     }),
+    listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'PUT',
+      }),
+    }),
     listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
       query: () => ({ url: `/categories` }),
     }),
@@ -42,6 +63,9 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
       query: () => ({ url: `/cities` }),
+    }),
+    fileComplaint: build.mutation<FileComplaintApiResponse, FileComplaintApiArg>({
+      query: (queryArg) => ({ url: `/complaints`, method: 'POST', body: queryArg.newComplaint }),
     }),
     registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
       query: (queryArg) => ({ url: `/devices`, method: 'POST', body: queryArg.deviceRegistration }),
@@ -142,6 +166,13 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    proposeMeeting: build.mutation<ProposeMeetingApiResponse, ProposeMeetingApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/meetings`,
+        method: 'POST',
+        body: queryArg.newMeeting,
+      }),
+    }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
       query: (queryArg) => ({
         url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/messages`,
@@ -194,6 +225,28 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     completeOnboarding: build.mutation<CompleteOnboardingApiResponse, CompleteOnboardingApiArg>({
       query: (queryArg) => ({ url: `/me/onboarding`, method: 'POST', body: queryArg.onboarding }),
+    }),
+    listUpcomingMeetings: build.query<ListUpcomingMeetingsApiResponse, ListUpcomingMeetingsApiArg>({
+      query: () => ({ url: `/me/upcoming-meetings` }),
+    }),
+    checkMeetingPlace: build.mutation<CheckMeetingPlaceApiResponse, CheckMeetingPlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/meeting-place-checks`,
+        method: 'POST',
+        body: queryArg.placeQuery,
+      }),
+    }),
+    acceptMeeting: build.mutation<AcceptMeetingApiResponse, AcceptMeetingApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}/accept`,
+        method: 'POST',
+      }),
+    }),
+    cancelMeeting: build.mutation<CancelMeetingApiResponse, CancelMeetingApiArg>({
+      query: (queryArg) => ({
+        url: `/meetings/${encodeURIComponent(String(queryArg.meetingId))}/cancellation`,
+        method: 'POST',
+      }),
     }),
     approveItem: build.mutation<ApproveItemApiResponse, ApproveItemApiArg>({
       query: (queryArg) => ({
@@ -286,6 +339,19 @@ export type VerifyCodeApiResponse = /** status 200 Successful Response */ TokenP
 export type VerifyCodeApiArg = {
   codeVerification: CodeVerification;
 };
+export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ PageBlockedUser;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
 export type ListCategoriesApiResponse = /** status 200 Successful Response */ PageCategoryResponse;
 export type ListCategoriesApiArg = void;
 export type ListChatsApiResponse = /** status 200 Successful Response */ PageChat;
@@ -295,6 +361,10 @@ export type ListChatsApiArg = {
 };
 export type ListCitiesApiResponse = /** status 200 Successful Response */ PageCity;
 export type ListCitiesApiArg = void;
+export type FileComplaintApiResponse = /** status 200 Successful Response */ ComplaintReceipt;
+export type FileComplaintApiArg = {
+  newComplaint: NewComplaint;
+};
 export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
   deviceRegistration: DeviceRegistration;
@@ -377,6 +447,11 @@ export type MarkCompletedApiResponse = /** status 200 Successful Response */ Mat
 export type MarkCompletedApiArg = {
   matchId: string;
 };
+export type ProposeMeetingApiResponse = /** status 200 Successful Response */ MeetingResponse;
+export type ProposeMeetingApiArg = {
+  matchId: string;
+  newMeeting: NewMeeting;
+};
 export type ListMessagesApiResponse = /** status 200 Successful Response */ PageMessageResponse;
 export type ListMessagesApiArg = {
   matchId: string;
@@ -416,6 +491,21 @@ export type ListOwnItemsApiArg = {
 export type CompleteOnboardingApiResponse = /** status 200 Successful Response */ Me;
 export type CompleteOnboardingApiArg = {
   onboarding: Onboarding;
+};
+export type ListUpcomingMeetingsApiResponse =
+  /** status 200 Successful Response */ PageMatchResponse;
+export type ListUpcomingMeetingsApiArg = void;
+export type CheckMeetingPlaceApiResponse = /** status 200 Successful Response */ PlaceCheck;
+export type CheckMeetingPlaceApiArg = {
+  placeQuery: PlaceQuery;
+};
+export type AcceptMeetingApiResponse = /** status 200 Successful Response */ MeetingResponse;
+export type AcceptMeetingApiArg = {
+  meetingId: string;
+};
+export type CancelMeetingApiResponse = /** status 200 Successful Response */ MeetingResponse;
+export type CancelMeetingApiArg = {
+  meetingId: string;
 };
 export type ApproveItemApiResponse = /** status 200 Successful Response */ ItemDetail;
 export type ApproveItemApiArg = {
@@ -562,6 +652,24 @@ export type CodeVerification = {
   code: string;
   identifier: string;
 };
+export type UserSummary = {
+  completedTrades: number;
+  /** Null for a deleted user. */
+  displayName: string | null;
+  id: string;
+  isDeleted: boolean;
+  ratingAverage: number | null;
+  ratingCount: number;
+  secureTrader: boolean;
+};
+export type BlockedUser = {
+  blockedAt: string;
+  user: UserSummary;
+};
+export type PageBlockedUser = {
+  nextCursor: string | null;
+  results: BlockedUser[];
+};
 export type CategoryResponse = {
   active: boolean;
   /** An Ionicons glyph name. */
@@ -587,6 +695,8 @@ export type CompletionMarked = {
 export type MeetingState = 'proposed' | 'accepted' | 'countered' | 'cancelled';
 export type MeetingResponse = {
   id: string;
+  /** The name suggests a home or an isolated place. */
+  isPrivatePlace: boolean;
   lat: number | null;
   lng: number | null;
   matchId: string;
@@ -677,16 +787,6 @@ export type ItemSummary = {
   thumbnailUrl: string | null;
   title: string;
 };
-export type UserSummary = {
-  completedTrades: number;
-  /** Null for a deleted user. */
-  displayName: string | null;
-  id: string;
-  isDeleted: boolean;
-  ratingAverage: number | null;
-  ratingCount: number;
-  secureTrader: boolean;
-};
 export type MatchSideResponse = {
   agreed: boolean;
   completed: boolean;
@@ -738,6 +838,21 @@ export type City = {
 export type PageCity = {
   nextCursor: string | null;
   results: City[];
+};
+export type ComplaintState = 'open' | 'resolved';
+export type ComplaintReceipt = {
+  id: string;
+  state: ComplaintState;
+};
+export type ComplaintReason = 'fake' | 'abusive' | 'no_show' | 'scam' | 'other';
+export type NewComplaint = {
+  itemId?: string | null;
+  matchId?: string | null;
+  ratingId?: string | null;
+  reason: ComplaintReason;
+  targetUserId: string;
+  text?: string;
+  tradeRequestId?: string | null;
 };
 export type DevicePlatform = 'ios' | 'android';
 export type DeviceRegistration = {
@@ -869,6 +984,13 @@ export type Cancellation = {
   reason: CancelReason;
   withdrawOwnItem?: boolean;
 };
+export type NewMeeting = {
+  lat?: number | null;
+  lng?: number | null;
+  placeName: string;
+  /** In the future, and at most 60 days ahead. */
+  startsAt: string;
+};
 export type PageMessageResponse = {
   nextCursor: string | null;
   results: MessageResponse[];
@@ -930,6 +1052,16 @@ export type Onboarding = {
   district?: string | null;
   isMinor: boolean;
   language: Language;
+};
+export type PageMatchResponse = {
+  nextCursor: string | null;
+  results: MatchResponse[];
+};
+export type PlaceCheck = {
+  isPrivatePlace: boolean;
+};
+export type PlaceQuery = {
+  placeName: string;
 };
 export type ItemApproval = {
   revision: number;

@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from denkas.database import Record
+from denkas.safety import places
 
 
 class MeetingState(StrEnum):
@@ -39,3 +40,7 @@ class MeetingProposal(Record):
     lng: Mapped[float | None]
     starts_at: Mapped[datetime]
     state: Mapped[MeetingState] = mapped_column(default=MeetingState.PROPOSED)
+
+    @property
+    def is_private_place(self) -> bool:
+        return places.is_private_place(self.place_name)
