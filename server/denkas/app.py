@@ -6,9 +6,12 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 from typing import Any
 
+from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
+from starlette.types import ASGIApp
 
+from denkas.http.body_limit import BodyLimitErrorMiddleware
 from denkas.http.error_handlers import ErrorResponse, add_error_handlers
 from denkas.routes import ROUTERS
 from denkas.runtime import Runtime
@@ -17,6 +20,12 @@ from denkas.sockets.schemas import SocketEvents
 from denkas.sockets.server import SocketServer
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+
+
+class _HttpApp(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        """Wrap FastAPI's own 413 and 500 responses too, which `add_middleware` cannot."""
+        return CorrelationIdMiddleware(BodyLimitErrorMiddleware(super().build_middleware_stack()))
 
 
 def create_app(runtime: Runtime) -> FastAPI:
@@ -38,7 +47,7 @@ def build_openapi_document() -> dict[str, Any]:
 
 
 def _create_http_app() -> FastAPI:
-    app = FastAPI(
+    app = _HttpApp(
         title="Denkas API",
         version=version("denkas"),
         openapi_url=None,

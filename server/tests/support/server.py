@@ -40,11 +40,12 @@ class ApiServer:
 
     @contextmanager
     def run(self):
-        config = uvicorn.Config(self.app, log_config=None, access_log=False, timeout_keep_alive=600)
+        config = uvicorn.Config(self.app, log_config=None, timeout_keep_alive=600)
         server = uvicorn.Server(config)
         thread = threading.Thread(target=server.run, args=([self._socket],), daemon=True)
         thread.start()
         wait_until(lambda: server.started)
+        self.wait_for_listener()
         yield self
         self.http.close()
         server.should_exit = True
@@ -73,6 +74,14 @@ class ApiServer:
         with self._connect() as connection:
             cursor = connection.execute(statement, parameters)
             return cursor.fetchall() if cursor.description else None
+
+    def wait_for_listener(self):
+        wait_until(
+            lambda: self.execute_sql(
+                "SELECT pid FROM pg_stat_activity"
+                " WHERE datname = current_database() AND state = 'idle' AND query LIKE 'LISTEN%'"
+            )
+        )
 
     def run_job(self, job):
         engine = create_unpooled_engine(self.runtime.settings.database_url)
