@@ -1,3 +1,97 @@
 import type { chat as english } from '../en/chat';
 
-export const chat: typeof english = {};
+export const chat: typeof english = {
+  title: 'Sohbet',
+  openProfile: '{{name}}, profili aç',
+  safetyGuide: 'Güvenlik rehberi',
+  steps: { prices: 'Fiyatlar', agreed: 'Anlaşma', meeting: 'Buluşma', done: 'Bitti' },
+  menu: {
+    viewItem: 'Onun ilanını gör',
+    complain: 'Şikâyet et',
+    block: 'Engelle',
+    cancelTrade: 'Takası iptal et',
+  },
+  composer: {
+    placeholder: 'Mesaj yaz',
+    send: 'Gönder',
+  },
+  readOnly: {
+    cancelled: 'Takas iptal edildiği için sohbet kapandı.',
+    deleted: 'Bu hesap silindiği için sohbet kapandı.',
+    other: 'Bu sohbet yeni mesajlara kapalı.',
+  },
+  empty: {
+    title: 'Eşleştiniz',
+    message: 'Önce bir selam ver. Sonra herkes kendi eşyasının fiyatını girsin.',
+  },
+  you: 'Sen',
+  newMessages: 'Yeni mesajlar',
+  jumpToLatest: 'Son mesaja git',
+  olderFailed: 'Önceki mesajları yükleyemedik.',
+  copy: 'Kopyala',
+  copied: 'Mesaj kopyalandı',
+  status: {
+    sending: 'Gönderiliyor',
+    waiting: 'Bağlanınca gönderilecek',
+    sent: 'Gönderildi',
+    read: 'Okundu',
+    failed: 'Gönderilemedi.',
+  },
+  events: {
+    own: {
+      priceEntered: 'Fiyatını girdin: {{price}}',
+      priceChanged: 'Fiyatını değiştirdin: {{previousPrice}} → {{price}}',
+      agreed: 'Bu fiyatları onayladın',
+      agreementUndone: 'Onayını geri aldın',
+      completionMarked: 'Takası tamamlandı olarak işaretledin',
+      cancelled: 'Takası iptal ettin: {{reason}}',
+    },
+    other: {
+      priceEntered: '{{name}} fiyatını girdi: {{price}}',
+      priceChanged: '{{name}} fiyatını değiştirdi: {{previousPrice}} → {{price}}',
+      agreed: '{{name}} bu fiyatları onayladı',
+      agreementUndone: '{{name}} onayını geri aldı',
+      completionMarked: '{{name}} takası tamamlandı olarak işaretledi',
+      cancelled: '{{name}} takası iptal etti: {{reason}}',
+    },
+    meeting: {
+      proposed: 'Buluşma önerildi: {{details}}',
+      accepted: 'Buluşma kesinleşti: {{details}}',
+      countered: 'Buluşma önerisi değişti: {{details}}',
+      cancelled: 'Buluşma iptal edildi: {{details}}',
+    },
+  },
+  meeting: {
+    suggest: 'Buluşma öner',
+    open: 'Buluşman',
+    change: 'Başka öner',
+  },
+  completion: {
+    mark: 'Takası tamamla',
+    title: 'Eşyaları takas ettiniz mi?',
+    message: 'Eşyayı teslim aldıysan ve varsa fark ödendiyse takası tamamla. Bu işlem geri alınamaz.',
+    partnerPending: '{{name}} onayladığında takas tamamlanır.',
+    partnerMarked: '{{name}} onayladı. Sen de onaylayınca takas tamamlanır.',
+    confirm: 'Evet, takas ettik',
+    notYet: 'Henüz değil',
+    waiting: 'Onayı bekleniyor: {{name}}',
+    completed: 'Takas tamamlandı',
+    celebration: 'Yeni eşyanı güle güle kullan!',
+  },
+  cancellation: {
+    title: 'Takas iptal edilsin mi?',
+    subtitle: 'Sohbet kapanır, iki ilan da yeniden yayına girer. {{name}} seçtiğin nedeni görür.',
+    withdrawItem: 'İlanımı da yayından kaldır',
+    submit: 'Takası iptal et',
+    cancelled: 'Takas iptal edildi',
+    reasons: {
+      no_longer_interested: 'Artık ilgilenmiyorum',
+      no_price_agreement: 'Fiyatta anlaşamadık',
+      item_not_as_described: 'Eşya anlatıldığı gibi değil',
+      item_unavailable: 'Eşya artık elimde değil',
+      could_not_meet: 'Buluşamadık',
+      other: 'Başka bir neden',
+    },
+  },
+  needsConnection: 'Bunun için bağlantı gerekli. Bağlanınca yeniden dene.',
+};

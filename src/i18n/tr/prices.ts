@@ -1,3 +1,61 @@
 import type { prices as english } from '../en/prices';
 
-export const prices: typeof english = {};
+export const prices: typeof english = {
+  own: 'Senin fiyatın',
+  partner: 'Onun fiyatı',
+  edit: 'Fiyatını düzenle',
+  enter: 'Fiyat gir',
+  status: {
+    agreed: 'Onaylandı',
+    waitingForOwn: 'Onayın bekleniyor',
+    waitingForPartner: 'Henüz onaylamadı',
+    missing: 'Henüz fiyat yok',
+  },
+  summary: {
+    ownMissing: 'Eşyan kaç lira eder?',
+    partnerMissing: 'Onun fiyatı bekleniyor',
+    missingDetail: 'Farkı biz hesaplarız',
+    frozen: 'Fiyatlar değiştirilemez',
+    cash: 'Buluşmada, nakit olarak',
+    noCash: 'Kimse para ödemeyecek',
+    offline: 'Onay için bağlantı gerekli',
+  },
+  showPanel: 'Fiyatları göster',
+  outOfBand: {
+    own: 'Fiyatın, ilanındaki aralığın dışında: {{range}}.',
+    partner: 'Onun fiyatı, ilanındaki aralığın dışında: {{range}}.',
+  },
+  sheet: {
+    range: 'İlandaki aralık: {{range}}',
+    save: 'Fiyatı kaydet',
+    partnerPrice: 'Onun fiyatı {{price}}',
+    partnerMissing: 'O da fiyatını girince farkı göreceksin.',
+    resetsAgreement: 'Yeni bir fiyat, ikinizin de onayını sıfırlar.',
+  },
+  errors: {
+    empty: 'Bir fiyat gir.',
+    malformed: 'Fiyatı rakamla yaz, örneğin 1.200.',
+    fractional: 'Kuruş olmadan, tam lira olarak yaz.',
+    too_low: 'Fiyat en az 1 TL olmalı.',
+    too_high: 'Fiyat en fazla 10.000.000 TL olabilir.',
+  },
+  agreement: {
+    agree: 'Anlaştık',
+    undo: 'Geri al',
+    title: 'Bu fiyatları onaylıyor musun?',
+    notYet: 'Henüz değil',
+    locks: '{{name}} onayladı. Sen de onaylayınca fiyatlar kesinleşir.',
+    waits: '{{name}} onayladığında fiyatlar kesinleşir. O zamana kadar geri alabilirsin.',
+    changedTitle: 'Fiyatlar az önce değişti.',
+    changedMessage: 'Onaylamadan önce yeni tutarlara bak.',
+    acknowledge: 'Yeni fiyatları gördüm',
+  },
+  locked: {
+    title: 'Fiyatlar kesinleşti',
+    show: 'Kesinleşen fiyatları göster',
+    ownItem: 'Vereceğin',
+    partnerItem: 'Alacağın',
+    cash: 'Buluşmada nakit',
+    record: 'Denkas bu kaydı saklar, takasın tarafı değildir.',
+  },
+};

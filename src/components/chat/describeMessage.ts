@@ -1,0 +1,50 @@
+import type { MessageResponse } from '@/api/generated';
+import { i18n, type Language } from '@/i18n';
+import { formatClockTime, formatWeekdayDate } from '@/utils/dates';
+import { formatMoney, formatNumber } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+/**
+ * Returns the text of a typed message, or one sentence for a trade event.
+ * `senderName` is null when the viewer sent `message`.
+ */
+export function describeMessage(
+  { body, data }: Pick<MessageResponse, 'body' | 'data'>,
+  senderName: string | null,
+  language: Language,
+): string {
+  const t = i18n.getFixedT(language);
+  const prefix = senderName === null ? 'chat.events.own' : 'chat.events.other';
+  const name = senderName ?? '';
+
+  switch (data?.type) {
+    case undefined:
+      return body;
+    case 'price_changed': {
+      const price = formatMoney(data.price, language);
+      if (data.previousPrice === null) {
+        return t(`${prefix}.priceEntered`, { name, price });
+      }
+      const previousPrice = formatNumber(data.previousPrice, language);
+      return t(`${prefix}.priceChanged`, { name, price, previousPrice });
+    }
+    case 'agreement_changed':
+      return t(`${prefix}.${data.agreed ? 'agreed' : 'agreementUndone'}`, { name });
+    case 'prices_locked':
+      return t('prices.locked.title');
+    case 'meeting_changed': {
+      const { state, startsAt, placeName } = data.meeting;
+      const time = `${formatWeekdayDate(startsAt, language)} ${formatClockTime(startsAt)}`;
+      return t(`chat.events.meeting.${state}`, { details: joinDetails(time, placeName) });
+    }
+    case 'completion_marked':
+      return data.tradeCompleted
+        ? t('chat.completion.completed')
+        : t(`${prefix}.completionMarked`, { name });
+    case 'trade_cancelled':
+      return t(`${prefix}.cancelled`, {
+        name,
+        reason: t(`chat.cancellation.reasons.${data.reason}`),
+      });
+  }
+}
