@@ -2,6 +2,7 @@ import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
 import { generatedApi, type SocketEvents } from './generated';
+import { cacheMatch } from './matches';
 import { TAG_TYPES } from './tags';
 
 type EventPayloads = SocketEvents & { resync: unknown };
@@ -16,7 +17,8 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
   },
 
   'match:update': (match) => (dispatch) => {
-    dispatch(invalidateTags(['Matches', { type: 'Match', id: match.id }]));
+    dispatch(cacheMatch(match));
+    dispatch(invalidateTags(['Matches']));
   },
 
   'meeting:update':
@@ -48,7 +50,10 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
   },
 
   resync: () => (dispatch) => {
-    dispatch(invalidateTags([...TAG_TYPES]));
+    // Invalidation would delete the offline copy of each closed chat's match.
+    dispatch(invalidateTags(TAG_TYPES.filter((tagType) => tagType !== 'Match')));
+    // Refetches the subscribers that set `refetchOnReconnect`.
+    dispatch(generatedApi.internalActions.onOnline());
   },
 };
 

@@ -69,7 +69,8 @@ export const chat: typeof english = {
   completion: {
     mark: 'Takası tamamla',
     title: 'Eşyaları takas ettiniz mi?',
-    message: 'Eşyayı teslim aldıysan ve varsa fark ödendiyse takası tamamla. Bu işlem geri alınamaz.',
+    message:
+      'Eşyayı teslim aldıysan ve varsa fark ödendiyse takası tamamla. Bu işlem geri alınamaz.',
     partnerPending: '{{name}} onayladığında takas tamamlanır.',
     partnerMarked: '{{name}} onayladı. Sen de onaylayınca takas tamamlanır.',
     confirm: 'Evet, takas ettik',
