@@ -293,6 +293,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("query", sa.Text(), nullable=True),
+        sa.Column("category_id", sa.Text(), nullable=True),
+        sa.Column("city_code", sa.Integer(), nullable=True),
+        sa.Column("district", sa.Text(), nullable=True),
+        sa.Column("band", sa.Integer(), nullable=True),
+        sa.Column(
+            "condition",
+            sa.Enum(
+                "new",
+                "like_new",
+                "good",
+                "worn",
+                name="itemcondition",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("terms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("index_term", sa.Text(), nullable=False),
+        sa.Column("next_alert_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_saved_searches_category_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_searches_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_searches")),
+    )
+    op.create_index(
+        "ix_saved_searches_alerts", "saved_searches", ["index_term", "next_alert_at"], unique=False
+    )
+    op.create_index(op.f("ix_saved_searches_user_id"), "saved_searches", ["user_id"], unique=False)
+    op.create_table(
         "sign_in_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -414,6 +451,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_items_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_items")),
         sa.UniqueConstraint("user_id", "item_id", name=op.f("uq_saved_items_user_id_item_id")),
+    )
+    op.create_index(
+        "ix_saved_items_user", "saved_items", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
         "meeting_proposals",
