@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
+from denkas.auctions.tasks import announce_auction_ends, expire_auctions, send_choice_reminders
 from denkas.auth.codes import delete_expired_codes, release_lockouts
 from denkas.auth.sessions import delete_expired_sessions
 from denkas.notifications.outbox import send_pending_pushes
@@ -16,6 +17,9 @@ Job = Callable[[Transaction], Awaitable[None]]
 
 INTERVAL_BY_JOB: dict[Job, timedelta] = {
     send_pending_pushes: timedelta(seconds=2),
+    announce_auction_ends: timedelta(minutes=1),
+    send_choice_reminders: timedelta(minutes=1),
+    expire_auctions: timedelta(minutes=1),
     expire_requests: timedelta(minutes=1),
     release_lockouts: timedelta(minutes=1),
     delete_expired_codes: timedelta(minutes=10),

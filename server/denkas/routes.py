@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from denkas.accounts.router import router as accounts_router
+from denkas.auctions.router import router as auctions_router
 from denkas.auth.router import router as auth_router
 from denkas.blocks.router import router as blocks_router
 from denkas.categories.router import router as categories_router
@@ -10,6 +11,7 @@ from denkas.cities.router import router as cities_router
 from denkas.complaints.router import router as complaints_router
 from denkas.feed.router import router as feed_router
 from denkas.health.router import router as health_router
+from denkas.inbox.router import router as inbox_router
 from denkas.listings.router import router as listings_router
 from denkas.meetings.router import router as meetings_router
 from denkas.messages.router import router as messages_router
@@ -21,6 +23,7 @@ from denkas.trade_requests.router import router as trade_requests_router
 
 ROUTERS: list[APIRouter] = [
     accounts_router,
+    auctions_router,
     auth_router,
     blocks_router,
     categories_router,
@@ -28,6 +31,7 @@ ROUTERS: list[APIRouter] = [
     complaints_router,
     feed_router,
     health_router,
+    inbox_router,
     listings_router,
     meetings_router,
     messages_router,

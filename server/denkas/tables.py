@@ -1,5 +1,6 @@
 """Imports every model, so that `metadata` describes the whole schema."""
 
+import denkas.auctions.models
 import denkas.auth.models
 import denkas.blocks.models
 import denkas.categories.models

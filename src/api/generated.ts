@@ -210,6 +210,30 @@ const injectedRtkApi = api.injectEndpoints({
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdate }),
     }),
+    listOwnAuctions: build.query<ListOwnAuctionsApiResponse, ListOwnAuctionsApiArg>({
+      query: (queryArg) => ({
+        url: `/me/auctions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getOwnAuction: build.query<GetOwnAuctionApiResponse, GetOwnAuctionApiArg>({
+      query: (queryArg) => ({ url: `/me/auctions/${encodeURIComponent(String(queryArg.itemId))}` }),
+    }),
+    listAuctionOffers: build.query<ListAuctionOffersApiResponse, ListAuctionOffersApiArg>({
+      query: (queryArg) => ({
+        url: `/me/auctions/${encodeURIComponent(String(queryArg.itemId))}/offers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getInbox: build.query<GetInboxApiResponse, GetInboxApiArg>({
+      query: () => ({ url: `/me/inbox` }),
+    }),
     countOwnItems: build.query<CountOwnItemsApiResponse, CountOwnItemsApiArg>({
       query: () => ({ url: `/me/item-counts` }),
     }),
@@ -407,7 +431,7 @@ export type AssessItemEditApiArg = {
   itemId: string;
   itemForm: ItemForm;
 };
-export type ListOfferOptionsApiResponse = /** status 200 Successful Response */ PageOfferOption;
+export type ListOfferOptionsApiResponse = /** status 200 Successful Response */ OfferOptions;
 export type ListOfferOptionsApiArg = {
   itemId: string;
 };
@@ -480,6 +504,24 @@ export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
 export type UpdateMeApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type ListOwnAuctionsApiResponse = /** status 200 Successful Response */ PageOwnAuction;
+export type ListOwnAuctionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOwnAuctionApiResponse = /** status 200 Successful Response */ OwnAuction;
+export type GetOwnAuctionApiArg = {
+  itemId: string;
+};
+export type ListAuctionOffersApiResponse =
+  /** status 200 Successful Response */ PageTradeRequestResponse;
+export type ListAuctionOffersApiArg = {
+  itemId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetInboxApiResponse = /** status 200 Successful Response */ Inbox;
+export type GetInboxApiArg = void;
 export type CountOwnItemsApiResponse = /** status 200 Successful Response */ ItemCounts;
 export type CountOwnItemsApiArg = void;
 export type ListOwnItemsApiResponse = /** status 200 Successful Response */ PageItemCard;
@@ -958,12 +1000,39 @@ export type EditImpact = {
   /** An active item would go back to review. */
   leavesFeed: boolean;
 };
+export type CloseReason =
+  | 'declined_by_owner'
+  | 'withdrawn_by_sender'
+  | 'expired'
+  | 'target_item_matched'
+  | 'offered_item_matched'
+  | 'item_changed'
+  | 'item_unavailable';
+export type RequestState = 'pending' | 'accepted' | 'declined' | 'withdrawn' | 'expired';
+export type TradeRequestResponse = {
+  closeReason: CloseReason | null;
+  createdAt: string;
+  expiresAt: string;
+  fromUser: UserSummary;
+  id: string;
+  isAuctionOffer: boolean;
+  matchId: string | null;
+  note: string | null;
+  offeredItem: ItemSummary;
+  /** Of the note; null for its sender. */
+  safetySignal: SafetySignal | null;
+  state: RequestState;
+  targetItem: ItemSummary;
+  toUser: UserSummary;
+};
 export type OfferOption = {
   item: ItemSummary;
   refusalCode: ErrorCode | null;
 };
-export type PageOfferOption = {
+export type OfferOptions = {
   nextCursor: string | null;
+  /** Between the target item and the viewer's items, in both directions. */
+  pendingRequests: TradeRequestResponse[];
   results: OfferOption[];
 };
 export type UploadedPhotos = {
@@ -1036,6 +1105,34 @@ export type ProfileUpdate = {
   language?: Language | null;
   mutedNotificationTopics?: NotificationTopic[] | null;
 };
+export type OwnAuction = {
+  /** The offers expire unless one is chosen by then. */
+  choiceEndsAt: string;
+  endsAt: string;
+  item: ItemCard;
+};
+export type PageOwnAuction = {
+  nextCursor: string | null;
+  results: OwnAuction[];
+};
+export type PageTradeRequestResponse = {
+  nextCursor: string | null;
+  results: TradeRequestResponse[];
+};
+export type Inbox = {
+  /** The user's auctions that have not expired. */
+  activeAuctionCount: number;
+  /** Pending offers on the user's auctions. */
+  auctionOfferCount: number;
+  /** Those with offers, earliest end first. */
+  auctions: OwnAuction[];
+  /** Pending direct requests to the user. */
+  requestCount: number;
+  /** Pending requests and offers from the user. */
+  sentCount: number;
+  /** Chats with unread messages, or never opened. */
+  unreadChatCount: number;
+};
 export type ItemCounts = {
   active: number;
   matched: number;
@@ -1072,35 +1169,6 @@ export type ItemRejection = {
   revision: number;
 };
 export type PhotoSize = 'thumbnail' | 'full';
-export type CloseReason =
-  | 'declined_by_owner'
-  | 'withdrawn_by_sender'
-  | 'expired'
-  | 'target_item_matched'
-  | 'offered_item_matched'
-  | 'item_changed'
-  | 'item_unavailable';
-export type RequestState = 'pending' | 'accepted' | 'declined' | 'withdrawn' | 'expired';
-export type TradeRequestResponse = {
-  closeReason: CloseReason | null;
-  createdAt: string;
-  expiresAt: string;
-  fromUser: UserSummary;
-  id: string;
-  isAuctionOffer: boolean;
-  matchId: string | null;
-  note: string | null;
-  offeredItem: ItemSummary;
-  /** Of the note; null for its sender. */
-  safetySignal: SafetySignal | null;
-  state: RequestState;
-  targetItem: ItemSummary;
-  toUser: UserSummary;
-};
-export type PageTradeRequestResponse = {
-  nextCursor: string | null;
-  results: TradeRequestResponse[];
-};
 export type RequestDirection = 'incoming' | 'sent';
 export type NewTradeRequest = {
   note?: string | null;

@@ -1,9 +1,11 @@
+import { matchReported } from '@/store/celebrationSlice';
 import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
 import { generatedApi, type SocketEvents } from './generated';
 import { cacheMatch } from './matches';
 import { TAG_TYPES } from './tags';
+import { getRequestTags } from './tradeRequests';
 
 type EventPayloads = SocketEvents & { resync: unknown };
 type EventName = keyof EventPayloads;
@@ -32,12 +34,16 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
       );
     },
 
-  'request:new': () => (dispatch) => {
-    dispatch(invalidateTags(['TradeRequests']));
+  'request:new': (request) => (dispatch) => {
+    dispatch(invalidateTags(getRequestTags(request)));
   },
 
   'request:update': (request) => (dispatch) => {
-    dispatch(invalidateTags(['TradeRequests', { type: 'TradeRequest', id: request.id }]));
+    dispatch(invalidateTags(getRequestTags(request)));
+    const { matchId, offeredItem, targetItem } = request;
+    if (matchId !== null) {
+      dispatch(matchReported({ matchId, itemTitles: [offeredItem.title, targetItem.title] }));
+    }
   },
 
   'item:update': (item) => (dispatch) => {

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/ui/TabBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useMessagesBadge } from '@/hooks/useMessagesBadge';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { ReviewScreen } from '@/screens/moderator/ReviewScreen';
 import { AuctionsScreen } from '@/screens/trader/AuctionsScreen';
 import { HomeScreen } from '@/screens/trader/HomeScreen';
@@ -9,11 +11,15 @@ import { MessagesScreen } from '@/screens/trader/MessagesScreen';
 import { ProfileScreen } from '@/screens/trader/ProfileScreen';
 
 import type { RootScreenProps, TabParamList } from './types';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
   const isModerator = useCurrentUser()?.role === 'moderator';
+  const messagesBadge = useMessagesBadge();
+  usePushRegistration();
+  useNotificationTaps();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -30,7 +36,11 @@ export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
       >
         {() => null}
       </Tab.Screen>
-      <Tab.Screen name="Messages" component={MessagesScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: messagesBadge }}
+      />
       {isModerator && <Tab.Screen name="Review" component={ReviewScreen} />}
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

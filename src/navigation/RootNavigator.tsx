@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useGetMeQuery } from '@/api/account';
+import { MatchCelebration } from '@/components/requests/MatchCelebration';
 import { useThemeColors, useThemeScheme } from '@/hooks/useThemeColors';
 import { LaunchScreen } from '@/screens/onboarding/LaunchScreen';
 import { useAppSelector } from '@/store/hooks';
@@ -38,6 +39,7 @@ export function RootNavigator() {
       <BottomSheetModalProvider>
         <RootStack accessLevel={isSignedIn && user ? getAccessLevel(user) : 'signedOut'} />
       </BottomSheetModalProvider>
+      <MatchCelebration />
     </NavigationContainer>
   );
 }

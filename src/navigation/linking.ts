@@ -19,7 +19,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       ItemEditor: 'editor/:itemId?',
       ItemDetail: 'items/:itemId',
-      AuctionOffers: 'items/:itemId/offers',
+      AuctionOffers: 'auctions/:itemId/offers',
       ProhibitedItems: 'prohibited-items',
       MyItems: 'my-items/:state?',
       MyAuctions: 'my-auctions',

@@ -3,16 +3,20 @@ import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
 import { authSlice, signedOut } from './authSlice';
+import { celebrationSlice } from './celebrationSlice';
 import { homeFiltersSlice } from './homeFiltersSlice';
 import { networkSlice } from './networkSlice';
 import { persistedCacheReducer } from './persistedCache';
+import { pushSlice } from './pushSlice';
 import { settingsSlice } from './settingsSlice';
 
 const combinedReducer = combineSlices(
   { api: persistedCacheReducer },
   authSlice,
+  celebrationSlice,
   homeFiltersSlice,
   networkSlice,
+  pushSlice,
   settingsSlice,
 );
 

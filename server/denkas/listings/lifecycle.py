@@ -13,6 +13,7 @@ from denkas.items.state import set_item_state
 from denkas.runtime import Transaction
 from denkas.trade_requests.closing import close_item_requests
 from denkas.trade_requests.models import CloseReason
+from denkas.trade_requests.relisting import notify_expired_bidders
 from denkas.users.access import lock_users
 from denkas.users.models import User
 
@@ -68,6 +69,7 @@ async def relist_item(
     if item.state == ItemState.ACTIVE:
         await deactivate_item(transaction, item, ItemState.WITHDRAWN)
 
+    previous_end = item.auction_ends_at
     if item.mode == ItemMode.AUCTION:
         if auction_ends_at is None:
             raise ApiError(ErrorCode.AUCTION_END_INVALID, "An auction needs a new auctionEndsAt.")
@@ -77,6 +79,8 @@ async def relist_item(
     if item.relists_without_review:
         item.published_at = transaction.now
         await set_item_state(transaction, item, ItemState.ACTIVE)
+        if previous_end is not None:
+            await notify_expired_bidders(transaction, item, since=previous_end)
     else:
         # Approval then treats it as a new listing: first in the feed, with a full auction day.
         item.published_at = None

@@ -30,7 +30,7 @@ async def accept_request(transaction: Transaction, recipient: User, request_id: 
     """Create the match, and close every other pending request of both items."""
     request = await _get_received_request(transaction, recipient, request_id)
     await lock_users(transaction, recipient, request.from_user_id)
-    items = await lock_items(transaction, request.offered_item_id, request.target_item_id)
+    items = await lock_items(transaction, *request.item_ids)
     pending_requests = await lock_pending_requests(transaction, TradeRequest.involves_items(items))
     await transaction.session.refresh(request)
     offered, target = items[request.offered_item_id], items[request.target_item_id]

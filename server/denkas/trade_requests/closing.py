@@ -2,13 +2,15 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, select
 
 from denkas.database import lock_rows
 from denkas.items.fit import accepts_category
 from denkas.items.models import Item
+from denkas.notifications.service import queue_push
 from denkas.realtime.events import publish_event
 from denkas.runtime import Transaction
+from denkas.trade_requests import pushes
 from denkas.trade_requests.models import CloseReason, RequestState, TradeRequest
 from denkas.trade_requests.presenters import present_request
 from denkas.trade_requests.rules import check_pending
@@ -18,6 +20,13 @@ _STATE_BY_REASON = {
     CloseReason.WITHDRAWN_BY_SENDER: RequestState.WITHDRAWN,
     CloseReason.EXPIRED: RequestState.EXPIRED,
 }
+# The other reasons send no push: the sender may have caused them, or they may stand for a block.
+_AUCTION_PUSH_BY_REASON = {
+    CloseReason.DECLINED_BY_OWNER: pushes.OFFER_DECLINED,
+    CloseReason.TARGET_ITEM_MATCHED: pushes.OFFER_DECLINED,
+    CloseReason.EXPIRED: pushes.OFFER_EXPIRED,
+}
+_EXPIRY_BATCH_SIZE = 500
 
 
 async def lock_pending_requests(
@@ -38,6 +47,14 @@ async def close_request(
     request.close_reason = reason
     request.closed_at = transaction.now
     await publish_request_update(transaction, request)
+    if request.is_auction_offer and reason in _AUCTION_PUSH_BY_REASON:
+        await queue_push(
+            transaction,
+            request.from_user_id,
+            _AUCTION_PUSH_BY_REASON[reason],
+            offered_title=request.offered_snapshot["title"],
+            target_title=request.target_snapshot["title"],
+        )
 
 
 async def close_one_request(
@@ -68,9 +85,15 @@ async def close_mismatched_requests(transaction: Transaction, item: Item) -> Non
 
 
 async def expire_requests(transaction: Transaction) -> None:
-    await close_requests(
-        transaction, TradeRequest.expires_at <= transaction.now, CloseReason.EXPIRED
+    overdue_ids = await transaction.session.scalars(
+        select(TradeRequest.id)
+        .where(
+            TradeRequest.state == RequestState.PENDING, TradeRequest.expires_at <= transaction.now
+        )
+        .order_by(TradeRequest.expires_at)
+        .limit(_EXPIRY_BATCH_SIZE)
     )
+    await close_requests(transaction, TradeRequest.id.in_(overdue_ids.all()), CloseReason.EXPIRED)
 
 
 async def publish_request_update(transaction: Transaction, request: TradeRequest) -> None:

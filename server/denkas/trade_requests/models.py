@@ -81,5 +81,12 @@ class TradeRequest(Record):
     def user_ids(self) -> tuple[UUID, UUID]:
         return self.from_user_id, self.to_user_id
 
+    @property
+    def item_ids(self) -> tuple[UUID, UUID]:
+        return self.offered_item_id, self.target_item_id
+
+    def is_pending(self, now: datetime) -> bool:
+        return self.state == RequestState.PENDING and self.expires_at > now
+
     def is_overdue(self, now: datetime) -> bool:
         return self.state == RequestState.PENDING and self.expires_at <= now

@@ -26,3 +26,27 @@ NEW_MATCH = PushTemplate(
         Language.EN: ("It's a match!", "{offered_title} ⇄ {target_title}"),
     },
 )
+OFFER_DECLINED = PushTemplate(
+    NotificationTopic.REQUESTS,
+    "sent-requests",
+    {
+        Language.TR: ("Teklifin seçilmedi", "{offered_title} ⇄ {target_title}"),
+        Language.EN: ("Your offer wasn’t chosen", "{offered_title} ⇄ {target_title}"),
+    },
+)
+OFFER_EXPIRED = PushTemplate(
+    NotificationTopic.REQUESTS,
+    "sent-requests",
+    {
+        Language.TR: ("Teklifinin süresi doldu", "{offered_title} ⇄ {target_title}"),
+        Language.EN: ("Your offer has expired", "{offered_title} ⇄ {target_title}"),
+    },
+)
+AUCTION_RELISTED = PushTemplate(
+    NotificationTopic.REQUESTS,
+    "items/{item_id}",
+    {
+        Language.TR: ("Açık artırma yeniden başladı", "{title}: tekrar teklif verebilirsin."),
+        Language.EN: ("The auction is live again", "{title}: you can make a new offer."),
+    },
+)

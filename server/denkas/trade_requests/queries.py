@@ -14,6 +14,7 @@ from denkas.trade_requests.presenters import present_requests
 from denkas.trade_requests.rules import DECLINE_COOLDOWN, check_new_request
 from denkas.trade_requests.schemas import (
     OfferOption,
+    OfferOptions,
     RequestDirection,
     TradeRequestResponse,
     TradeRequestsQuery,
@@ -50,7 +51,7 @@ async def list_requests(
 async def list_recent_requests(
     transaction: Transaction, item_ids: Collection[UUID]
 ) -> Sequence[TradeRequest]:
-    """List the requests of these items that can stand in the way of a new one."""
+    """List the requests of these items that can cause a new one to be refused."""
     statement = select(TradeRequest).where(
         TradeRequest.involves_items(item_ids),
         (TradeRequest.state == RequestState.PENDING)
@@ -61,7 +62,7 @@ async def list_recent_requests(
 
 async def list_offer_options(
     transaction: Transaction, user: User, target_item_id: UUID
-) -> Page[OfferOption]:
+) -> OfferOptions:
     target = await get_visible_item(transaction, user, target_item_id)
     own_items = await list_active_items(transaction, user)
     earlier_requests = await list_recent_requests(transaction, [item.id for item in own_items])
@@ -74,4 +75,13 @@ async def list_offer_options(
             refusal_code = refusal.code
         summary = present_snapshot(item.id, item.take_snapshot())
         options.append(OfferOption(item=summary, refusal_code=refusal_code))
-    return Page(results=options, next_cursor=None)
+    pending_requests = [
+        request
+        for request in earlier_requests
+        if request.is_pending(transaction.now) and target.id in request.item_ids
+    ]
+    return OfferOptions(
+        results=options,
+        next_cursor=None,
+        pending_requests=await present_requests(transaction, user.id, pending_requests),
+    )

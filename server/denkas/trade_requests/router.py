@@ -12,7 +12,7 @@ from denkas.trade_requests import answering, queries, sending
 from denkas.trade_requests.presenters import present_request
 from denkas.trade_requests.schemas import (
     NewTradeRequest,
-    OfferOption,
+    OfferOptions,
     TradeRequestResponse,
     TradeRequestsQuery,
 )
@@ -23,7 +23,7 @@ router = APIRouter(tags=["trade_requests"])
 @router.get("/items/{item_id}/offer-options")
 async def list_offer_options(
     transaction: CurrentTransaction, user: Trader, item_id: UUID
-) -> Page[OfferOption]:
+) -> OfferOptions:
     return await queries.list_offer_options(transaction, user, item_id)
 
 

@@ -8,7 +8,7 @@ from denkas.items.bands import are_bands_compatible
 from denkas.items.deadlines import get_effective_state, has_auction_ended
 from denkas.items.fit import accepts_category
 from denkas.items.models import Item, ItemState
-from denkas.trade_requests.models import CloseReason, RequestState, TradeRequest
+from denkas.trade_requests.models import CloseReason, TradeRequest
 
 MAX_PENDING_REQUESTS_PER_ITEM = 3
 DECLINE_COOLDOWN = timedelta(days=7)
@@ -42,8 +42,8 @@ def check_new_request(
 
     pending_count = 0
     for request in earlier_requests:
-        pair = (request.offered_item_id, request.target_item_id)
-        is_pending = _is_pending(request, now)
+        pair = request.item_ids
+        is_pending = request.is_pending(now)
         if is_pending and pair == (offered.id, target.id):
             raise ApiError(ErrorCode.REQUEST_DUPLICATE, f"Request {request.id} is pending.")
         if is_pending and pair == (target.id, offered.id):
@@ -63,12 +63,8 @@ def check_new_request(
 
 
 def check_pending(request: TradeRequest, now: datetime) -> None:
-    if not _is_pending(request, now):
+    if not request.is_pending(now):
         raise ApiError(ErrorCode.REQUEST_NOT_PENDING, f"Request {request.id} is not pending.")
-
-
-def _is_pending(request: TradeRequest, now: datetime) -> bool:
-    return request.state == RequestState.PENDING and not request.is_overdue(now)
 
 
 def _is_recently_declined(request: TradeRequest, now: datetime) -> bool:

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from denkas.errors import ErrorCode
 from denkas.items.schemas import ItemSummary
-from denkas.pagination import PageQuery
+from denkas.pagination import Page, PageQuery
 from denkas.safety.signals import SafetySignal
 from denkas.schemas import MultilineText, Schema
 from denkas.trade_requests.models import CloseReason, RequestState
@@ -51,3 +51,9 @@ class OfferOption(Schema):
 
     item: ItemSummary
     refusal_code: ErrorCode | None
+
+
+class OfferOptions(Page[OfferOption]):
+    pending_requests: list[TradeRequestResponse] = Field(
+        description="Between the target item and the viewer's items, in both directions."
+    )

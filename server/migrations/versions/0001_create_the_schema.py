@@ -348,6 +348,20 @@ def upgrade() -> None:
         op.f("ix_sign_in_sessions_user_id"), "sign_in_sessions", ["user_id"], unique=False
     )
     op.create_table(
+        "auction_notices",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("auction_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "step",
+            sa.Enum("ended", "choice_reminder", name="auctionstep", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_auction_notices_item_id")),
+        sa.PrimaryKeyConstraint(
+            "item_id", "auction_ends_at", "step", name=op.f("pk_auction_notices")
+        ),
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column(
