@@ -72,6 +72,10 @@ class ErrorCode(StrEnum):
     COMPLAINT_DUPLICATE = auto()
     COMPLAINT_RESOLVED = auto()
     CONFLICT_OF_INTEREST = auto()
+    USER_NOT_ACTIVE = auto()
+    USER_NOT_SUSPENDED = auto()
+    CATEGORY_NAME_TAKEN = auto()
+    CATEGORY_LIST_STALE = auto()
 
 
 # A code that is absent here reports a state or trade rule, with status 409.

@@ -9,6 +9,7 @@ import denkas.items.models
 import denkas.matches.models
 import denkas.meetings.models
 import denkas.messages.models
+import denkas.moderation.models
 import denkas.notifications.models
 import denkas.photos.models
 import denkas.rate_limits.models

@@ -253,6 +253,12 @@ const injectedRtkApi = api.injectEndpoints({
     listUpcomingMeetings: build.query<ListUpcomingMeetingsApiResponse, ListUpcomingMeetingsApiArg>({
       query: () => ({ url: `/me/upcoming-meetings` }),
     }),
+    acknowledgeWarning: build.mutation<AcknowledgeWarningApiResponse, AcknowledgeWarningApiArg>({
+      query: (queryArg) => ({
+        url: `/me/warnings/${encodeURIComponent(String(queryArg.warningId))}/acknowledgement`,
+        method: 'POST',
+      }),
+    }),
     checkMeetingPlace: build.mutation<CheckMeetingPlaceApiResponse, CheckMeetingPlaceApiArg>({
       query: (queryArg) => ({
         url: `/meeting-place-checks`,
@@ -272,6 +278,101 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/audit-log`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listBadgeCandidates: build.query<ListBadgeCandidatesApiResponse, ListBadgeCandidatesApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/badge-candidates`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    addCategory: build.mutation<AddCategoryApiResponse, AddCategoryApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/categories`,
+        method: 'POST',
+        body: queryArg.categoryForm,
+      }),
+    }),
+    updateCategory: build.mutation<UpdateCategoryApiResponse, UpdateCategoryApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: 'PUT',
+        body: queryArg.categoryForm,
+      }),
+    }),
+    reorderCategories: build.mutation<ReorderCategoriesApiResponse, ReorderCategoriesApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/category-order`,
+        method: 'PUT',
+        body: queryArg.categoryOrder,
+      }),
+    }),
+    listOpenComplaints: build.query<ListOpenComplaintsApiResponse, ListOpenComplaintsApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/complaints`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getComplaintDetail: build.query<GetComplaintDetailApiResponse, GetComplaintDetailApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/complaints/${encodeURIComponent(String(queryArg.complaintId))}`,
+      }),
+    }),
+    dismissComplaint: build.mutation<DismissComplaintApiResponse, DismissComplaintApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/complaints/${encodeURIComponent(String(queryArg.complaintId))}/dismiss`,
+        method: 'POST',
+      }),
+    }),
+    listComplaintMessages: build.query<
+      ListComplaintMessagesApiResponse,
+      ListComplaintMessagesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/moderation/complaints/${encodeURIComponent(String(queryArg.complaintId))}/messages`,
+        params: {
+          afterSequence: queryArg.afterSequence,
+          beforeSequence: queryArg.beforeSequence,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    suspendUser: build.mutation<SuspendUserApiResponse, SuspendUserApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/complaints/${encodeURIComponent(String(queryArg.complaintId))}/suspend`,
+        method: 'POST',
+        body: queryArg.newSanction,
+      }),
+    }),
+    warnUser: build.mutation<WarnUserApiResponse, WarnUserApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/complaints/${encodeURIComponent(String(queryArg.complaintId))}/warn`,
+        method: 'POST',
+        body: queryArg.newSanction,
+      }),
+    }),
+    listReviewItems: build.query<ListReviewItemsApiResponse, ListReviewItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     approveItem: build.mutation<ApproveItemApiResponse, ApproveItemApiArg>({
       query: (queryArg) => ({
         url: `/moderation/items/${encodeURIComponent(String(queryArg.itemId))}/approve`,
@@ -284,6 +385,42 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/moderation/items/${encodeURIComponent(String(queryArg.itemId))}/reject`,
         method: 'POST',
         body: queryArg.itemRejection,
+      }),
+    }),
+    removeRatingComment: build.mutation<RemoveRatingCommentApiResponse, RemoveRatingCommentApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/ratings/${encodeURIComponent(String(queryArg.ratingId))}/comment`,
+        method: 'DELETE',
+      }),
+    }),
+    getModerationSummary: build.query<GetModerationSummaryApiResponse, GetModerationSummaryApiArg>({
+      query: () => ({ url: `/moderation/summary` }),
+    }),
+    listSuspendedUsers: build.query<ListSuspendedUsersApiResponse, ListSuspendedUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/suspended-users`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    removeBadge: build.mutation<RemoveBadgeApiResponse, RemoveBadgeApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/users/${encodeURIComponent(String(queryArg.userId))}/badge`,
+        method: 'DELETE',
+      }),
+    }),
+    grantBadge: build.mutation<GrantBadgeApiResponse, GrantBadgeApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/users/${encodeURIComponent(String(queryArg.userId))}/badge`,
+        method: 'PUT',
+      }),
+    }),
+    liftSuspension: build.mutation<LiftSuspensionApiResponse, LiftSuspensionApiArg>({
+      query: (queryArg) => ({
+        url: `/moderation/users/${encodeURIComponent(String(queryArg.userId))}/suspension`,
+        method: 'DELETE',
       }),
     }),
     getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
@@ -537,6 +674,10 @@ export type CompleteOnboardingApiArg = {
 export type ListUpcomingMeetingsApiResponse =
   /** status 200 Successful Response */ PageMatchResponse;
 export type ListUpcomingMeetingsApiArg = void;
+export type AcknowledgeWarningApiResponse = /** status 200 Successful Response */ Me;
+export type AcknowledgeWarningApiArg = {
+  warningId: string;
+};
 export type CheckMeetingPlaceApiResponse = /** status 200 Successful Response */ PlaceCheck;
 export type CheckMeetingPlaceApiArg = {
   placeQuery: PlaceQuery;
@@ -549,6 +690,67 @@ export type CancelMeetingApiResponse = /** status 200 Successful Response */ Mee
 export type CancelMeetingApiArg = {
   meetingId: string;
 };
+export type ListAuditEntriesApiResponse =
+  /** status 200 Successful Response */ PageAuditEntryResponse;
+export type ListAuditEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListBadgeCandidatesApiResponse = /** status 200 Successful Response */ PageUserHistory;
+export type ListBadgeCandidatesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type AddCategoryApiResponse = /** status 200 Successful Response */ CategoryResponse;
+export type AddCategoryApiArg = {
+  categoryForm: CategoryForm;
+};
+export type UpdateCategoryApiResponse = /** status 200 Successful Response */ CategoryResponse;
+export type UpdateCategoryApiArg = {
+  categoryId: string;
+  categoryForm: CategoryForm;
+};
+export type ReorderCategoriesApiResponse = unknown;
+export type ReorderCategoriesApiArg = {
+  categoryOrder: CategoryOrder;
+};
+export type ListOpenComplaintsApiResponse =
+  /** status 200 Successful Response */ PageComplaintSummary;
+export type ListOpenComplaintsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetComplaintDetailApiResponse = /** status 200 Successful Response */ ComplaintDetail;
+export type GetComplaintDetailApiArg = {
+  complaintId: string;
+};
+export type DismissComplaintApiResponse = unknown;
+export type DismissComplaintApiArg = {
+  complaintId: string;
+};
+export type ListComplaintMessagesApiResponse =
+  /** status 200 Successful Response */ PageMessageResponse;
+export type ListComplaintMessagesApiArg = {
+  complaintId: string;
+  afterSequence?: number | null;
+  beforeSequence?: number | null;
+  limit?: number;
+};
+export type SuspendUserApiResponse = unknown;
+export type SuspendUserApiArg = {
+  complaintId: string;
+  newSanction: NewSanction;
+};
+export type WarnUserApiResponse = unknown;
+export type WarnUserApiArg = {
+  complaintId: string;
+  newSanction: NewSanction;
+};
+export type ListReviewItemsApiResponse = /** status 200 Successful Response */ PageReviewItem;
+export type ListReviewItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ApproveItemApiResponse = /** status 200 Successful Response */ ItemDetail;
 export type ApproveItemApiArg = {
   itemId: string;
@@ -558,6 +760,30 @@ export type RejectItemApiResponse = /** status 200 Successful Response */ ItemDe
 export type RejectItemApiArg = {
   itemId: string;
   itemRejection: ItemRejection;
+};
+export type RemoveRatingCommentApiResponse = unknown;
+export type RemoveRatingCommentApiArg = {
+  ratingId: string;
+};
+export type GetModerationSummaryApiResponse =
+  /** status 200 Successful Response */ ModerationSummary;
+export type GetModerationSummaryApiArg = void;
+export type ListSuspendedUsersApiResponse = /** status 200 Successful Response */ PageSuspendedUser;
+export type ListSuspendedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RemoveBadgeApiResponse = unknown;
+export type RemoveBadgeApiArg = {
+  userId: string;
+};
+export type GrantBadgeApiResponse = unknown;
+export type GrantBadgeApiArg = {
+  userId: string;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = {
+  userId: string;
 };
 export type GetPhotoApiResponse = /** status 200 Successful Response */ Blob;
 export type GetPhotoApiArg = {
@@ -663,7 +889,11 @@ export type ErrorCode =
   | 'saved_search_limit_reached'
   | 'complaint_duplicate'
   | 'complaint_resolved'
-  | 'conflict_of_interest';
+  | 'conflict_of_interest'
+  | 'user_not_active'
+  | 'user_not_suspended'
+  | 'category_name_taken'
+  | 'category_list_stale';
 export type ErrorResponse = {
   code: ErrorCode;
   /** With status 422: the problem of each invalid field, by its path. */
@@ -1078,6 +1308,12 @@ export type ReadPosition = {
 export type NotificationTopic = 'requests' | 'messages' | 'trades' | 'items' | 'saved_searches';
 export type Role = 'trader' | 'moderator';
 export type UserStatus = 'active' | 'suspended' | 'deleted';
+export type SanctionResponse = {
+  createdAt: string;
+  id: string;
+  note: string | null;
+  reason: ComplaintReason;
+};
 export type Me = {
   cityCode: number | null;
   completedTrades: number;
@@ -1097,6 +1333,9 @@ export type Me = {
   role: Role;
   secureTrader: boolean;
   status: UserStatus;
+  suspension: SanctionResponse | null;
+  /** The oldest unacknowledged warning. */
+  warning: SanctionResponse | null;
 };
 export type ProfileUpdate = {
   cityCode?: number | null;
@@ -1160,6 +1399,144 @@ export type PlaceCheck = {
 export type PlaceQuery = {
   placeName: string;
 };
+export type AuditAction =
+  | 'item_approved'
+  | 'item_rejected'
+  | 'complaint_dismissed'
+  | 'user_warned'
+  | 'user_suspended'
+  | 'suspension_lifted'
+  | 'badge_granted'
+  | 'badge_removed'
+  | 'rating_comment_removed'
+  | 'category_added'
+  | 'category_edited'
+  | 'category_activated'
+  | 'category_deactivated'
+  | 'categories_reordered';
+export type AuditEntryResponse = {
+  action: AuditAction;
+  categoryId: string | null;
+  complaintId: string | null;
+  createdAt: string;
+  id: string;
+  itemId: string | null;
+  itemTitle: string | null;
+  moderator: UserSummary;
+  rejectReason: RejectReason | null;
+  targetUser: UserSummary | null;
+};
+export type PageAuditEntryResponse = {
+  nextCursor: string | null;
+  results: AuditEntryResponse[];
+};
+export type UserHistory = {
+  approvedItemCount: number;
+  isSuspended: boolean;
+  joinedAt: string;
+  openComplaintCount: number;
+  rejectedItemCount: number;
+  upheldComplaintCount: number;
+  user: UserSummary;
+};
+export type PageUserHistory = {
+  nextCursor: string | null;
+  results: UserHistory[];
+};
+export type CategoryForm = {
+  active: boolean;
+  /** An Ionicons glyph name. */
+  icon: string;
+  nameEn: string;
+  nameTr: string;
+};
+export type CategoryOrder = {
+  /** Every category, including inactive ones. */
+  categoryIds: string[];
+};
+export type ComplaintOutcome = 'dismissed' | 'warned' | 'suspended';
+export type ComplaintSubjectKind = 'user' | 'item' | 'match' | 'trade_request' | 'rating';
+export type ComplaintSummary = {
+  createdAt: string;
+  id: string;
+  /** True when the reporter is under 18. */
+  isPriority: boolean;
+  outcome: ComplaintOutcome | null;
+  reason: ComplaintReason;
+  state: ComplaintState;
+  subjectKind: ComplaintSubjectKind;
+  target: UserSummary;
+  text: string;
+};
+export type PageComplaintSummary = {
+  nextCursor: string | null;
+  results: ComplaintSummary[];
+};
+export type ComplaintStatus = {
+  createdAt: string;
+  id: string;
+  outcome: ComplaintOutcome | null;
+  reason: ComplaintReason;
+  state: ComplaintState;
+};
+export type ReportedRating = {
+  comment: string | null;
+  id: string;
+  score: number;
+};
+export type ComplaintDetail = {
+  createdAt: string;
+  hasReadableChat: boolean;
+  id: string;
+  /** True when the reporter is under 18. */
+  isPriority: boolean;
+  item: ItemDetail | null;
+  /** The newest about the target. */
+  otherComplaints: ComplaintStatus[];
+  outcome: ComplaintOutcome | null;
+  rating: ReportedRating | null;
+  reason: ComplaintReason;
+  /** A copy from the time of the complaint. */
+  reportedText: string | null;
+  state: ComplaintState;
+  subjectKind: ComplaintSubjectKind;
+  target: UserSummary;
+  targetHistory: UserHistory;
+  text: string;
+};
+export type NewSanction = {
+  note?: string | null;
+  reason: ComplaintReason;
+};
+export type DuplicatePhoto = {
+  /** Null when the other copy is on no item. */
+  otherItemId: string | null;
+  photoIndex: number;
+};
+export type ReviewItem = {
+  band: number;
+  categoryId: string;
+  cityCode: number;
+  condition: ItemCondition;
+  description: string;
+  district: string | null;
+  duplicatePhotos: DuplicatePhoto[];
+  id: string;
+  mode: ItemMode;
+  openToAll: boolean;
+  owner: UserHistory;
+  photos: PhotoUrls[];
+  revision: number;
+  /** Raised by the title or description. */
+  safetySignal: SafetySignal | null;
+  submittedAt: string;
+  title: string;
+  wantedCategoryIds: string[];
+};
+export type PageReviewItem = {
+  nextCursor: string | null;
+  results: ReviewItem[];
+};
 export type ItemApproval = {
   revision: number;
 };
@@ -1167,6 +1544,23 @@ export type ItemRejection = {
   note?: string | null;
   reason: RejectReason;
   revision: number;
+};
+export type Backlog = {
+  /** Counting stops at 1000. */
+  count: number;
+  oldestAt: string | null;
+};
+export type ModerationSummary = {
+  complaints: Backlog;
+  items: Backlog;
+};
+export type SuspendedUser = {
+  suspension: SanctionResponse;
+  user: UserSummary;
+};
+export type PageSuspendedUser = {
+  nextCursor: string | null;
+  results: SuspendedUser[];
 };
 export type PhotoSize = 'thumbnail' | 'full';
 export type RequestDirection = 'incoming' | 'sent';

@@ -47,6 +47,13 @@ class Complaint(Record):
             postgresql_nulls_not_distinct=True,
             postgresql_where=text("state = 'open'"),
         ),
+        Index(
+            "ix_complaints_review_queue",
+            text("(NOT reporter_is_minor)"),
+            "created_at",
+            "id",
+            postgresql_where=text("state = 'open'"),
+        ),
     )
 
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

@@ -9,6 +9,9 @@ from denkas.items.models import Item, ItemState
 from denkas.items.state import set_item_state
 from denkas.listings.lifecycle import deactivate_item
 from denkas.moderation import pushes
+from denkas.moderation.access import check_uninvolved
+from denkas.moderation.audit import record_action
+from denkas.moderation.models import AuditAction
 from denkas.moderation.schemas import ItemRejection
 from denkas.notifications.service import queue_push
 from denkas.photos.service import approve_photos, hide_photos
@@ -26,6 +29,13 @@ async def approve_item(
         item.published_at = transaction.now
         if item.auction_ends_at is not None:
             item.auction_ends_at = max(item.auction_ends_at, transaction.now + MIN_AUCTION_DURATION)
+    record_action(
+        transaction,
+        moderator,
+        AuditAction.ITEM_APPROVED,
+        target_user_id=item.owner_id,
+        item_id=item.id,
+    )
     await approve_photos(transaction, item)
     await set_item_state(transaction, item, ItemState.ACTIVE)
     await queue_push(
@@ -42,6 +52,14 @@ async def reject_item(
     )
     item.reject_reason = body.reason
     item.reject_note = body.note or None
+    record_action(
+        transaction,
+        moderator,
+        AuditAction.ITEM_REJECTED,
+        target_user_id=item.owner_id,
+        item_id=item.id,
+        reject_reason=body.reason,
+    )
     await deactivate_item(transaction, item, ItemState.REJECTED)
     await hide_photos(transaction, item)
     await queue_push(
@@ -60,8 +78,7 @@ async def _lock_item_for_decision(
     item = (await lock_items(transaction, item_id)).get(item_id)
     if item is None:
         raise NotFoundError("Item", item_id)
-    if item.owner_id == moderator.id:
-        raise ApiError(ErrorCode.CONFLICT_OF_INTEREST, f"Item {item_id} is the moderator's own.")
+    check_uninvolved(moderator, f"Item {item_id}", item.owner_id)
     if item.revision != revision:
         raise ApiError(
             ErrorCode.ITEM_REVISION_STALE,

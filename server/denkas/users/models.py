@@ -2,10 +2,13 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from denkas.database import Base, Record
+
+# Completed trades with this many distinct partners make a user a badge candidate.
+BADGE_PARTNER_COUNT = 5
 
 
 class Role(StrEnum):
@@ -28,6 +31,17 @@ class User(Record):
     """An account. Profile fields are null before onboarding and after deletion."""
 
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            "ix_users_badge_candidates",
+            "created_at",
+            "id",
+            postgresql_where=text(
+                "status = 'active' AND NOT secure_trader"
+                f" AND completed_trades >= {BADGE_PARTNER_COUNT}"
+            ),
+        ),
+    )
 
     identifier: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str | None]

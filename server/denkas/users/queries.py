@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, func, select
 
+from denkas.moderation.models import Sanction, SanctionKind
 from denkas.ratings.models import Rating
 from denkas.runtime import Transaction
 from denkas.users.models import User, UserStatus
@@ -39,6 +40,12 @@ async def load_user_summary(transaction: Transaction, user_id: UUID) -> UserSumm
 
 async def present_me(transaction: Transaction, user: User) -> Me:
     summary = await load_user_summary(transaction, user.id)
+    sanctions = await transaction.session.scalars(
+        select(Sanction)
+        .where(Sanction.user_id == user.id, Sanction.ended_at.is_(None))
+        .order_by(Sanction.created_at.desc())
+    )
+    oldest_sanction_by_kind = {sanction.kind: sanction for sanction in sanctions}
     return Me(
         **summary.model_dump(by_alias=False),
         identifier=user.identifier,
@@ -50,5 +57,7 @@ async def present_me(transaction: Transaction, user: User) -> Me:
         is_onboarded=user.is_onboarded,
         role=user.role,
         status=user.status,
+        warning=oldest_sanction_by_kind.get(SanctionKind.WARNING),
+        suspension=oldest_sanction_by_kind.get(SanctionKind.SUSPENSION),
         created_at=user.created_at,
     )

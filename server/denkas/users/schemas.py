@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, Strict, StrictBool
 
 from denkas.cities.schemas import CityCode
+from denkas.complaints.models import ComplaintReason
 from denkas.notifications.models import NotificationTopic
 from denkas.schemas import Schema, SingleLineText
 from denkas.users.models import Language, Role, UserStatus
@@ -25,6 +26,13 @@ class UserSummary(Schema):
     is_deleted: bool
 
 
+class SanctionResponse(Schema):
+    id: UUID
+    reason: ComplaintReason
+    note: str | None
+    created_at: datetime
+
+
 class Me(UserSummary):
     identifier: str
     city_code: int | None
@@ -35,6 +43,8 @@ class Me(UserSummary):
     is_onboarded: bool
     role: Role
     status: UserStatus
+    warning: SanctionResponse | None = Field(description="The oldest unacknowledged warning.")
+    suspension: SanctionResponse | None
     created_at: datetime
 
 

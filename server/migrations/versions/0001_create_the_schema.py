@@ -78,6 +78,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("identifier", name=op.f("uq_users_identifier")),
     )
+    op.create_index(
+        "ix_users_badge_candidates",
+        "users",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'active' AND NOT secure_trader AND completed_trades >= 5"
+        ),
+    )
     op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -291,6 +300,50 @@ def upgrade() -> None:
         "retained_identifiers",
         ["identifier_hash"],
         unique=False,
+    )
+    op.create_table(
+        "sanctions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("warning", "suspension", name="sanctionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "fake",
+                "abusive",
+                "no_show",
+                "scam",
+                "other",
+                name="complaintreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sanctions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sanctions")),
+    )
+    op.create_index(
+        "ix_sanctions_suspended",
+        "sanctions",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("kind = 'suspension' AND ended_at IS NULL"),
+    )
+    op.create_index(op.f("ix_sanctions_user_id"), "sanctions", ["user_id"], unique=False)
+    op.create_index(
+        "uq_sanctions_current_suspension",
+        "sanctions",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'suspension' AND ended_at IS NULL"),
     )
     op.create_table(
         "saved_searches",
@@ -774,6 +827,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_complaints_reporter_id"), "complaints", ["reporter_id"], unique=False)
     op.create_index(
+        "ix_complaints_review_queue",
+        "complaints",
+        [sa.literal_column("(NOT reporter_is_minor)"), "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
         op.f("ix_complaints_target_user_id"), "complaints", ["target_user_id"], unique=False
     )
     op.create_index(
@@ -784,3 +844,72 @@ def upgrade() -> None:
         postgresql_nulls_not_distinct=True,
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "item_approved",
+                "item_rejected",
+                "complaint_dismissed",
+                "user_warned",
+                "user_suspended",
+                "suspension_lifted",
+                "badge_granted",
+                "badge_removed",
+                "rating_comment_removed",
+                "category_added",
+                "category_edited",
+                "category_activated",
+                "category_deactivated",
+                "categories_reordered",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_user_id", sa.Uuid(), nullable=True),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reject_reason",
+            sa.Enum(
+                "prohibited",
+                "unclear_photos",
+                "not_own_photos",
+                "inappropriate",
+                "contact_details",
+                "wrong_category",
+                "wrong_band",
+                "duplicate",
+                "other",
+                name="rejectreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("complaint_id", sa.Uuid(), nullable=True),
+        sa.Column("category_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_audit_entries_category_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["complaint_id"], ["complaints.id"], name=op.f("fk_audit_entries_complaint_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_audit_entries_item_id")),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_audit_entries_target_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        "ix_audit_entries_target", "audit_entries", ["target_user_id", "action"], unique=False
+    )
+    op.create_index("ix_audit_entries_time", "audit_entries", ["created_at", "id"], unique=False)

@@ -61,4 +61,8 @@ export const errors: Record<ApiError['code'], string> = {
   complaint_duplicate: 'We already have your complaint and are looking into it.',
   complaint_resolved: 'This complaint has already been resolved.',
   conflict_of_interest: 'This involves you, so another moderator has to decide.',
+  user_not_active: 'This account is suspended or deleted.',
+  user_not_suspended: 'This suspension has already been lifted.',
+  category_name_taken: 'Another category already has this name.',
+  category_list_stale: 'The categories have just changed. Check the order and save again.',
 };

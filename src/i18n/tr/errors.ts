@@ -62,4 +62,8 @@ export const errors: typeof english = {
   complaint_duplicate: 'Şikâyetini zaten aldık, inceliyoruz.',
   complaint_resolved: 'Bu şikâyet zaten sonuçlandırıldı.',
   conflict_of_interest: 'Bu konu seninle ilgili olduğu için başka bir moderatör karar vermeli.',
+  user_not_active: 'Bu hesap askıya alınmış ya da silinmiş.',
+  user_not_suspended: 'Bu hesabın askısı zaten kaldırılmış.',
+  category_name_taken: 'Bu ad başka bir kategoride kullanılıyor.',
+  category_list_stale: 'Kategoriler az önce değişti. Sırayı kontrol edip yeniden kaydet.',
 };
