@@ -15,6 +15,7 @@ from sqlalchemy import (
     MetaData,
     NullPool,
     Text,
+    literal_column,
     make_url,
     select,
 )
@@ -22,7 +23,11 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
-_CONNECT_ARGUMENTS = {"connect_timeout": 5, "options": "-c statement_timeout=10s -c timezone=UTC"}
+_CONNECT_ARGUMENTS = {
+    "connect_timeout": 5,
+    # JIT compilation takes longer than any statement of this server does.
+    "options": "-c statement_timeout=10s -c timezone=UTC -c jit=off",
+}
 
 
 class Base(DeclarativeBase):
@@ -58,6 +63,11 @@ class Record(Base):
 
 
 RecordT = TypeVar("RecordT", bound=Record)
+
+
+def build_sql_constant(member: enum.StrEnum) -> ColumnElement[str]:
+    """Write `member` into the SQL text. A cached plan needs that to use a partial index."""
+    return literal_column(f"'{member.value}'")
 
 
 def build_driver_url(database_url: PostgresDsn) -> URL:

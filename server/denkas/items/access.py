@@ -1,10 +1,11 @@
 """Who may see an item, and who may change it."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
-from denkas.database import lock_row, lock_rows
+from denkas.database import build_sql_constant, lock_row, lock_rows
 from denkas.errors import NotFoundError
 from denkas.items.models import Item, ItemState
 from denkas.runtime import Transaction
@@ -14,10 +15,19 @@ from denkas.users.models import Role, User
 # In these states every photo of the item is approved.
 PUBLISHED_STATES = (ItemState.ACTIVE, ItemState.MATCHED, ItemState.TRADED)
 
+IS_ACTIVE = Item.state == build_sql_constant(ItemState.ACTIVE)
+
 
 def build_visibility_predicate(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     """Be true for the items that the viewer may see without owning or moderating them."""
-    return Item.state.in_(PUBLISHED_STATES) & ~build_block_predicate(viewer_id, Item.owner_id)
+    is_published = Item.state.in_([build_sql_constant(state) for state in PUBLISHED_STATES])
+    return is_published & ~build_block_predicate(viewer_id, Item.owner_id)
+
+
+def build_live_predicate(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Be true for active items, except auctions that have ended."""
+    has_not_ended = Item.auction_ends_at.is_(None) | (Item.auction_ends_at > now)
+    return IS_ACTIVE & has_not_ended
 
 
 async def get_visible_item(transaction: Transaction, viewer: User, item_id: UUID) -> Item:

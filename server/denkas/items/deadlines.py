@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from denkas.errors import ApiError, ErrorCode
 from denkas.items.models import Item, ItemState
+from denkas.items.schemas import ItemCard
 
 MIN_AUCTION_DURATION = timedelta(days=1)
 MAX_AUCTION_DURATION = timedelta(days=14)
@@ -22,11 +23,11 @@ def check_auction_end(ends_at: datetime, now: datetime) -> None:
         )
 
 
-def has_auction_ended(item: Item, now: datetime) -> bool:
+def has_auction_ended(item: Item | ItemCard, now: datetime) -> bool:
     return item.auction_ends_at is not None and item.auction_ends_at <= now
 
 
-def get_effective_state(item: Item, now: datetime) -> ItemState:
+def get_effective_state(item: Item | ItemCard, now: datetime) -> ItemState:
     """Report an auction as withdrawn once its choice window closes, even before the job runs."""
     if item.state == ItemState.ACTIVE and has_auction_ended(item, now - AUCTION_CHOICE_WINDOW):
         return ItemState.WITHDRAWN

@@ -53,8 +53,8 @@ class ItemSnapshot(TypedDict):
     cover_key: str
 
 
-IS_ACTIVE = text("state = 'active'")
-IS_ACTIVE_AUCTION = text("state = 'active' AND mode = 'auction'")
+_IS_ACTIVE = text("state = 'active'")
+_IS_ACTIVE_AUCTION = text("state = 'active' AND mode = 'auction'")
 
 # A list reads one ordered index range per band. The columns after `id` do not narrow that range;
 # they reject an entry without a read of its table row.
@@ -87,16 +87,16 @@ class Item(Record):
             "id",
             postgresql_where=text("state = 'pending_review'"),
         ),
-        *(Index(name, *key, postgresql_where=IS_ACTIVE) for name, key in _FEED_INDEXES.items()),
+        *(Index(name, *key, postgresql_where=_IS_ACTIVE) for name, key in _FEED_INDEXES.items()),
         *(
-            Index(name, *key, postgresql_where=IS_ACTIVE_AUCTION)
+            Index(name, *key, postgresql_where=_IS_ACTIVE_AUCTION)
             for name, key in _AUCTION_INDEXES.items()
         ),
         Index(
             "ix_items_title_prefixes",
             "title_prefixes",
             postgresql_using="gin",
-            postgresql_where=IS_ACTIVE,
+            postgresql_where=_IS_ACTIVE,
         ),
     )
 

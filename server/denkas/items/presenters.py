@@ -2,22 +2,22 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, func, select
 
-from denkas.items.access import PUBLISHED_STATES
-from denkas.items.deadlines import get_effective_state
-from denkas.items.fit import find_mutual_fit
+from denkas.items.cards import SELECT_CARDS, build_photo_url, fetch_cards
+from denkas.items.fit import OWN_ITEMS, select_mutual_fit_id
+from denkas.items.viewer import bind_viewer
 from denkas.items.models import Item, ItemState
 from denkas.items.schemas import ItemCard, ItemDetail
 from denkas.items.snapshots import present_snapshot
 from denkas.photos.schemas import PhotoUrls
 from denkas.photos.storage import PhotoSize
-from denkas.photos.urls import build_public_url, build_signed_url
 from denkas.runtime import Transaction
-from denkas.saved.models import SavedItem
 from denkas.trade_requests.models import TradeRequest
 from denkas.users.models import User
 from denkas.users.queries import load_user_summary
+
+_SELECT_CARDS_BY_ID = SELECT_CARDS.where(Item.id.in_(bindparam("item_ids")))
 
 
 async def list_active_items(transaction: Transaction, owner: User) -> Sequence[Item]:
@@ -28,56 +28,17 @@ async def list_active_items(transaction: Transaction, owner: User) -> Sequence[I
 async def present_cards(
     transaction: Transaction, viewer: User, items: Sequence[Item]
 ) -> list[ItemCard]:
-    """Present items that the viewer may see, in a fixed number of SQL statements."""
-    own_items = await list_active_items(transaction, viewer)
-    offer_count = select(func.count()).where(
-        TradeRequest.target_item_id == Item.id,
-        TradeRequest.is_auction_offer,
-        TradeRequest.is_pending_at(transaction.now),
-    )
-    is_saved = exists().where(SavedItem.user_id == viewer.id, SavedItem.item_id == Item.id)
-    rows = await transaction.session.execute(
-        select(
-            Item.id,
-            User.secure_trader,
-            is_saved.label("saved"),
-            offer_count.scalar_subquery().label("offer_count"),
-        )
-        .join(User)
-        .where(Item.id.in_([item.id for item in items]))
-    )
-    row_by_id = {row.id: row for row in rows}
-    return [
-        ItemCard(
-            id=item.id,
-            title=item.title,
-            band=item.band,
-            category_id=item.category_id,
-            thumbnail_url=_build_url(transaction, item, item.photo_keys[0], PhotoSize.THUMBNAIL),
-            condition=item.condition,
-            wanted_category_ids=item.wanted_category_ids,
-            open_to_all=item.open_to_all,
-            mode=item.mode,
-            auction_ends_at=item.auction_ends_at,
-            state=get_effective_state(item, transaction.now),
-            city_code=item.city_code,
-            district=item.district,
-            published_at=item.published_at,
-            owner_id=item.owner_id,
-            owner_secure_trader=row_by_id[item.id].secure_trader,
-            mutual_fit=find_mutual_fit(item, own_items) is not None,
-            saved=row_by_id[item.id].saved,
-            offer_count=row_by_id[item.id].offer_count,
-        )
-        for item in items
-    ]
+    """Present items that the viewer may see, in their order, with one SQL statement."""
+    item_ids = [item.id for item in items]
+    await transaction.session.flush()
+    cards = await fetch_cards(transaction, viewer, _SELECT_CARDS_BY_ID, {"item_ids": item_ids})
+    card_by_id = {card.id: card for card in cards}
+    return [card_by_id[item_id] for item_id in item_ids]
 
 
 async def present_detail(transaction: Transaction, viewer: User, item: Item) -> ItemDetail:
     [card] = await present_cards(transaction, viewer, [item])
-    fit = None
-    if card.mutual_fit:
-        fit = find_mutual_fit(item, await list_active_items(transaction, viewer))
+    fit = await _find_mutual_fit(transaction, viewer, item) if card.mutual_fit else None
     is_owner = item.owner_id == viewer.id
     return ItemDetail(
         **card.model_dump(by_alias=False),
@@ -87,8 +48,8 @@ async def present_detail(transaction: Transaction, viewer: User, item: Item) -> 
         photos=[
             PhotoUrls(
                 key=key,
-                thumbnail_url=_build_url(transaction, item, key, PhotoSize.THUMBNAIL),
-                full_url=_build_url(transaction, item, key, PhotoSize.FULL),
+                thumbnail_url=build_photo_url(transaction, item.state, key, PhotoSize.THUMBNAIL),
+                full_url=build_photo_url(transaction, item.state, key, PhotoSize.FULL),
             )
             for key in item.photo_keys
         ],
@@ -101,14 +62,14 @@ async def present_detail(transaction: Transaction, viewer: User, item: Item) -> 
     )
 
 
+async def _find_mutual_fit(transaction: Transaction, viewer: User, item: Item) -> Item | None:
+    statement = select(select_mutual_fit_id(OWN_ITEMS)).where(Item.id == item.id)
+    fit_id = await transaction.session.scalar(statement, bind_viewer(transaction, viewer))
+    return await transaction.session.get(Item, fit_id) if fit_id else None
+
+
 async def _count_pending_requests(transaction: Transaction, item: Item) -> int:
     statement = select(func.count()).where(
         TradeRequest.involves_items([item.id]), TradeRequest.is_pending_at(transaction.now)
     )
     return (await transaction.session.scalars(statement)).one()
-
-
-def _build_url(transaction: Transaction, item: Item, key: str, size: PhotoSize) -> str:
-    if item.state in PUBLISHED_STATES:
-        return build_public_url(key, size)
-    return build_signed_url(transaction, key, size)

@@ -69,7 +69,7 @@ class TradeRequest(Record):
     match_id: Mapped[UUID | None] = mapped_column(ForeignKey("matches.id"))
 
     @classmethod
-    def is_pending_at(cls, now: datetime) -> ColumnElement[bool]:
+    def is_pending_at(cls, now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
         """Check the expiry by timestamp, because the job that records it may not have run."""
         return (cls.state == RequestState.PENDING) & (cls.expires_at > now)
 
