@@ -27,7 +27,7 @@ def select_wanted_categories(own_items: CTE) -> CTE:
     """Select each category that an own item wants, in each band compatible with that item."""
     return (
         select(_BANDS.c.band, func.unnest(own_items.c.wanted_category_ids).label("category_id"))
-        .where(build_band_predicate(own_items.c.band, _BANDS.c.band))
+        .join_from(own_items, _BANDS, build_band_predicate(own_items.c.band, _BANDS.c.band))
         .distinct()
         .cte("partitions")
     )

@@ -64,7 +64,9 @@ class PageScan:
         """
         boundary = select(self._select_boundary()).scalar_subquery()
         # A null boundary means that the scan covers every row.
-        end_of_order = literal_column("'infinity'" if self.order.is_ascending else "'-infinity'", Item.published_at.type)
+        end_of_order = literal_column(
+            "'infinity'" if self.order.is_ascending else "'-infinity'", Item.published_at.type
+        )
         is_scanned = self.order.build_precedes_predicate(
             self.order.column, func.coalesce(boundary, end_of_order)
         )

@@ -6,10 +6,10 @@ from sqlalchemy import bindparam, func, select
 
 from denkas.items.cards import SELECT_CARDS, build_photo_url, fetch_cards
 from denkas.items.fit import OWN_ITEMS, select_mutual_fit_id
-from denkas.items.viewer import bind_viewer
 from denkas.items.models import Item, ItemState
 from denkas.items.schemas import ItemCard, ItemDetail
 from denkas.items.snapshots import present_snapshot
+from denkas.items.viewer import bind_viewer
 from denkas.photos.schemas import PhotoUrls
 from denkas.photos.storage import PhotoSize
 from denkas.runtime import Transaction
