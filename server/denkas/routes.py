@@ -19,7 +19,10 @@ from denkas.moderation.router import router as moderation_router
 from denkas.negotiation.router import router as negotiation_router
 from denkas.notifications.router import router as notifications_router
 from denkas.photos.router import router as photos_router
+from denkas.ratings.router import router as ratings_router
+from denkas.saved.router import router as saved_router
 from denkas.trade_requests.router import router as trade_requests_router
+from denkas.traders.router import router as traders_router
 
 ROUTERS: list[APIRouter] = [
     accounts_router,
@@ -39,5 +42,8 @@ ROUTERS: list[APIRouter] = [
     negotiation_router,
     notifications_router,
     photos_router,
+    ratings_router,
+    saved_router,
     trade_requests_router,
+    traders_router,
 ]

@@ -197,6 +197,18 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.priceChange,
       }),
     }),
+    getMatchRatings: build.query<GetMatchRatingsApiResponse, GetMatchRatingsApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/rating`,
+      }),
+    }),
+    rateTrade: build.mutation<RateTradeApiResponse, RateTradeApiArg>({
+      query: (queryArg) => ({
+        url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/rating`,
+        method: 'POST',
+        body: queryArg.newRating,
+      }),
+    }),
     markRead: build.mutation<MarkReadApiResponse, MarkReadApiArg>({
       query: (queryArg) => ({
         url: `/matches/${encodeURIComponent(String(queryArg.matchId))}/read-position`,
@@ -249,6 +261,49 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     completeOnboarding: build.mutation<CompleteOnboardingApiResponse, CompleteOnboardingApiArg>({
       query: (queryArg) => ({ url: `/me/onboarding`, method: 'POST', body: queryArg.onboarding }),
+    }),
+    listSavedItems: build.query<ListSavedItemsApiResponse, ListSavedItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/me/saved-items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    removeSavedItem: build.mutation<RemoveSavedItemApiResponse, RemoveSavedItemApiArg>({
+      query: (queryArg) => ({
+        url: `/me/saved-items/${encodeURIComponent(String(queryArg.itemId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    addSavedItem: build.mutation<AddSavedItemApiResponse, AddSavedItemApiArg>({
+      query: (queryArg) => ({
+        url: `/me/saved-items/${encodeURIComponent(String(queryArg.itemId))}`,
+        method: 'PUT',
+      }),
+    }),
+    listSavedSearches: build.query<ListSavedSearchesApiResponse, ListSavedSearchesApiArg>({
+      query: () => ({ url: `/me/saved-searches` }),
+    }),
+    saveSearch: build.mutation<SaveSearchApiResponse, SaveSearchApiArg>({
+      query: (queryArg) => ({
+        url: `/me/saved-searches`,
+        method: 'POST',
+        body: queryArg.searchFiltersInput,
+      }),
+    }),
+    deleteSavedSearch: build.mutation<DeleteSavedSearchApiResponse, DeleteSavedSearchApiArg>({
+      query: (queryArg) => ({
+        url: `/me/saved-searches/${encodeURIComponent(String(queryArg.searchId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    markSearchOpened: build.mutation<MarkSearchOpenedApiResponse, MarkSearchOpenedApiArg>({
+      query: (queryArg) => ({
+        url: `/me/saved-searches/${encodeURIComponent(String(queryArg.searchId))}/open`,
+        method: 'POST',
+      }),
     }),
     listUpcomingMeetings: build.query<ListUpcomingMeetingsApiResponse, ListUpcomingMeetingsApiArg>({
       query: () => ({ url: `/me/upcoming-meetings` }),
@@ -475,6 +530,27 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    getTrader: build.query<GetTraderApiResponse, GetTraderApiArg>({
+      query: (queryArg) => ({ url: `/traders/${encodeURIComponent(String(queryArg.userId))}` }),
+    }),
+    listTraderItems: build.query<ListTraderItemsApiResponse, ListTraderItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/traders/${encodeURIComponent(String(queryArg.userId))}/items`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listTraderRatings: build.query<ListTraderRatingsApiResponse, ListTraderRatingsApiArg>({
+      query: (queryArg) => ({
+        url: `/traders/${encodeURIComponent(String(queryArg.userId))}/ratings`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     describeSocketEvents: build.query<DescribeSocketEventsApiResponse, DescribeSocketEventsApiArg>({
       query: () => ({ url: `/socket.io` }),
     }),
@@ -630,6 +706,15 @@ export type SetPriceApiArg = {
   matchId: string;
   priceChange: PriceChange;
 };
+export type GetMatchRatingsApiResponse = /** status 200 Successful Response */ MatchRatings;
+export type GetMatchRatingsApiArg = {
+  matchId: string;
+};
+export type RateTradeApiResponse = /** status 200 Successful Response */ MatchRatings;
+export type RateTradeApiArg = {
+  matchId: string;
+  newRating: NewRating;
+};
 export type MarkReadApiResponse = unknown;
 export type MarkReadApiArg = {
   matchId: string;
@@ -670,6 +755,34 @@ export type ListOwnItemsApiArg = {
 export type CompleteOnboardingApiResponse = /** status 200 Successful Response */ Me;
 export type CompleteOnboardingApiArg = {
   onboarding: Onboarding;
+};
+export type ListSavedItemsApiResponse = /** status 200 Successful Response */ PageSavedItemResponse;
+export type ListSavedItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RemoveSavedItemApiResponse = unknown;
+export type RemoveSavedItemApiArg = {
+  itemId: string;
+};
+export type AddSavedItemApiResponse = unknown;
+export type AddSavedItemApiArg = {
+  itemId: string;
+};
+export type ListSavedSearchesApiResponse =
+  /** status 200 Successful Response */ PageSavedSearchResponse;
+export type ListSavedSearchesApiArg = void;
+export type SaveSearchApiResponse = /** status 200 Successful Response */ SavedSearchResponse;
+export type SaveSearchApiArg = {
+  searchFiltersInput: SearchFilters2;
+};
+export type DeleteSavedSearchApiResponse = unknown;
+export type DeleteSavedSearchApiArg = {
+  searchId: string;
+};
+export type MarkSearchOpenedApiResponse = unknown;
+export type MarkSearchOpenedApiArg = {
+  searchId: string;
 };
 export type ListUpcomingMeetingsApiResponse =
   /** status 200 Successful Response */ PageMatchResponse;
@@ -822,6 +935,22 @@ export type WithdrawTradeRequestApiResponse =
   /** status 200 Successful Response */ TradeRequestResponse;
 export type WithdrawTradeRequestApiArg = {
   requestId: string;
+};
+export type GetTraderApiResponse = /** status 200 Successful Response */ TraderProfile;
+export type GetTraderApiArg = {
+  userId: string;
+};
+export type ListTraderItemsApiResponse = /** status 200 Successful Response */ PageItemCard;
+export type ListTraderItemsApiArg = {
+  userId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListTraderRatingsApiResponse = /** status 200 Successful Response */ PageRatingResponse;
+export type ListTraderRatingsApiArg = {
+  userId: string;
+  cursor?: string | null;
+  limit?: number;
 };
 export type DescribeSocketEventsApiResponse = /** status 200 Event payloads */ SocketEvents;
 export type DescribeSocketEventsApiArg = void;
@@ -1302,6 +1431,26 @@ export type PriceChange = {
   /** Whole Turkish lira. */
   price: number;
 };
+export type RatingResponse = {
+  /** Null if absent, removed, or `rater` is null. */
+  comment: string | null;
+  createdAt: string;
+  id: string;
+  /** Null if hidden from the viewer. */
+  rater: UserSummary | null;
+  score: number;
+  visibleAt: string;
+};
+export type MatchRatings = {
+  canRate: boolean;
+  given: RatingResponse | null;
+  /** Null until it is public. */
+  received: RatingResponse | null;
+};
+export type NewRating = {
+  comment?: string;
+  score: number;
+};
 export type ReadPosition = {
   sequence: number;
 };
@@ -1388,6 +1537,44 @@ export type Onboarding = {
   district?: string | null;
   isMinor: boolean;
   language: Language;
+};
+export type SavedItemResponse = {
+  createdAt: string;
+  /** Null if the item or its owner is hidden. */
+  item: ItemCard | null;
+  itemId: string;
+};
+export type PageSavedItemResponse = {
+  nextCursor: string | null;
+  results: SavedItemResponse[];
+};
+export type SearchFilters = {
+  band: number | null;
+  categoryId: string | null;
+  cityCode: number | null;
+  condition: ItemCondition | null;
+  district: string | null;
+  /** Prefixes of words in the title. */
+  query: string | null;
+};
+export type SavedSearchResponse = {
+  filters: SearchFilters;
+  id: string;
+  /** Items published since the search was opened, at most 100. */
+  newItemCount: number;
+};
+export type PageSavedSearchResponse = {
+  nextCursor: string | null;
+  results: SavedSearchResponse[];
+};
+export type SearchFilters2 = {
+  band?: number | null;
+  categoryId?: string | null;
+  cityCode?: number | null;
+  condition?: ItemCondition | null;
+  district?: string | null;
+  /** Prefixes of words in the title. */
+  query?: string | null;
 };
 export type PageMatchResponse = {
   nextCursor: string | null;
@@ -1568,6 +1755,25 @@ export type NewTradeRequest = {
   note?: string | null;
   offeredItemId: string;
   targetItemId: string;
+};
+export type TraderProfile = {
+  activeItemCount: number;
+  cityCode: number | null;
+  completedTrades: number;
+  createdAt: string;
+  /** Null for a deleted user. */
+  displayName: string | null;
+  id: string;
+  isDeleted: boolean;
+  ratingAverage: number | null;
+  ratingCount: number;
+  /** The number of ratings with each score, 1 to 5. */
+  scoreCounts: number[];
+  secureTrader: boolean;
+};
+export type PageRatingResponse = {
+  nextCursor: string | null;
+  results: RatingResponse[];
 };
 export type ItemUpdate = {
   id: string;

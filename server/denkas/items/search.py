@@ -16,6 +16,11 @@ def build_title_prefixes(title: str) -> str:
     return " ".join(sorted(prefixes))
 
 
+def split_query_words(query: str) -> list[str]:
+    """Return the prefixes that a title must have to match `query`."""
+    return [word[:MAX_PREFIX_LENGTH] for word in split_words(remove_apostrophes(query))]
+
+
 def build_title_query(query: str) -> str:
     """Return the tsquery literal that requires every word. Without words it matches nothing."""
-    return " & ".join(word[:MAX_PREFIX_LENGTH] for word in split_words(remove_apostrophes(query)))
+    return " & ".join(split_query_words(query))

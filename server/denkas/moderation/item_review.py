@@ -16,6 +16,7 @@ from denkas.moderation.schemas import ItemRejection
 from denkas.notifications.service import queue_push
 from denkas.photos.service import approve_photos, hide_photos
 from denkas.runtime import Transaction
+from denkas.saved.alerts import notify_saved_searches
 from denkas.users.models import User
 
 
@@ -25,7 +26,8 @@ async def approve_item(
     item = await _lock_item_for_decision(
         transaction, moderator, item_id, revision, {ItemState.PENDING_REVIEW}
     )
-    if item.published_at is None:
+    is_new_listing = item.published_at is None
+    if is_new_listing:
         item.published_at = transaction.now
         if item.auction_ends_at is not None:
             item.auction_ends_at = max(item.auction_ends_at, transaction.now + MIN_AUCTION_DURATION)
@@ -41,6 +43,8 @@ async def approve_item(
     await queue_push(
         transaction, item.owner_id, pushes.ITEM_APPROVED, item_id=item.id, title=item.title
     )
+    if is_new_listing:
+        await notify_saved_searches(transaction, item)
     return item
 
 

@@ -1,10 +1,10 @@
 """Device registration and the writing side of the push outbox."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Set
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from denkas.notifications.models import DeviceToken, NotificationTopic, PendingPush
@@ -47,13 +47,23 @@ async def register_device(
 async def queue_push(
     transaction: Transaction, recipient_id: UUID, template: PushTemplate, **parameters: object
 ) -> None:
-    """Add a push for each of the recipient's devices to the outbox, in their language."""
-    if transaction.runtime.push_sender is None:
+    await queue_pushes(transaction, {recipient_id}, template, **parameters)
+
+
+async def queue_pushes(
+    transaction: Transaction, recipient_ids: Set[UUID], template: PushTemplate, **parameters: object
+) -> None:
+    """Add a push for each device of each recipient to the outbox, in the recipient's language."""
+    if transaction.runtime.push_sender is None or not recipient_ids:
         return
     devices = await transaction.session.execute(
         select(DeviceToken.token, User.language)
         .join(User)
-        .where(User.id == recipient_id, ~User.muted_notification_topics.contains([template.topic]))
+        .where(
+            # One array parameter: a statement can have at most 65,535 parameters.
+            User.id == any_(literal(list(recipient_ids), ARRAY(Uuid))),
+            ~User.muted_notification_topics.contains([template.topic]),
+        )
         # Keeps a concurrent sign-out from deleting the token before the push refers to it.
         .with_for_update(read=True, key_share=True, of=DeviceToken)
     )

@@ -6,6 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from denkas.database import Record
 
+SCORES = range(1, 6)
+
 
 class Rating(Record):
     __tablename__ = "ratings"

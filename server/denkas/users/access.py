@@ -42,3 +42,8 @@ def build_block_predicate(
 async def has_block_between(transaction: Transaction, first_id: UUID, second_id: UUID) -> bool:
     statement = select(build_block_predicate(first_id, second_id))
     return (await transaction.session.scalars(statement)).one()
+
+
+def build_trader_visibility_predicate(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    """Be true for the users whom no block, suspension or deletion hides from the viewer."""
+    return (User.status == UserStatus.ACTIVE) & ~build_block_predicate(viewer_id, User.id)
