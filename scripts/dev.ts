@@ -30,7 +30,8 @@ Denkas is starting. Ctrl-C stops everything.
   Browser preview    http://localhost:${PREVIEW_PORT}
   Phone              enter http://${lanAddress}:${METRO_PORT} in the development build
 
-  Sign in with any e-mail address or Turkish mobile number, or as moderator@example.com.
+  Sign in with any e-mail address or Turkish mobile number, or as
+  deniz@example.com (sample trades) or moderator@example.com.
   The code appears in the [api] log, and at
   ${localApiUrl}/dev/sign-in-code?identifier=moderator@example.com
 `);

@@ -13,6 +13,7 @@ from denkas.users.models import User
 from dev.databases import create_database, drop_database
 from dev.runtime import DevelopmentSettings, create_development_runtime
 from dev.seed.accounts import create_moderator
+from dev.seed.sample_data import seed_sample_data
 from dev.senders import CodeInbox
 
 
@@ -26,13 +27,15 @@ def prepare_database(reset: bool = False, seed: bool = True) -> None:
     except psycopg.OperationalError as error:
         sys.exit(f"Cannot reach PostgreSQL; check DATABASE_URL. {str(error).splitlines()[0]}")
     runtime = create_development_runtime(settings, create_unpooled_engine, CodeInbox())
-    asyncio.run(_seed_empty_database(runtime))
+    asyncio.run(_seed_empty_database(runtime, with_sample_data=seed))
 
 
-async def _seed_empty_database(runtime: Runtime) -> None:
+async def _seed_empty_database(runtime: Runtime, *, with_sample_data: bool) -> None:
     async with begin_transaction(runtime) as transaction:
         if await transaction.session.scalar(select(User.id).limit(1)) is None:
-            await create_moderator(transaction)
+            moderator = await create_moderator(transaction)
+            if with_sample_data:
+                await seed_sample_data(transaction, moderator)
 
 
 if __name__ == "__main__":
