@@ -20,19 +20,16 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
 
   'match:update': (match) => (dispatch) => {
     dispatch(cacheMatch(match));
+    if (match.state === 'completed') {
+      dispatch(invalidateTags(['Meeting']));
+    }
     dispatch(invalidateTags(['Matches']));
   },
 
-  'meeting:update':
-    ({ matchId }) =>
-    (dispatch) => {
-      dispatch(
-        invalidateTags([
-          { type: 'Meeting', id: matchId },
-          { type: 'Match', id: matchId },
-        ]),
-      );
-    },
+  // The `match:update` that follows carries the meeting itself.
+  'meeting:update': () => (dispatch) => {
+    dispatch(invalidateTags(['Meeting']));
+  },
 
   'request:new': (request) => (dispatch) => {
     dispatch(invalidateTags(getRequestTags(request)));

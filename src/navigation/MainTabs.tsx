@@ -4,6 +4,7 @@ import { TabBar } from '@/components/ui/TabBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useMessagesBadge } from '@/hooks/useMessagesBadge';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
+import { useUpcomingMeetingsSync } from '@/hooks/useUpcomingMeetingsSync';
 import { ReviewScreen } from '@/screens/moderator/ReviewScreen';
 import { AuctionsScreen } from '@/screens/trader/AuctionsScreen';
 import { HomeScreen } from '@/screens/trader/HomeScreen';
@@ -20,6 +21,7 @@ export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
   const messagesBadge = useMessagesBadge();
   usePushRegistration();
   useNotificationTaps();
+  useUpcomingMeetingsSync();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

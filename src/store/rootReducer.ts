@@ -5,6 +5,7 @@ import { persistReducer } from 'redux-persist';
 import { authSlice, signedOut } from './authSlice';
 import { celebrationSlice } from './celebrationSlice';
 import { homeFiltersSlice } from './homeFiltersSlice';
+import { meetingsSlice } from './meetingsSlice';
 import { networkSlice } from './networkSlice';
 import { persistedCacheReducer } from './persistedCache';
 import { pushSlice } from './pushSlice';
@@ -15,6 +16,7 @@ const combinedReducer = combineSlices(
   authSlice,
   celebrationSlice,
   homeFiltersSlice,
+  meetingsSlice,
   networkSlice,
   pushSlice,
   settingsSlice,

@@ -13,6 +13,8 @@ interface ReasonSheetProps<Reason> extends SheetVisibilityProps {
   title: string;
   subtitle?: string;
   options: readonly Option<Reason>[];
+  /** Selected until the user chooses a reason. */
+  initialReason?: Reason;
   submitLabel: string;
   /** Shows the note field. */
   note?: { maxCodePoints: number; placeholder?: string };
@@ -28,13 +30,15 @@ export function ReasonSheet<Reason extends string>({
   title,
   subtitle,
   options,
+  initialReason,
   submitLabel,
   note,
   onSubmit,
   children,
 }: ReasonSheetProps<Reason>) {
   const { t } = useTranslation();
-  const [reason, setReason] = useState<Reason | null>(null);
+  const [chosenReason, setReason] = useState<Reason | null>(null);
+  const reason = chosenReason ?? initialReason ?? null;
   const [noteText, setNoteText] = useState('');
   const noteError =
     note && countCodePoints(noteText.trim()) > note.maxCodePoints

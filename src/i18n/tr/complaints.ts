@@ -1,3 +1,19 @@
 import type { complaints as english } from '../en/complaints';
 
-export const complaints: typeof english = {};
+export const complaints: typeof english = {
+  complain: 'Şikâyet et',
+  title: 'Sorun nedir?',
+  anonymous: 'Kimin şikâyet ettiğini asla söylemeyiz.',
+  reasons: {
+    scam: 'Dolandırıcılık ya da para isteği',
+    fake: 'Sahte ya da yanıltıcı',
+    abusive: 'Hakaret ya da taciz',
+    no_show: 'Buluşmaya gelmedi',
+    other: 'Başka bir şey',
+  },
+  chatAccess: 'Bir moderatör bu sohbeti okuyabilecek.',
+  placeholder: 'Ne olduğunu anlat',
+  send: 'Şikâyeti gönder',
+  sent: 'Şikâyetini aldık',
+  sentDetail: 'Bir moderatör inceleyecek.',
+};

@@ -1,0 +1,58 @@
+import type { NotificationPermission, Reminder } from '@/adapters/types';
+import type { MatchResponse } from '@/api/generated';
+import { meetingsApi } from '@/api/meetings';
+import { i18n, type Language } from '@/i18n';
+import { formatClockTime } from '@/utils/dates';
+import { getTraderName } from '@/utils/traderName';
+
+import { remindersScheduled } from './meetingsSlice';
+import type { AppThunk } from './types';
+
+export const REMINDER_LEAD_TIME_MS = 2 * 60 * 60 * 1000;
+
+function buildReminders(matches: MatchResponse[], language: Language): Reminder[] {
+  const t = i18n.getFixedT(language);
+  return matches.flatMap(({ id: matchId, meeting, partner }) => {
+    if (meeting === null) {
+      return [];
+    }
+    return {
+      id: meeting.id,
+      title: t('meeting.reminder.title', { name: getTraderName(partner.user, t) }),
+      body: t('meeting.reminder.body', {
+        time: formatClockTime(meeting.startsAt),
+        place: meeting.placeName,
+      }),
+      date: new Date(Date.parse(meeting.startsAt) - REMINDER_LEAD_TIME_MS),
+      data: { path: `chats/${matchId}/meeting` },
+    };
+  });
+}
+
+/** Makes the phone's reminders those of `upcomingMatches`, which each have an accepted meeting. */
+export function syncMeetingReminders(
+  upcomingMatches: MatchResponse[],
+  language: Language,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { adapters: { notifications, reportError } }) => {
+    const reminders = buildReminders(upcomingMatches, language).filter(
+      ({ date }) => date.getTime() > Date.now(),
+    );
+    const reminderIds = reminders.map(({ id }) => id);
+    const obsoleteIds = getState().meetings.reminderIds.filter((id) => !reminderIds.includes(id));
+    dispatch(remindersScheduled(reminderIds));
+    await Promise.all([
+      ...obsoleteIds.map((id) => notifications.cancelReminder(id)),
+      ...reminders.map((reminder) => notifications.scheduleReminder(reminder)),
+    ]).catch(reportError);
+  };
+}
+
+/** Shows the system prompt if the user has not answered it, then has the reminders rescheduled. */
+export function requestReminderPermission(): AppThunk<Promise<NotificationPermission>> {
+  return async (dispatch, _getState, { adapters }) => {
+    const permission = await adapters.notifications.requestPermission();
+    dispatch(meetingsApi.util.invalidateTags(['Meeting']));
+    return permission;
+  };
+}
