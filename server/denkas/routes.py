@@ -23,6 +23,7 @@ from denkas.ratings.router import router as ratings_router
 from denkas.saved.router import router as saved_router
 from denkas.trade_requests.router import router as trade_requests_router
 from denkas.traders.router import router as traders_router
+from denkas.web.router import router as web_router
 
 ROUTERS: list[APIRouter] = [
     accounts_router,
@@ -46,4 +47,5 @@ ROUTERS: list[APIRouter] = [
     saved_router,
     trade_requests_router,
     traders_router,
+    web_router,
 ]

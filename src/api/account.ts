@@ -1,4 +1,10 @@
-import { generatedApi, type Me } from './generated';
+import {
+  generatedApi,
+  type ListTradeHistoryApiArg,
+  type ListTradeHistoryApiResponse,
+  type Me,
+} from './generated';
+import { definePagedQuery } from './pagination';
 import type { Services } from './services';
 
 /** Replaces the cached `GET /me` result, on which the root navigator switches. */
@@ -9,7 +15,19 @@ export function cacheCurrentUser(user: Me) {
 export const accountApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getMe: { providesTags: ['Me'] },
-    updateMe: { invalidatesTags: (user) => (user ? ['Me', 'Feed', 'OwnItems'] : []) },
+    updateMe: {
+      // Items take their location from their owner, and show the owner's name.
+      invalidatesTags: (user, _error, { profileUpdate }) =>
+        user && (profileUpdate.cityCode ?? profileUpdate.displayName)
+          ? ['Feed', 'OwnItems', 'Item', 'Trader']
+          : [],
+      async onQueryStarted(_arg, { dispatch, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => null);
+        if (response) {
+          dispatch(cacheCurrentUser(response.data));
+        }
+      },
+    },
     completeOnboarding: {
       async onQueryStarted(_arg, { dispatch, extra, queryFulfilled }) {
         // The caller handles a failure, through the mutation's result.
@@ -24,6 +42,15 @@ export const accountApi = generatedApi.enhanceEndpoints({
   },
 });
 
+export const { useTradeHistoryInfiniteQuery } = generatedApi.injectEndpoints({
+  endpoints: (build) => ({
+    tradeHistory: definePagedQuery<ListTradeHistoryApiResponse, ListTradeHistoryApiArg>(build, {
+      query: (params) => ({ url: '/me/trades', params }),
+      providesTags: ['Matches'],
+    }),
+  }),
+});
+
 export const {
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
@@ -31,4 +58,7 @@ export const {
   useGetMeQuery,
   useUpdateMeMutation,
   useCompleteOnboardingMutation,
+  useDeleteMeMutation,
+  useExportMyDataMutation,
+  useGetSupportContactQuery,
 } = accountApi;

@@ -216,6 +216,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.readPosition,
       }),
     }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/me`, method: 'DELETE' }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -242,6 +245,9 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
         },
       }),
+    }),
+    exportMyData: build.mutation<ExportMyDataApiResponse, ExportMyDataApiArg>({
+      query: () => ({ url: `/me/export`, method: 'POST' }),
     }),
     getInbox: build.query<GetInboxApiResponse, GetInboxApiArg>({
       query: () => ({ url: `/me/inbox` }),
@@ -303,6 +309,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/me/saved-searches/${encodeURIComponent(String(queryArg.searchId))}/open`,
         method: 'POST',
+      }),
+    }),
+    listTradeHistory: build.query<ListTradeHistoryApiResponse, ListTradeHistoryApiArg>({
+      query: (queryArg) => ({
+        url: `/me/trades`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          state: queryArg.state,
+        },
       }),
     }),
     listUpcomingMeetings: build.query<ListUpcomingMeetingsApiResponse, ListUpcomingMeetingsApiArg>({
@@ -486,6 +502,9 @@ const injectedRtkApi = api.injectEndpoints({
           signature: queryArg.signature,
         },
       }),
+    }),
+    getSupportContact: build.query<GetSupportContactApiResponse, GetSupportContactApiArg>({
+      query: () => ({ url: `/support` }),
     }),
     listTradeRequests: build.query<ListTradeRequestsApiResponse, ListTradeRequestsApiArg>({
       query: (queryArg) => ({
@@ -720,6 +739,8 @@ export type MarkReadApiArg = {
   matchId: string;
   readPosition: ReadPosition;
 };
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
@@ -742,6 +763,8 @@ export type ListAuctionOffersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type ExportMyDataApiResponse = /** status 200 Successful Response */ DataExport;
+export type ExportMyDataApiArg = void;
 export type GetInboxApiResponse = /** status 200 Successful Response */ Inbox;
 export type GetInboxApiArg = void;
 export type CountOwnItemsApiResponse = /** status 200 Successful Response */ ItemCounts;
@@ -783,6 +806,12 @@ export type DeleteSavedSearchApiArg = {
 export type MarkSearchOpenedApiResponse = unknown;
 export type MarkSearchOpenedApiArg = {
   searchId: string;
+};
+export type ListTradeHistoryApiResponse = /** status 200 Successful Response */ PageMatchResponse;
+export type ListTradeHistoryApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  state: 'completed' | 'cancelled';
 };
 export type ListUpcomingMeetingsApiResponse =
   /** status 200 Successful Response */ PageMatchResponse;
@@ -905,6 +934,8 @@ export type GetPhotoApiArg = {
   expires?: number;
   signature?: string;
 };
+export type GetSupportContactApiResponse = /** status 200 Successful Response */ SupportContact;
+export type GetSupportContactApiArg = void;
 export type ListTradeRequestsApiResponse =
   /** status 200 Successful Response */ PageTradeRequestResponse;
 export type ListTradeRequestsApiArg = {
@@ -1490,6 +1521,7 @@ export type ProfileUpdate = {
   cityCode?: number | null;
   displayName?: string | null;
   district?: string | null;
+  isMinor?: boolean | null;
   language?: Language | null;
   mutedNotificationTopics?: NotificationTopic[] | null;
 };
@@ -1506,6 +1538,18 @@ export type PageOwnAuction = {
 export type PageTradeRequestResponse = {
   nextCursor: string | null;
   results: TradeRequestResponse[];
+};
+export type JsonValue = unknown;
+export type DataExport = {
+  exportedAt: string;
+  profile: Me;
+  /** Rows by the kind of record. */
+  records: {
+    [key: string]: {
+      [key: string]: JsonValue;
+    }[];
+  };
+  rulesAcceptedAt: string | null;
 };
 export type Inbox = {
   /** The user's auctions that have not expired. */
@@ -1750,6 +1794,9 @@ export type PageSuspendedUser = {
   results: SuspendedUser[];
 };
 export type PhotoSize = 'thumbnail' | 'full';
+export type SupportContact = {
+  email: string;
+};
 export type RequestDirection = 'incoming' | 'sent';
 export type NewTradeRequest = {
   note?: string | null;

@@ -25,6 +25,8 @@ async def update_profile(transaction: Transaction, user: User, body: ProfileUpda
         _set_display_name(user, body.display_name)
     if body.city_code is not None:
         await _set_location(transaction, user, body.city_code, body.district)
+    if body.is_minor is not None:
+        user.is_minor = body.is_minor
     if body.language is not None:
         user.language = body.language
     if body.muted_notification_topics is not None:

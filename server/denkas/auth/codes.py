@@ -9,11 +9,11 @@ from passlib.hash import pbkdf2_sha256
 from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 
-from denkas.auth.delivery import deliver_code
+from denkas.auth.delivery import check_deliverable, deliver_code
 from denkas.auth.models import SignInChallenge
 from denkas.database import lock_row
 from denkas.errors import ApiError, ErrorCode
-from denkas.rate_limits.service import RateLimit, enforce_rate_limit
+from denkas.rate_limits.service import RateLimit, enforce_rate_limit, refund_rate_limit
 from denkas.runtime import Transaction
 from denkas.senders import DeliveryError
 from denkas.signing import compute_keyed_hash
@@ -31,7 +31,10 @@ _CHALLENGE_RETENTION = timedelta(hours=1)
 async def send_code(
     transaction: Transaction, identifier: str, language: Language, client_address: str
 ) -> None:
-    await _enforce_quotas(transaction, identifier, client_address)
+    check_deliverable(transaction.runtime, identifier)
+    quotas = _list_quotas(transaction, identifier, client_address)
+    for limit, subject in quotas:
+        await enforce_rate_limit(transaction, limit, subject)
     challenge = await _lock_or_create_challenge(transaction, identifier)
     _check_not_locked(transaction, challenge)
     remaining_delay = challenge.code_sent_at + RESEND_DELAY - transaction.now
@@ -52,7 +55,15 @@ async def send_code(
         await deliver_code(transaction.runtime, identifier, code, language)
     except DeliveryError as error:
         logger.warning("code_delivery_failed", reason=str(error))
-        challenge.code_hash = None
+        # An outage must cost neither the resend delay nor the quotas.
+        for limit, subject in quotas:
+            await refund_rate_limit(transaction, limit, subject)
+        await transaction.session.execute(
+            update(SignInChallenge)
+            .where(SignInChallenge.id == challenge.id)
+            .where(SignInChallenge.code_hash == challenge.code_hash)
+            .values(code_hash=None)
+        )
         await transaction.session.commit()
         raise ApiError(ErrorCode.CODE_DELIVERY_FAILED, "The code could not be sent.") from error
 
@@ -80,6 +91,12 @@ async def consume_code(transaction: Transaction, identifier: str, code: str) -> 
     raise ApiError(ErrorCode.CODE_INVALID, "code does not match the last code sent.")
 
 
+async def delete_challenge(transaction: Transaction, identifier: str) -> None:
+    await transaction.session.execute(
+        delete(SignInChallenge).where(SignInChallenge.identifier == identifier)
+    )
+
+
 async def delete_expired_codes(transaction: Transaction) -> None:
     await transaction.session.execute(
         delete(SignInChallenge).where(
@@ -96,17 +113,19 @@ async def release_lockouts(transaction: Transaction) -> None:
     )
 
 
-async def _enforce_quotas(transaction: Transaction, identifier: str, client_address: str) -> None:
+def _list_quotas(
+    transaction: Transaction, identifier: str, client_address: str
+) -> list[tuple[RateLimit, str]]:
     settings = transaction.runtime.settings
     hour = timedelta(hours=1)
     address_limit = RateLimit("code_per_address", settings.hourly_code_quota_per_address, hour)
     identifier_limit = RateLimit(
         "code_per_identifier", settings.hourly_code_quota_per_identifier, hour
     )
-    await enforce_rate_limit(transaction, address_limit, client_address)
-    await enforce_rate_limit(
-        transaction, identifier_limit, compute_keyed_hash(settings, "code_quota", identifier)
-    )
+    return [
+        (address_limit, client_address),
+        (identifier_limit, compute_keyed_hash(settings, "code_quota", identifier)),
+    ]
 
 
 async def _lock_challenge(transaction: Transaction, identifier: str) -> SignInChallenge | None:

@@ -15,11 +15,15 @@ _BODIES = {
 }
 
 
+def check_deliverable(runtime: Runtime, identifier: str) -> None:
+    if not is_email(identifier) and runtime.sms_sender is None:
+        raise ApiError(ErrorCode.PHONE_SIGN_IN_UNAVAILABLE, "The server has no SMS sender.")
+
+
 async def deliver_code(runtime: Runtime, identifier: str, code: str, language: Language) -> None:
     body = _BODIES[language].format(code=code)
     if is_email(identifier):
         await runtime.email_sender.send(identifier, _SUBJECTS[language].format(code=code), body)
-    elif runtime.sms_sender is not None:
-        await runtime.sms_sender.send(identifier, body)
     else:
-        raise ApiError(ErrorCode.PHONE_SIGN_IN_UNAVAILABLE, "The server has no SMS sender.")
+        assert runtime.sms_sender is not None, "check_deliverable must come first."
+        await runtime.sms_sender.send(identifier, body)

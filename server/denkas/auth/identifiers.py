@@ -6,8 +6,9 @@ from email_validator import EmailNotValidError, validate_email
 
 from denkas.errors import ApiError, ErrorCode
 
-# Includes the dashes and direction marks that contact apps add to a copied number.
-_PHONE_SEPARATORS = re.compile(r"[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u202e]")
+# Contact apps add zero-width characters and direction marks to copied text.
+_INVISIBLE_CHARACTERS = re.compile(r"[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
+_PHONE_SEPARATORS = re.compile(rf"[\s().\-\u2010-\u2015]|{_INVISIBLE_CHARACTERS.pattern}")
 _TURKISH_PHONE = re.compile(r"(?:\+90|0090|90)?0?(?P<national_number>[1-9][0-9]{9})")
 # Turkish keyboards capitalize "i" as "İ", whose locale-free lowercase has a combining dot.
 _DOTTED_CAPITAL_I = str.maketrans("İ", "i")
@@ -22,13 +23,14 @@ def normalize_identifier(identifier: str) -> str:
 
 
 def normalize_email(email: str) -> str:
-    lowercase_email = email.strip().translate(_DOTTED_CAPITAL_I).lower()
+    """Return the ASCII form, which every SMTP server accepts."""
+    visible_email = _INVISIBLE_CHARACTERS.sub("", email).strip()
+    lowercase_email = visible_email.translate(_DOTTED_CAPITAL_I).lower()
     try:
-        return validate_email(
-            lowercase_email, check_deliverability=False, allow_smtputf8=False
-        ).normalized
+        address = validate_email(lowercase_email, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as error:
         raise ApiError(ErrorCode.EMAIL_INVALID, f"email is invalid: {error}") from error
+    return f"{address.ascii_local_part}@{address.ascii_domain}"
 
 
 def normalize_phone(phone: str) -> str:

@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
 from denkas.auth import codes, sessions
 from denkas.auth.identifiers import normalize_email, normalize_identifier, normalize_phone
@@ -13,7 +13,7 @@ from denkas.auth.schemas import (
     TokenPair,
 )
 from denkas.auth.tokens import decode_refresh_token
-from denkas.http.dependencies import CurrentTransaction
+from denkas.http.dependencies import ClientAddress, CurrentTransaction
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -25,11 +25,10 @@ async def get_sign_in_methods(transaction: CurrentTransaction) -> SignInMethods:
 
 @router.post("/code", status_code=HTTPStatus.ACCEPTED)
 async def request_code(
-    transaction: CurrentTransaction, request: Request, body: CodeRequest
+    transaction: CurrentTransaction, client_address: ClientAddress, body: CodeRequest
 ) -> CodeSent:
     """Answer the same for known and unknown identifiers."""
     identifier = normalize_phone(body.phone) if body.phone else normalize_email(body.email or "")
-    client_address = request.client.host if request.client else "unknown"
     await codes.send_code(transaction, identifier, body.language, client_address)
     return CodeSent(identifier=identifier, resend_after_seconds=codes.RESEND_DELAY.seconds)
 

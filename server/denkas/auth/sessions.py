@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from denkas.auth.models import SignInSession
 from denkas.auth.schemas import TokenPair
@@ -21,7 +21,8 @@ SESSION_IDLE_LIFETIME = timedelta(days=90)
 async def start_session(transaction: Transaction, identifier: str) -> TokenPair:
     """Sign in the owner of a verified identifier, and create the account on first use."""
     session = transaction.session
-    user = await session.scalar(select(User).where(User.identifier == identifier))
+    # The lock waits for a concurrent deletion, after which the identifier matches no row.
+    user = await lock_row(session, User, User.identifier == identifier)
     if user is None:
         user = User(identifier=identifier, created_at=transaction.now)
         session.add(user)

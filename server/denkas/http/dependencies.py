@@ -15,6 +15,11 @@ async def _provide_transaction(request: Request) -> AsyncIterator[Transaction]:
         yield transaction
 
 
+async def _get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(_get_client_address)]
 # The function scope commits before the response is sent, so a failed commit is never a 200.
 CurrentTransaction = Annotated[Transaction, Depends(_provide_transaction, scope="function")]
 RequestedPage = Annotated[PageQuery, Query()]

@@ -49,7 +49,7 @@ async def notify_meeting_partner(
         match.get_partner_id(actor.id),
         template,
         match_id=match.id,
-        name=actor.display_name,
+        named_user=actor,
         place_name=meeting.place_name,
         starts_at=meeting.starts_at.astimezone(_DISPLAY_TIME_ZONE),
     )

@@ -46,7 +46,7 @@ async def send_message(
         match.get_partner_id(sender.id),
         pushes.NEW_MESSAGE,
         match_id=match.id,
-        name=sender.display_name,
+        named_user=sender,
         preview=body.body[:_PUSH_PREVIEW_LENGTH],
     )
     return message

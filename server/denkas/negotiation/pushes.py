@@ -33,4 +33,4 @@ async def notify_partner(
     transaction: Transaction, match: Match, actor: User, template: PushTemplate
 ) -> None:
     partner_id = match.get_partner_id(actor.id)
-    await queue_push(transaction, partner_id, template, match_id=match.id, name=actor.display_name)
+    await queue_push(transaction, partner_id, template, match_id=match.id, named_user=actor)

@@ -45,6 +45,8 @@ class PendingPush(Record):
     token: Mapped[str] = mapped_column(
         ForeignKey("device_tokens.token", ondelete="CASCADE"), index=True
     )
+    # The user whom the text names. Deleting that account also deletes this row.
+    named_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     title: Mapped[str]
     body: Mapped[str]
     data: Mapped[dict[str, str]] = mapped_column(JSONB)

@@ -45,17 +45,30 @@ async def register_device(
 
 
 async def queue_push(
-    transaction: Transaction, recipient_id: UUID, template: PushTemplate, **parameters: object
+    transaction: Transaction,
+    recipient_id: UUID,
+    template: PushTemplate,
+    named_user: User | None = None,
+    **parameters: object,
 ) -> None:
-    await queue_pushes(transaction, {recipient_id}, template, **parameters)
+    await queue_pushes(transaction, {recipient_id}, template, named_user, **parameters)
 
 
 async def queue_pushes(
-    transaction: Transaction, recipient_ids: Set[UUID], template: PushTemplate, **parameters: object
+    transaction: Transaction,
+    recipient_ids: Set[UUID],
+    template: PushTemplate,
+    named_user: User | None = None,
+    **parameters: object,
 ) -> None:
-    """Add a push for each device of each recipient to the outbox, in the recipient's language."""
+    """Add a push for each device of each recipient to the outbox, in the recipient's language.
+
+    `named_user` supplies the template's `{name}`.
+    """
     if transaction.runtime.push_sender is None or not recipient_ids:
         return
+    if named_user is not None:
+        parameters["name"] = named_user.display_name
     devices = await transaction.session.execute(
         select(DeviceToken.token, User.language)
         .join(User)
@@ -72,6 +85,7 @@ async def queue_pushes(
         transaction.session.add(
             PendingPush(
                 token=token,
+                named_user_id=named_user.id if named_user else None,
                 title=title.format(**parameters),
                 body=body.format(**parameters),
                 data={"path": template.path.format(**parameters)},

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from denkas.errors import ApiError, ErrorCode
@@ -46,6 +46,15 @@ async def enforce_rate_limit(
             f" {limit.window.total_seconds():.0f} seconds.",
             retry_after=resets_at - transaction.now,
         )
+
+
+async def refund_rate_limit(transaction: Transaction, limit: RateLimit, subject: object) -> None:
+    """Subtract one committed use, whose operation failed through no fault of `subject`."""
+    await transaction.session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.action == limit.action, RateLimitCounter.subject == str(subject))
+        .values(use_count=RateLimitCounter.use_count - 1)
+    )
 
 
 async def delete_expired_counters(transaction: Transaction) -> None:

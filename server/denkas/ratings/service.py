@@ -59,6 +59,6 @@ async def rate_trade(
             partner_id,
             pushes.RATING_RECEIVED,
             match_id=match.id,
-            name=rater.display_name,
+            named_user=rater,
         )
     return match

@@ -59,7 +59,7 @@ async def send_request(
         transaction,
         target.owner_id,
         pushes.NEW_AUCTION_OFFER if request.is_auction_offer else pushes.NEW_REQUEST,
-        name=sender.display_name,
+        named_user=sender,
         offered_title=offered.title,
         target_title=target.title,
         target_item_id=target.id,

@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, Strict, StrictBool
+from pydantic import AfterValidator, Field, Strict, StrictBool, model_validator
 
 from denkas.cities.schemas import CityCode
 from denkas.complaints.models import ComplaintReason
@@ -10,7 +10,16 @@ from denkas.notifications.models import NotificationTopic
 from denkas.schemas import Schema, SingleLineText
 from denkas.users.models import Language, Role, UserStatus
 
-DisplayName = Annotated[SingleLineText, Field(min_length=2, max_length=30)]
+
+def _check_legible(display_name: str) -> str:
+    if not any(character.isalnum() for character in display_name):
+        raise ValueError("displayName must contain a letter or a digit")
+    return display_name
+
+
+DisplayName = Annotated[
+    SingleLineText, Field(min_length=2, max_length=30), AfterValidator(_check_legible)
+]
 District = Annotated[SingleLineText, Field(min_length=1, max_length=40)]
 
 
@@ -63,5 +72,12 @@ class ProfileUpdate(Schema):
     display_name: DisplayName | None = None
     city_code: Annotated[CityCode, Strict()] | None = None
     district: District | None = None
+    is_minor: StrictBool | None = None
     language: Language | None = None
     muted_notification_topics: set[NotificationTopic] | None = None
+
+    @model_validator(mode="after")
+    def check_district_has_city(self) -> Self:
+        if self.district is not None and self.city_code is None:
+            raise ValueError("district requires cityCode")
+        return self

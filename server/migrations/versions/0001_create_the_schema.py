@@ -623,12 +623,16 @@ def upgrade() -> None:
         "pending_pushes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("named_user_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["named_user_id"], ["users.id"], name=op.f("fk_pending_pushes_named_user_id")
+        ),
         sa.ForeignKeyConstraint(
             ["token"],
             ["device_tokens.token"],

@@ -5,5 +5,5 @@ import { showErrorToast } from '@/components/ui/toast';
 import type { Language } from '@/i18n';
 
 export function openLegalPage(page: 'terms' | 'privacy', language: Language): void {
-  openURL(resolveServerUrl(`/legal/${page}?language=${language}`)).catch(showErrorToast);
+  openURL(resolveServerUrl(`/${page}?language=${language}`)).catch(showErrorToast);
 }

@@ -1,1 +1,34 @@
-export const profile = {};
+export const profile = {
+  stats: { trades: 'Trades', rating: 'Rating', activeItems: 'Active items', none: '–' },
+  saved: 'Saved items and searches',
+  blockedUsers: 'Blocked users',
+  publicProfile: 'See my profile as others do',
+  edit: {
+    title: 'Edit profile',
+    locationHint: 'Your items move with you when you change city or district.',
+    saved: 'Your profile is updated',
+    discardTitle: 'Discard your changes?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  history: {
+    title: 'Trade history',
+    gave: 'You gave',
+    got: 'You got',
+    offered: 'Your item',
+    requested: 'Their item',
+    received: 'You received {{amount}}',
+    paid: 'You paid {{amount}}',
+    browse: 'Browse items',
+    completed: {
+      tab: 'Completed',
+      emptyTitle: 'No completed trades yet',
+      emptyMessage: 'A trade appears here once you have both marked it as completed.',
+    },
+    cancelled: {
+      tab: 'Cancelled',
+      emptyTitle: 'No cancelled trades',
+      emptyMessage: 'If a trade falls through, you’ll find its record here.',
+    },
+  },
+};

@@ -1,1 +1,52 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  preferences: 'Preferences',
+  help: 'Help and legal',
+  account: 'Account',
+  language: { title: 'Language', tr: 'Türkçe', en: 'English' },
+  theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  safetyGuide: 'Safety guide',
+  terms: 'Terms of use',
+  privacy: 'Privacy notice',
+  version: 'Denkas {{version}}',
+  support: { action: 'Contact support', noEmailApp: 'Write to us at this address' },
+  download: { action: 'Download my data', description: 'A copy of your data as a JSON file' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your items and chats stay in your account. An unfinished listing and unsent messages are removed from this phone.',
+  },
+  deletion: {
+    action: 'Delete my account',
+    title: 'Delete your account?',
+    message: 'This happens at once and can’t be undone.',
+    data: {
+      title: 'Your details are erased',
+      description: 'Name, number or e-mail, photos, saved data and rating comments.',
+    },
+    trades: {
+      title: 'Your trading ends',
+      description: 'Items are withdrawn. Requests and open trades are cancelled.',
+    },
+    messages: {
+      title: 'Sent messages stay',
+      description: 'The other person keeps the chat and sees you as “Deleted user”.',
+    },
+    confirm: 'Delete for good',
+    keep: 'Keep my account',
+    done: 'Your account is deleted',
+  },
+  notifications: {
+    title: 'Notifications',
+    description: 'Whatever you choose, everything still appears in Messages and Profile.',
+    disabled: 'Notifications are off on this phone.',
+    allow: 'Turn them on',
+    openSystemSettings: 'Open phone settings',
+    requests: { label: 'Requests and offers', description: 'Someone wants one of your items' },
+    messages: { label: 'Messages', description: 'New messages in your chats' },
+    trades: { label: 'Trade updates', description: 'Matches, prices and meetings' },
+    items: { label: 'Your items', description: 'Review results and other news of your items' },
+    saved_searches: { label: 'Saved searches', description: 'A new item fits one of them' },
+  },
+};

@@ -1,0 +1,1 @@
+{% if error_message %}<p id="error" class="error" role="alert">{{ error_message }}</p>{% endif %}

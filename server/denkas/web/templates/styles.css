@@ -1,0 +1,181 @@
+:root {
+  color-scheme: light dark;
+  --background: #faf6f5;
+  --card: #ffffff;
+  --fill: #f3eeed;
+  --text: #1c1416;
+  --muted: #6b6164;
+  --primary: #b13239;
+  --accent: #b13239;
+  --on-primary: #ffffff;
+  --gold: #e6c078;
+  --glass: rgb(255 255 255 / 14%);
+  --gradient: linear-gradient(100deg, #b13239, #4d0812);
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #151012;
+    --card: #211a1c;
+    --fill: #2c2426;
+    --text: #f7f1f1;
+    --muted: #b0a4a7;
+    --primary: #c23b43;
+    --accent: #f2949a;
+    --gradient: linear-gradient(100deg, #6e1a21, #2a060b);
+  }
+}
+
+* {
+  box-sizing: border-box;
+}
+
+body {
+  margin: 0;
+  background: var(--background);
+  color: var(--text);
+  font: 1rem/1.55 Inter, system-ui, sans-serif;
+  overflow-wrap: anywhere;
+}
+
+a {
+  color: var(--accent);
+}
+
+header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 20px max(16px, 50% - 20rem) 48px;
+  background: var(--gradient);
+  color: var(--on-primary);
+}
+
+header a {
+  padding: 11px 16px;
+  border-radius: 14px;
+  background: var(--glass);
+  color: inherit;
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.logo {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  font-size: 1.6rem;
+  font-weight: 700;
+}
+
+.logo svg {
+  width: 32px;
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 3.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.logo path + path {
+  stroke: var(--gold);
+}
+
+main {
+  max-width: 42rem;
+  margin: -28px auto 0;
+  padding: 24px 16px;
+  border-radius: 28px;
+  background: var(--card);
+}
+
+h1 {
+  margin: 0;
+  font-size: 1.5rem;
+  line-height: 1.25;
+}
+
+h2 {
+  margin: 28px 0 0;
+  font-size: 1.0625rem;
+}
+
+p,
+ul {
+  margin: 10px 0 0;
+}
+
+ul {
+  padding-left: 20px;
+}
+
+li + li {
+  margin-top: 6px;
+}
+
+.summary {
+  margin-top: 16px;
+  padding: 12px 14px;
+  border-radius: 14px;
+  background: var(--fill);
+}
+
+.error {
+  color: var(--accent);
+  font-weight: 600;
+}
+
+label {
+  display: block;
+  margin: 20px 0 6px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+input,
+button {
+  width: 100%;
+  min-height: 52px;
+  padding: 0 14px;
+  border-radius: 14px;
+  font: inherit;
+}
+
+input {
+  border: 1px solid var(--muted);
+  background: var(--background);
+  color: inherit;
+}
+
+button {
+  margin-top: 12px;
+  border: 0;
+  background: var(--primary);
+  color: var(--on-primary);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+button.secondary {
+  background: var(--fill);
+  color: var(--text);
+}
+
+button:active {
+  opacity: 0.8;
+}
+
+footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 0 20px;
+  padding: 16px;
+  font-size: 0.875rem;
+}
+
+footer a {
+  padding: 11px 0;
+  color: var(--muted);
+}
