@@ -296,7 +296,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/me/saved-searches`,
         method: 'POST',
-        body: queryArg.searchFiltersInput,
+        body: queryArg.newSavedSearch,
       }),
     }),
     deleteSavedSearch: build.mutation<DeleteSavedSearchApiResponse, DeleteSavedSearchApiArg>({
@@ -797,7 +797,7 @@ export type ListSavedSearchesApiResponse =
 export type ListSavedSearchesApiArg = void;
 export type SaveSearchApiResponse = /** status 200 Successful Response */ SavedSearchResponse;
 export type SaveSearchApiArg = {
-  searchFiltersInput: SearchFilters2;
+  newSavedSearch: NewSavedSearch;
 };
 export type DeleteSavedSearchApiResponse = unknown;
 export type DeleteSavedSearchApiArg = {
@@ -1611,7 +1611,7 @@ export type PageSavedSearchResponse = {
   nextCursor: string | null;
   results: SavedSearchResponse[];
 };
-export type SearchFilters2 = {
+export type NewSavedSearch = {
   band?: number | null;
   categoryId?: string | null;
   cityCode?: number | null;

@@ -4,6 +4,7 @@ import type { AppThunk } from '@/store/types';
 import { cacheCurrentUser } from './account';
 import { generatedApi, type SocketEvents } from './generated';
 import { cacheMatch } from './matches';
+import { getRatingTags } from './ratings';
 import { TAG_TYPES } from './tags';
 import { getRequestTags } from './tradeRequests';
 
@@ -20,6 +21,10 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
 
   'match:update': (match) => (dispatch) => {
     dispatch(cacheMatch(match));
+    if (match.state === 'completed') {
+      // The server also sends this event when either user rates the trade.
+      dispatch(invalidateTags(getRatingTags(match.id)));
+    }
     if (match.state === 'completed') {
       dispatch(invalidateTags(['Meeting']));
     }

@@ -35,7 +35,7 @@ export type RootStackParamList = {
   AuctionOffers: { itemId: string };
   MyAuctions: undefined;
   TraderProfile: { userId: string };
-  Saved: undefined;
+  Saved: { tab?: 'items' | 'searches' } | undefined;
   Settings: undefined;
   EditProfile: undefined;
   NotificationSettings: undefined;

@@ -4,11 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from denkas.auth.dependencies import Trader
-from denkas.feed.schemas import SearchFilters
 from denkas.http.dependencies import CurrentTransaction, RequestedPage
 from denkas.pagination import Page
 from denkas.saved import items, searches
-from denkas.saved.schemas import SavedItemResponse, SavedSearchResponse
+from denkas.saved.schemas import NewSavedSearch, SavedItemResponse, SavedSearchResponse
 
 router = APIRouter(prefix="/me", tags=["saved"])
 
@@ -39,7 +38,7 @@ async def list_saved_searches(
 
 @router.post("/saved-searches")
 async def save_search(
-    transaction: CurrentTransaction, user: Trader, body: SearchFilters
+    transaction: CurrentTransaction, user: Trader, body: NewSavedSearch
 ) -> SavedSearchResponse:
     search = await searches.save_search(transaction, user, body)
     return await searches.present_search(transaction, search)

@@ -16,6 +16,10 @@ class SavedItemResponse(Schema):
     item: ItemCard | None = Field(description="Null if the item or its owner is hidden.")
 
 
+class NewSavedSearch(SearchFilters):
+    """At least one filter must be set."""
+
+
 class SavedSearchResponse(Schema):
     id: UUID
     filters: SearchFilters

@@ -1,1 +1,34 @@
-export const saved = {};
+export const saved = {
+  title: 'Saved',
+  items: {
+    tab: 'Items',
+    add: 'Add to saved',
+    remove: 'Remove from saved',
+    empty: 'No saved items yet',
+    emptyMessage: 'Tap the heart on an item to keep it here.',
+    browse: 'Browse items',
+    savedOn: 'Saved {{date}}',
+    gone: {
+      matched: 'In another trade',
+      traded: 'Traded',
+      auctionEnded: 'Auction ended',
+      unavailable: 'No longer available',
+    },
+  },
+  searches: {
+    tab: 'Searches',
+    save: 'Save search',
+    saving: 'Saving…',
+    saved: 'Search saved',
+    savedDetail: 'New matches will show up in Saved.',
+    allItems: 'All items',
+    newCount: '{{amount}} new',
+    usage: '{{used}} of {{max}} searches. Counts show what was listed since you last looked.',
+    delete: 'Delete search',
+    deleteTitle: 'Delete this search?',
+    deleteMessage: '“{{name}}” will no longer bring you new items.',
+    empty: 'No saved searches yet',
+    emptyMessage: 'Search on Home and tap Save search. We’ll count the new items for you here.',
+    startSearch: 'Start a search',
+  },
+};

@@ -1,3 +1,40 @@
 import type { ratings as english } from '../en/ratings';
 
-export const ratings: typeof english = {};
+export const ratings: typeof english = {
+  prompt: '{{name}} ile takasın nasıldı?',
+  score: 'Puan',
+  starCount_one: '{{count}} yıldız',
+  starCount_other: '{{count}} yıldız',
+  scoreLabels: { 1: 'Çok kötü', 2: 'Kötü', 3: 'İdare eder', 4: 'İyi', 5: 'Harika' },
+  sheetTitle: 'Takası değerlendir',
+  comment: 'Yorum (isteğe bağlı)',
+  commentPlaceholder: 'Eşya anlatıldığı gibi miydi? Vaktinde geldi mi?',
+  publicationRule:
+    'Puanlar ikiniz de değerlendirince ya da takastan 14 gün sonra profillerinizde görünür. Puanını sonradan değiştiremezsin.',
+  send: 'Değerlendirmeyi gönder',
+  sent: 'Değerlendirmen için teşekkürler',
+  given: 'Verdiğin puan',
+  received: 'Aldığın puan',
+  hiddenUntil: 'O da değerlendirince ya da {{date}} tarihinde görünür.',
+  count_one: '{{count}} değerlendirme',
+  count_other: '{{count}} değerlendirme',
+  hiddenRater: 'Denkas kullanıcısı',
+  options: 'Değerlendirme seçenekleri',
+  complain: 'Değerlendirmeyi şikâyet et',
+  removeComment: 'Yorumu kaldır',
+  profile: {
+    title: 'Takasçı profili',
+    memberSince: 'Üyelik: {{date}}',
+    itemsTab: 'İlanlar',
+    ratingsTab: 'Puanlar',
+    complain: 'Şikâyet et',
+    block: 'Engelle',
+    noItems: 'Yayında ilan yok',
+    noItemsMessage: 'Yeni ilanlar onaylanınca burada görünür.',
+    browse: 'Diğer ilanlara göz at',
+    noRatings: 'Henüz değerlendirme yok',
+    noRatingsMessage: 'Takasçılar, takas tamamlanınca birbirini değerlendirir.',
+    unavailable: 'Bu profil artık mevcut değil',
+    unavailableMessage: 'Ana sayfada takas edebileceğin daha pek çok eşya var.',
+  },
+};

@@ -1,3 +1,37 @@
 import type { saved as english } from '../en/saved';
 
-export const saved: typeof english = {};
+export const saved: typeof english = {
+  title: 'Kaydedilenler',
+  items: {
+    tab: 'İlanlar',
+    add: 'Kaydedilenlere ekle',
+    remove: 'Kaydedilenlerden çıkar',
+    empty: 'Henüz kaydettiğin ilan yok',
+    emptyMessage: 'Beğendiğin ilanın kalbine dokun, burada dursun.',
+    browse: 'İlanlara göz at',
+    savedOn: 'Kaydedildi: {{date}}',
+    gone: {
+      matched: 'Başka takasta',
+      traded: 'Takas edildi',
+      auctionEnded: 'Süresi doldu',
+      unavailable: 'Yayında değil',
+    },
+  },
+  searches: {
+    tab: 'Aramalar',
+    save: 'Aramayı kaydet',
+    saving: 'Kaydediliyor…',
+    saved: 'Arama kaydedildi',
+    savedDetail: 'Yeni ilanları Kaydedilenler’de göreceksin.',
+    allItems: 'Tüm ilanlar',
+    newCount: '{{amount}} yeni',
+    usage: '{{used}} / {{max}} arama. Sayılar, son bakışından beri eklenen ilanları gösterir.',
+    delete: 'Aramayı sil',
+    deleteTitle: 'Bu arama silinsin mi?',
+    deleteMessage: '“{{name}}” araması için artık yeni ilanları görmeyeceksin.',
+    empty: 'Henüz kayıtlı araman yok',
+    emptyMessage:
+      'Ana sayfada arama yap ve Aramayı kaydet’e dokun. Yeni ilanları senin için burada sayalım.',
+    startSearch: 'Aramaya başla',
+  },
+};
