@@ -67,7 +67,7 @@ export function RateTradeSheet({
       <View>
         <ScorePicker value={score} onChange={onScoreChange} starSize={38} />
         <Text weight="semibold" color="gold" className="text-center">
-          {t(`ratings.scoreLabels.${score}`)}
+          {t(`ratings.labels.score${score}`)}
         </Text>
       </View>
       <IconText icon="eye-off-outline" variant="secondary">

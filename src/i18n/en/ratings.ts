@@ -3,7 +3,7 @@ export const ratings = {
   score: 'Score',
   starCount_one: '{{count}} star',
   starCount_other: '{{count}} stars',
-  scoreLabels: { 1: 'Very poor', 2: 'Poor', 3: 'Okay', 4: 'Good', 5: 'Excellent' },
+  labels: { score1: 'Very poor', score2: 'Poor', score3: 'Okay', score4: 'Good', score5: 'Excellent' },
   sheetTitle: 'Rate this trade',
   comment: 'Comment (optional)',
   commentPlaceholder: 'Was the item as described? Were they on time?',

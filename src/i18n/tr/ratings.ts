@@ -5,7 +5,7 @@ export const ratings: typeof english = {
   score: 'Puan',
   starCount_one: '{{count}} yıldız',
   starCount_other: '{{count}} yıldız',
-  scoreLabels: { 1: 'Çok kötü', 2: 'Kötü', 3: 'İdare eder', 4: 'İyi', 5: 'Harika' },
+  labels: { score1: 'Çok kötü', score2: 'Kötü', score3: 'İdare eder', score4: 'İyi', score5: 'Harika' },
   sheetTitle: 'Takası değerlendir',
   comment: 'Yorum (isteğe bağlı)',
   commentPlaceholder: 'Eşya anlatıldığı gibi miydi? Vaktinde geldi mi?',
