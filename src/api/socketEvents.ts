@@ -2,6 +2,7 @@ import { matchReported } from '@/store/celebrationSlice';
 import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
+import { receiveMessage } from './chatHistory';
 import { generatedApi, type SocketEvents } from './generated';
 import { cacheMatch } from './matches';
 import { getRatingTags } from './ratings';
@@ -16,7 +17,8 @@ const { invalidateTags } = generatedApi.util;
 /** Maps each socket event to the thunk that brings the cache up to date. */
 const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => AppThunk } = {
   'message:new': (message) => (dispatch) => {
-    dispatch(invalidateTags(['Matches', { type: 'Messages', id: message.matchId }]));
+    void dispatch(receiveMessage(message));
+    dispatch(invalidateTags(['Matches']));
   },
 
   'match:update': (match) => (dispatch) => {

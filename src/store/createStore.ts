@@ -8,6 +8,7 @@ import { Session } from '@/api/session';
 import { SocketConnection } from '@/api/socketConnection';
 import { handleSocketEvent } from '@/api/socketEvents';
 
+import { createQueueSender } from './queueSender';
 import { rootReducer } from './rootReducer';
 import { clearSession } from './sessionThunks';
 
@@ -28,7 +29,7 @@ export function createStore(adapters: Adapters, httpClient: AxiosInstance) {
         // Both development checks traverse the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, createQueueSender()),
   });
   return store;
 }

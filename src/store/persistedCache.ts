@@ -9,8 +9,13 @@ type Queries = CacheState['queries'];
 const WRITE_INTERVAL_MS = 500;
 // Android cannot read a stored value over 2 MB, and escaping and UTF-8 enlarge the JSON.
 const MAX_PERSISTED_CHARACTERS = 1_000_000;
+const MAX_PERSISTED_MESSAGES = 50;
 
-function keepFirstPage(data: unknown): unknown {
+/** Keeps the newest messages of a chat, and the first page of a paged list. */
+function truncateData(endpointName: string | undefined, data: unknown): unknown {
+  if (endpointName === 'getChatHistory' && Array.isArray(data)) {
+    return data.slice(-MAX_PERSISTED_MESSAGES);
+  }
   if (typeof data === 'object' && data !== null && 'pages' in data && Array.isArray(data.pages)) {
     return { pages: data.pages.slice(0, 1), pageParams: [null] };
   }
@@ -31,7 +36,7 @@ export function selectPersistedQueries(queries: Queries): Queries {
     }
     const persistedEntry = {
       ...entry,
-      data: keepFirstPage(entry.data),
+      data: truncateData(entry.endpointName, entry.data),
       status: QueryStatus.fulfilled,
       error: undefined,
       // Marks the entry as stale, so that its first subscriber after a launch refetches it.

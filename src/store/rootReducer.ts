@@ -4,21 +4,25 @@ import { persistReducer } from 'redux-persist';
 
 import { authSlice, signedOut } from './authSlice';
 import { celebrationSlice } from './celebrationSlice';
+import { chatDraftsSlice } from './chatDraftsSlice';
 import { homeFiltersSlice } from './homeFiltersSlice';
 import { meetingsSlice } from './meetingsSlice';
 import { networkSlice } from './networkSlice';
 import { persistedCacheReducer } from './persistedCache';
 import { pushSlice } from './pushSlice';
+import { sendQueueSlice } from './sendQueueSlice';
 import { settingsSlice } from './settingsSlice';
 
 const combinedReducer = combineSlices(
   { api: persistedCacheReducer },
   authSlice,
   celebrationSlice,
+  chatDraftsSlice,
   homeFiltersSlice,
   meetingsSlice,
   networkSlice,
   pushSlice,
+  sendQueueSlice,
   settingsSlice,
 );
 

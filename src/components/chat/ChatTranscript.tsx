@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { MessageResponse, UserSummary } from '@/api/generated';
 import { Text } from '@/components/ui/Text';
-import { getDayOffset } from '@/utils/dates';
 import { getTraderName } from '@/utils/traderName';
 
 import { DayLabel } from './DayLabel';
@@ -32,9 +31,7 @@ export function ChatTranscript({ messages, leftUser, rightUser }: ChatTranscript
         const continuesGroup = previous?.kind === 'text' && previous.senderId === message.senderId;
         return (
           <Fragment key={message.id}>
-            {(!previous || getDayOffset(message.createdAt, previous.createdAt) !== 0) && (
-              <DayLabel timestamp={message.createdAt} />
-            )}
+            <DayLabel createdAt={message.createdAt} previousCreatedAt={previous?.createdAt} />
             {message.kind === 'text' && !continuesGroup && (
               <Text variant="caption" color="muted" className={isRight ? 'text-right' : undefined}>
                 {senderName}

@@ -24,7 +24,6 @@ export const prices = {
     partner: 'Their price is outside their item’s range, {{range}}.',
   },
   sheet: {
-    range: 'Listed at {{range}}',
     save: 'Save price',
     partnerPrice: 'Their price is {{price}}',
     partnerMissing: 'You’ll see the difference once they enter their price.',

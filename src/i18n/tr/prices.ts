@@ -26,7 +26,6 @@ export const prices: typeof english = {
     partner: 'Onun fiyatı, ilanındaki aralığın dışında: {{range}}.',
   },
   sheet: {
-    range: 'İlandaki aralık: {{range}}',
     save: 'Fiyatı kaydet',
     partnerPrice: 'Onun fiyatı {{price}}',
     partnerMissing: 'O da fiyatını girince farkı göreceksin.',

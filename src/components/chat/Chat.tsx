@@ -1,0 +1,52 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import type { MatchResponse, MessageResponse } from '@/api/generated';
+import { type QueryResult, QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+
+import { ChatHeader } from './ChatHeader';
+import { type ChatSheetName, ChatSheets } from './ChatSheets';
+import { MessagesSkeleton } from './ChatSkeleton';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { TradeCelebration } from './TradeCelebration';
+import { TradePanel } from './TradePanel';
+
+interface ChatProps {
+  match: MatchResponse;
+  historyQuery: QueryResult<MessageResponse[]>;
+}
+
+export function Chat({ match, historyQuery }: ChatProps) {
+  const [openSheet, setOpenSheet] = useState<ChatSheetName | null>(null);
+  const openScamComplaint = useCallback(() => setOpenSheet('scamComplaint'), []);
+  const footer = match.readOnly ? (
+    <ReadOnlyNotice match={match} />
+  ) : (
+    <Composer matchId={match.id} />
+  );
+
+  return (
+    <View className="flex-1">
+      <Screen
+        header={
+          <>
+            <ChatHeader match={match} onOpenMenu={() => setOpenSheet('menu')} />
+            <TradePanel match={match} onOpenSheet={setOpenSheet} />
+          </>
+        }
+        footer={historyQuery.currentData && footer}
+      >
+        <QueryState query={historyQuery} skeleton={<MessagesSkeleton />}>
+          {(messages) => (
+            <MessageList match={match} messages={messages} onComplain={openScamComplaint} />
+          )}
+        </QueryState>
+      </Screen>
+      <ChatSheets match={match} openSheet={openSheet} onChange={setOpenSheet} />
+      <TradeCelebration match={match} />
+    </View>
+  );
+}

@@ -1,0 +1,158 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { useLoadOlderMessagesMutation } from '@/api/chatHistory';
+import type { MatchResponse, MessageResponse } from '@/api/generated';
+import { RateTradeCard } from '@/components/ratings/RateTradeCard';
+import { ChatSafetyNotice } from '@/components/safety/ChatSafetyNotice';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAppSelector } from '@/store/hooks';
+import { hasOlderMessages } from '@/utils/messageHistory';
+import { getTraderName } from '@/utils/traderName';
+
+import { ChatGreeting } from './ChatGreeting';
+import { buildChatRows, type ChatRow } from './chatRows';
+import { isCardMessage, MessageRow } from './MessageRow';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { QueuedMessageRow } from './QueuedMessageRow';
+import { useReadPosition } from './useReadPosition';
+
+/** Within this share of its height from the end, the list follows new messages. */
+const BOTTOM_THRESHOLD = 0.3;
+const SCROLL_BEHAVIOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  match: MatchResponse;
+  messages: MessageResponse[];
+  /** Must keep its identity between renders, or every row re-renders. */
+  onComplain: () => void;
+}
+
+/** Returns the first message that was already waiting, unread, when the chat was opened. */
+function useFirstUnreadMessage({ own }: MatchResponse, messages: MessageResponse[]) {
+  const [{ readSequence, openedAt }] = useState(() => ({ ...own, openedAt: Date.now() }));
+  const message = messages.find(
+    ({ sequence, senderId }) => sequence > (readSequence ?? Infinity) && senderId !== own.user.id,
+  );
+  return message && Date.parse(message.createdAt) < openedAt ? message : undefined;
+}
+
+export function MessageList({ match, messages, onComplain }: MessageListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const [isAtBottom, setIsAtBottom] = useState(true);
+  const [loadOlderMessages, olderMessagesRequest] = useLoadOlderMessagesMutation();
+  const queuedMessages = useAppSelector(
+    (state) => state.sendQueue.filter((message) => message.matchId === match.id),
+    shallowEqual,
+  );
+  const unreadCount = useReadPosition(match, messages, isAtBottom);
+  const firstUnreadMessage = useFirstUnreadMessage(match, messages);
+  const lastQueuedId = queuedMessages.at(-1)?.clientMessageId;
+  const hasOlder = hasOlderMessages(messages);
+
+  function scrollToLatest() {
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  useEffect(() => {
+    if (lastQueuedId !== undefined) {
+      scrollToLatest();
+    }
+  }, [lastQueuedId]);
+
+  function loadOlderPage() {
+    if (hasOlder && !olderMessagesRequest.isLoading) {
+      void loadOlderMessages({ matchId: match.id, beforeSequence: messages[0]?.sequence });
+    }
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentSize, contentOffset, layoutMeasurement: viewport } = nativeEvent;
+    const distanceToEnd = contentSize.height - contentOffset.y - viewport.height;
+    setIsAtBottom(distanceToEnd <= viewport.height * BOTTOM_THRESHOLD);
+  }
+
+  function renderRow({ item: row }: { item: ChatRow }) {
+    switch (row.type) {
+      case 'safetyNotice':
+        return (
+          <View className="px-4 pb-1.5 pt-3">
+            <ChatSafetyNotice />
+          </View>
+        );
+      case 'greeting':
+        return <ChatGreeting />;
+      case 'rating':
+        return (
+          <View className="px-4 pb-1.5">
+            <RateTradeCard match={match} />
+          </View>
+        );
+      case 'queued':
+        return (
+          <QueuedMessageRow
+            message={row.message}
+            previousCreatedAt={row.previousCreatedAt}
+            isLast={row.isLast}
+          />
+        );
+      case 'message': {
+        const { message } = row;
+        const isOwn = message.senderId === match.own.user.id;
+        return (
+          <MessageRow
+            message={message}
+            previousCreatedAt={row.previousCreatedAt}
+            senderName={isOwn ? null : getTraderName(match.partner.user, t)}
+            isReadByPartner={isOwn && message.sequence <= (match.partner.readSequence ?? 0)}
+            isFirstUnread={message === firstUnreadMessage}
+            match={isCardMessage(message) ? match : undefined}
+            onComplain={onComplain}
+          />
+        );
+      }
+    }
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={buildChatRows(match, messages, queuedMessages)}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
+        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        onScroll={handleScroll}
+        onStartReached={loadOlderPage}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          hasOlder ? (
+            <OlderMessagesStatus hasFailed={olderMessagesRequest.isError} onRetry={loadOlderPage} />
+          ) : null
+        }
+      />
+      {!isAtBottom && (
+        <IconButton
+          icon="chevron-down"
+          label={t('chat.jumpToLatest')}
+          variant="floating"
+          badgeCount={unreadCount}
+          className="absolute bottom-3 right-4"
+          onPress={scrollToLatest}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import type { MatchResponse } from '@/api/generated';
+import { PriceHeadline } from '@/components/price/PriceHeadline';
+import { PricePanel } from '@/components/price/PricePanel';
+import { Icon } from '@/components/ui/Icon';
+import { IconText } from '@/components/ui/IconText';
+import { StepProgress } from '@/components/ui/StepProgress';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { joinClassNames } from '@/utils/classNames';
+import { joinDetails } from '@/utils/text';
+
+import type { ChatSheetName } from './ChatSheets';
+import { LockedPanel } from './LockedPanel';
+
+const STEPS = ['prices', 'agreed', 'meeting', 'done'] as const;
+
+function getCurrentStep({ state, meeting }: MatchResponse): (typeof STEPS)[number] {
+  if (state === 'locked') {
+    return meeting ? 'meeting' : 'agreed';
+  }
+  return state === 'completed' ? 'done' : 'prices';
+}
+
+interface TradePanelProps {
+  match: MatchResponse;
+  onOpenSheet: (name: ChatSheetName) => void;
+}
+
+/** The state of the trade, under the chat's header. One line high while the keyboard is open. */
+export function TradePanel(props: TradePanelProps) {
+  const isOnline = useIsOnline();
+  return (
+    <View
+      className={joinClassNames(
+        'rounded-b-header border-b border-border bg-card px-4 pb-3',
+        isOnline ? 'pt-1' : 'pt-3',
+      )}
+    >
+      <TradePanelContent {...props} />
+    </View>
+  );
+}
+
+function TradePanelContent({ match, onOpenSheet }: TradePanelProps) {
+  const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  if (match.cancelReason !== null) {
+    return (
+      <IconText icon="close-circle" variant="secondary" weight="semibold" color="accent">
+        {joinDetails(
+          t('chat.cancellation.cancelled'),
+          t(`chat.cancellation.reasons.${match.cancelReason}`),
+        )}
+      </IconText>
+    );
+  }
+  if (isKeyboardVisible) {
+    return (
+      <Pressable
+        role="button"
+        accessibilityHint={t('prices.showPanel')}
+        onPress={() => Keyboard.dismiss()}
+        className="-mb-2 min-h-11 flex-row items-center justify-between gap-2 active:opacity-70"
+      >
+        <PriceHeadline match={match} />
+        <Icon name="chevron-down" size={18} color="muted" />
+      </Pressable>
+    );
+  }
+  return (
+    <View className="gap-2.5">
+      <StepProgress
+        labels={STEPS.map((step) => t(`chat.steps.${step}`))}
+        currentIndex={STEPS.indexOf(getCurrentStep(match))}
+      />
+      {match.state === 'negotiating' ? (
+        <PricePanel
+          match={match}
+          onEditPrice={() => onOpenSheet('price')}
+          onAgree={() => onOpenSheet('agreement')}
+        />
+      ) : (
+        <LockedPanel match={match} onShowSummary={() => onOpenSheet('summary')} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconText } from '@/components/ui/IconText';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatBand } from '@/utils/money';
+import { isOutsideBand } from '@/utils/priceInput';
+
+interface OutOfBandHintProps {
+  price: number | null;
+  band: number;
+  owner: 'own' | 'partner';
+}
+
+/** Renders only when `price` is outside the item's declared `band`. */
+export function OutOfBandHint({ price, band, owner }: OutOfBandHintProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (!isOutsideBand(price, band)) {
+    return null;
+  }
+  return (
+    <IconText icon="alert-circle-outline" color="warning">
+      {t(`prices.outOfBand.${owner}`, { range: formatBand(band, language) })}
+    </IconText>
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import type { MatchSideResponse } from '@/api/generated';
+import { Photo } from '@/components/item/Photo';
+import { Icon } from '@/components/ui/Icon';
+import { IconText } from '@/components/ui/IconText';
+import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/hooks/useLanguage';
+import { joinClassNames } from '@/utils/classNames';
+import { formatMoney } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+/** Below this window width, at the default text size, a price and its photo do not fit in one row. */
+const MIN_WIDTH_FOR_PHOTO = 360;
+const LONG_PRICE = 100_000;
+
+interface PriceCardProps {
+  side: MatchSideResponse;
+  owner: 'own' | 'partner';
+  /** Makes the card the button that edits its price. */
+  onEdit?: () => void;
+}
+
+export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: PriceCardProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { width, fontScale } = useWindowDimensions();
+  const title = t(`prices.${owner}`);
+  const amount = price === null ? null : formatMoney(price, language);
+  const waitingStatus = owner === 'own' ? 'waitingForOwn' : 'waitingForPartner';
+  const status = t(`prices.status.${agreed ? 'agreed' : amount ? waitingStatus : 'missing'}`);
+
+  return (
+    <Pressable
+      testID={`price-card-${owner}`}
+      role={onEdit ? 'button' : 'group'}
+      aria-label={joinDetails(onEdit ? t('prices.edit') : title, amount, status)}
+      disabled={!onEdit}
+      onPress={onEdit}
+      className={joinClassNames(
+        'flex-1 justify-between gap-1.5 rounded-control border p-2.5 active:opacity-70',
+        onEdit ? 'border-accent bg-card' : 'border-border bg-fill',
+      )}
+    >
+      <View className="flex-row items-center gap-2">
+        {width / fontScale >= MIN_WIDTH_FOR_PHOTO && <Photo url={item.thumbnailUrl} size={36} />}
+        <View className="flex-1">
+          <View className="flex-row items-center justify-between gap-1">
+            <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+              {title}
+            </Text>
+            {onEdit && <Icon name="pencil" size={14} color="accent" />}
+          </View>
+          <Text
+            variant={price !== null && price >= LONG_PRICE ? 'secondary' : 'heading'}
+            weight="bold"
+            color={amount ? 'text' : 'muted'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            tabular
+          >
+            {amount ?? '–'}
+          </Text>
+        </View>
+      </View>
+      <IconText
+        icon={agreed ? 'checkmark-circle' : 'time-outline'}
+        color={agreed ? 'success' : 'muted'}
+        weight={agreed ? 'semibold' : 'regular'}
+      >
+        {status}
+      </IconText>
+    </Pressable>
+  );
+}
