@@ -1,0 +1,113 @@
+import type { PageMessageResponse } from '@/api/generated';
+
+import { getBubbles, getBubbleTexts, getComposer, test, typeAndSend, waitUntilPersisted } from '../support/chat';
+import { pressButton } from '../support/controls';
+import { expect, type TestUser } from '../support/fixtures';
+import { forceOffline } from '../support/networkStates';
+import { sendMessage, setPrice } from '../support/trades';
+import { t } from '../support/translations';
+
+async function getStoredBodies(user: TestUser, matchId: string): Promise<string[]> {
+  const { results } = await user.api.get<PageMessageResponse>(`/matches/${matchId}/messages`);
+  return results.map(({ body }) => body);
+}
+
+test('three messages sent offline arrive once and in order after a restart', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  await sendMessage(elif, matchId, 'Merhaba');
+  const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
+  await waitUntilPersisted(denizPage, 'Merhaba');
+  await waitUntilPersisted(denizPage, 'Kadife berjer');
+
+  const reconnect = await forceOffline(denizPage);
+  for (const text of ['Bir', 'İki', 'Üç']) {
+    await typeAndSend(denizPage, text);
+  }
+  await sendMessage(elif, matchId, 'Orada mısın?');
+  await denizPage.reload();
+  await expect(denizPage.getByText(t('chat.status.waiting'))).toBeVisible();
+  await expect.poll(() => getBubbleTexts(denizPage)).toEqual(['Merhaba', 'Bir', 'İki', 'Üç']);
+  await reconnect();
+
+  const expectedTexts = ['Merhaba', 'Orada mısın?', 'Bir', 'İki', 'Üç'];
+  await expect.poll(() => getBubbleTexts(elifPage)).toEqual(expectedTexts);
+  await expect.poll(() => getBubbleTexts(denizPage)).toEqual(expectedTexts);
+  expect(await getStoredBodies(deniz, matchId)).toEqual(expectedTexts);
+});
+
+test('offline, a price change and Agreed say that they need a connection', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  await setPrice(deniz, matchId, 8_000);
+  await setPrice(elif, matchId, 7_200);
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).waitFor();
+  await forceOffline(page);
+  await expect(page.getByTestId('price-summary')).toContainText(t('prices.summary.offline'));
+
+  await pressButton(page, t('prices.agreement.agree'));
+  await page.getByTestId('price-card-own').click();
+
+  await expect(page.getByText(t('chat.needsConnection'))).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a message whose response is lost gives one row and one bubble', async ({ createTrade, openApp }) => {
+  const { deniz, matchId, chatPath } = await createTrade();
+  const page = await openApp(deniz, chatPath);
+  // Without the socket's copy, only a retry can confirm the message.
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.reload();
+  await getComposer(page).waitFor();
+  await page.route(
+    ({ pathname }) => pathname.endsWith('/messages'),
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  const retryResponse = page.waitForResponse((response) => response.request().method() === 'POST');
+  await typeAndSend(page, 'Merhaba');
+  await retryResponse;
+
+  await expect(getBubbles(page)).toHaveAttribute('aria-label', /^You: Merhaba .* Sent$/);
+  expect(await getStoredBodies(deniz, matchId)).toEqual(['Merhaba']);
+});
+
+test('a refused message shows the reason and can be deleted', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).waitFor();
+  const reconnect = await forceOffline(page);
+  await typeAndSend(page, 'Merhaba');
+  await elif.api.post(`/matches/${matchId}/cancellation`, { reason: 'other' });
+
+  await reconnect();
+  await expect(page.getByText(`Not sent. ${t('errors.chat_read_only')}`)).toBeVisible();
+  await pressButton(page, t('common.delete'));
+
+  await expect(getBubbles(page)).toHaveCount(0);
+});
+
+test('after three reconnects, one message gives an unread count of 1', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).waitFor();
+  await pressButton(page, t('common.back'));
+  await page.getByRole('tab', { name: t('navigation.messages') }).click();
+  for (let reconnectCount = 0; reconnectCount < 3; reconnectCount += 1) {
+    const reconnect = await forceOffline(page);
+    await page.getByRole('alert').waitFor();
+    const socket = page.waitForEvent('websocket');
+    await reconnect();
+    await (await socket).waitForEvent('framereceived');
+  }
+
+  await sendMessage(elif, matchId, 'Merhaba');
+
+  const chatRow = page.getByRole('button', { name: /Elif/ });
+  await expect(chatRow.getByText('1', { exact: true })).toBeVisible();
+  await chatRow.click();
+  await expect.poll(() => getBubbleTexts(page)).toEqual(['Merhaba']);
+});

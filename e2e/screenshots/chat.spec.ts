@@ -1,0 +1,128 @@
+import type { MeetingResponse } from '@/api/generated';
+
+import { captureScreen } from '../support/captureScreen';
+import { getComposer, getPriceField, getSheetButton, test, typeAndSend } from '../support/chat';
+import { pressButton } from '../support/controls';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { agreeToPrices, lockPrices, sendMessage, setPrice } from '../support/trades';
+import { t } from '../support/translations';
+
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+
+test('negotiation', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  const page = await openApp(deniz, chatPath);
+  await page.getByText(t('chat.empty.title')).waitFor();
+  await captureScreen(page, 'chat-empty');
+
+  await sendMessage(elif, matchId, 'Merhaba! Kumaşta leke var mı?');
+  await typeAndSend(page, 'Yok, yeni temizlendi.');
+  await setPrice(elif, matchId, 7_200);
+  await pressButton(page, t('prices.enter'));
+  await getPriceField(page).fill('12,5');
+  await captureScreen(page, 'chat-price-error');
+  await getPriceField(page).fill('12000');
+  await captureScreen(page, 'chat-price-sheet');
+
+  await pressButton(page, t('prices.sheet.save'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await setPrice(deniz, matchId, 8_000);
+  await sendMessage(elif, matchId, 'Bana uyar. Askısını ve bir makara filmi de eklerim.');
+  await agreeToPrices(elif, matchId);
+  await page.getByText(t('chat.events.other.agreed', { name: 'Elif' })).waitFor();
+  await captureScreen(page, 'chat-negotiating');
+
+  await pressButton(page, t('prices.agreement.agree'));
+  await captureScreen(page, 'chat-agreement');
+  await setPrice(elif, matchId, 9_000);
+  await page.getByText(t('prices.agreement.changedTitle')).waitFor();
+  await captureScreen(page, 'chat-agreement-stale');
+
+  await getSheetButton(page, t('prices.agreement.notYet')).click();
+  await forceOffline(page);
+  await typeAndSend(page, 'Metrodayım, çıkınca bakıyorum.');
+  await captureScreen(page, 'chat-offline');
+});
+
+test('lock, meeting and completion', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  await lockPrices(deniz, elif, matchId);
+  await sendMessage(deniz, matchId, 'Harika. Cumartesi?');
+  await sendMessage(elif, matchId, 'Önce 500 TL kapora gönderir misin?');
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).waitFor();
+  await captureScreen(page, 'chat-locked');
+
+  const meeting = await elif.api.post<MeetingResponse>(`/matches/${matchId}/meetings`, {
+    placeName: 'Kadıköy İskelesi',
+    startsAt: new Date(Date.now() + 3 * MILLISECONDS_PER_DAY).toISOString(),
+  });
+  await page.getByText(meeting.placeName).waitFor();
+  await captureScreen(page, 'chat-meeting-proposed');
+  await deniz.api.post(`/meetings/${meeting.id}/accept`);
+  await page.getByRole('button', { name: t('chat.meeting.open') }).waitFor();
+  await captureScreen(page, 'chat-meeting-accepted');
+
+  await pressButton(page, t('chat.completion.mark'));
+  await captureScreen(page, 'chat-completion-sheet');
+  await pressButton(page, t('chat.completion.confirm'));
+  await page.getByText(t('chat.completion.waiting', { name: 'Elif' })).waitFor();
+  await captureScreen(page, 'chat-completion-waiting');
+
+  await elif.api.post(`/matches/${matchId}/completion`);
+  await page.getByText(t('chat.completion.celebration')).waitFor();
+  await page.getByText(t('chat.completion.celebration')).waitFor({ state: 'detached' });
+  await captureScreen(page, 'chat-completed');
+  await page.getByTestId('price-summary').click();
+  await captureScreen(page, 'chat-summary-sheet');
+});
+
+test('longest values and cancellation', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade({
+    displayName: 'Şehnaz Gülümser Karaosmanoğlu',
+  });
+  await setPrice(deniz, matchId, 10_000_000);
+  await setPrice(elif, matchId, 99_999);
+  await sendMessage(elif, matchId, 'a'.repeat(90));
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).fill('Uzun bir mesaj. '.repeat(64));
+  await captureScreen(page, 'chat-longest');
+
+  await pressButton(page, t('common.moreOptions'));
+  await captureScreen(page, 'chat-menu');
+  await pressButton(page, t('chat.menu.cancelTrade'));
+  await page.getByRole('radio').nth(1).click();
+  await captureScreen(page, 'chat-cancel-sheet');
+});
+
+test('closed chats', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  await sendMessage(elif, matchId, 'Merhaba! Kumaşta leke var mı?');
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).waitFor();
+  const reconnect = await forceOffline(page);
+  await typeAndSend(page, 'Yok, yeni temizlendi.');
+  await elif.api.post(`/matches/${matchId}/cancellation`, { reason: 'item_unavailable' });
+  await reconnect();
+  await page.getByText(t('chat.status.failed')).waitFor();
+  await captureScreen(page, 'chat-cancelled');
+
+  await elif.api.send('DELETE', '/me');
+  await page.reload();
+  await page.getByText(t('chat.readOnly.deleted')).waitFor();
+  await captureScreen(page, 'chat-deleted-user');
+});
+
+test('loading and error', async ({ createTrade, openApp }) => {
+  const { deniz, chatPath } = await createTrade();
+  const page = await openApp(deniz, '/safety');
+  await forceLoading(page, /^\/matches/);
+  await page.goto(chatPath);
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'chat-loading');
+
+  await forceError(page, /^\/matches/);
+  await page.reload();
+  await page.getByText(t('errors.service_unavailable')).waitFor();
+  await captureScreen(page, 'chat-error');
+});
