@@ -12,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 
 setUpTests();

@@ -115,7 +115,7 @@ test('closed chats', async ({ createTrade, openApp }) => {
 
 test('loading and error', async ({ createTrade, openApp }) => {
   const { deniz, chatPath } = await createTrade();
-  const page = await openApp(deniz, '/safety');
+  const page = await openApp(deniz, '/safety-guide');
   await forceLoading(page, /^\/matches/);
   await page.goto(chatPath);
   await page.getByRole('progressbar').first().waitFor();

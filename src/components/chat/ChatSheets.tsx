@@ -81,7 +81,7 @@ export function ChatSheets({ match, openSheet, onChange }: ChatSheetsProps) {
         <LockedSummary match={match} />
       </Sheet>
       <CancelTradeSheet {...getSheetProps('cancellation', isOpenMatch)} match={match} />
-      <BlockSheet {...getSheetProps('block')} user={user} match={isOpenMatch ? match : undefined} />
+      <BlockSheet {...getSheetProps('block')} user={user} match={match} />
       <ComplaintSheet {...getSheetProps('complaint')} subject={complaintSubject} />
       <ComplaintSheet
         {...getSheetProps('scamComplaint')}

@@ -1,6 +1,6 @@
 import type { MessageResponse } from '@/api/generated';
+import { formatMeetingTime } from '@/components/meeting/meetingTime';
 import { i18n, type Language } from '@/i18n';
-import { formatClockTime, formatWeekdayDate } from '@/utils/dates';
 import { formatMoney, formatNumber } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -34,8 +34,7 @@ export function describeMessage(
       return t('prices.locked.title');
     case 'meeting_changed': {
       const { state, startsAt, placeName } = data.meeting;
-      const time = `${formatWeekdayDate(startsAt, language)} ${formatClockTime(startsAt)}`;
-      return t(`chat.events.meeting.${state}`, { details: joinDetails(time, placeName) });
+      return t(`chat.events.meeting.${state}`, { details: joinDetails(formatMeetingTime(startsAt, language), placeName) });
     }
     case 'completion_marked':
       return data.tradeCompleted
