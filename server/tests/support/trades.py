@@ -61,3 +61,16 @@ def lock_prices(first_user, second_user, match):
 def complete_trade(first_user, second_user, locked_match):
     get_body(mark_completed(second_user, locked_match))
     return get_body(mark_completed(first_user, locked_match))
+
+
+def decline_request(recipient, request):
+    return recipient.post(f"/trade-requests/{request['id']}/decline")
+
+
+def withdraw_request(sender, request):
+    return sender.post(f"/trade-requests/{request['id']}/withdraw")
+
+
+def read_request_outcome(user, request):
+    request = read_request(user, request)
+    return request["state"], request["closeReason"]

@@ -18,3 +18,40 @@ def test_accept_racing_accept_of_shared_item_creates_one_match(
 
     assert get_refusal(second_response) == (409, "request_not_pending")
     assert len(ada.read_results("/chats")) == 1
+
+
+def test_send_racing_identical_send_creates_one_request(server, ada, bora, publish_item):
+    items = publish_item(ada), publish_item(bora)
+
+    _, second_response = run_race(
+        server, lambda: send_request(ada, *items), lambda: send_request(ada, *items)
+    )
+
+    assert get_refusal(second_response) == (409, "request_duplicate")
+    assert len(bora.read_results("/trade-requests", direction="incoming")) == 1
+
+
+def test_send_racing_reversed_send_is_refused(server, ada, bora, publish_item):
+    ada_item, bora_item = publish_item(ada), publish_item(bora)
+
+    _, second_response = run_race(
+        server,
+        lambda: send_request(ada, ada_item, bora_item),
+        lambda: send_request(bora, bora_item, ada_item),
+    )
+
+    assert get_refusal(second_response) == (409, "request_reverse_pending")
+
+
+def test_send_racing_accept_of_its_target_is_refused(
+    server, bora, cem, publish_item, pending_request
+):
+    cem_item = publish_item(cem)
+
+    _, send_response = run_race(
+        server,
+        lambda: accept_request(bora, pending_request),
+        lambda: send_request(cem, cem_item, pending_request["targetItem"]),
+    )
+
+    assert get_refusal(send_response) == (409, "item_unavailable")
