@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ItemCard, ItemDetail, TradeRequestResponse } from '@/api/generated';
+import type { ItemCard, ItemDetail } from '@/api/generated';
 import { useListOfferOptionsQuery } from '@/api/tradeRequests';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useNow } from '@/hooks/useNow';
 
 import { CloseRequestSheet } from './CloseRequestSheet';
 import { OfferPickerSheet } from './OfferPickerSheet';
+import { useRequestSheet } from './useRequestSheet';
 
 interface RequestTradeActionProps {
   /** Another user's item: its detail, or its card until the detail has loaded. */
@@ -19,8 +20,8 @@ interface RequestTradeActionProps {
 export function RequestTradeAction({ item, className = 'flex-1' }: RequestTradeActionProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'withdraw' | null>(null);
-  const [requestToWithdraw, setRequestToWithdraw] = useState<TradeRequestResponse | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const withdrawal = useRequestSheet();
   const isActive = item.state === 'active';
   const { currentData } = useListOfferOptionsQuery({ itemId: item.id }, { skip: !isActive });
   const pendingRequests = currentData?.pendingRequests ?? [];
@@ -45,23 +46,18 @@ export function RequestTradeAction({ item, className = 'flex-1' }: RequestTradeA
 
   return (
     <>
-      <Button {...getButtonProps()} className={className} onPress={() => setOpenSheet('picker')} />
+      <Button {...getButtonProps()} className={className} onPress={() => setIsPickerOpen(true)} />
       <OfferPickerSheet
-        open={openSheet === 'picker' && isActive}
-        onClose={() => setOpenSheet(null)}
+        open={isPickerOpen && isActive}
+        onClose={() => setIsPickerOpen(false)}
         target={item}
         preferredItemId={item.mutualFitItem?.id}
         onWithdraw={(request) => {
-          setRequestToWithdraw(request);
-          setOpenSheet('withdraw');
+          setIsPickerOpen(false);
+          withdrawal.openSheet(request);
         }}
       />
-      <CloseRequestSheet
-        open={openSheet === 'withdraw'}
-        onClose={() => setOpenSheet(null)}
-        action="withdraw"
-        request={requestToWithdraw}
-      />
+      <CloseRequestSheet {...withdrawal.sheetProps} action="withdraw" />
     </>
   );
 }

@@ -78,7 +78,7 @@ export const requests = {
     othersDeclined_other: 'The other {{count}} offers are declined.',
     confirmChoice: 'Choose and open chat',
     notYet: 'Not yet',
-    offers: 'Offers',
+    selectFirst: 'Select an offer',
     viewItem: 'View item',
     viewListing: 'View listing',
     viewTrader: 'Trader profile',

@@ -1,3 +1,36 @@
 import type { messages as english } from '../en/messages';
 
-export const messages: typeof english = {};
+export const messages: typeof english = {
+  sent: 'Gönderilen',
+  requests: 'Teklifler',
+  chats: 'Sohbetler',
+  wantsToTrade: '<b>{{name}}</b> takas istiyor',
+  complainAboutNote: 'Bu notu şikâyet et',
+  showMoreRequests_one: '{{count}} teklif daha göster',
+  showMoreRequests_other: '{{count}} teklif daha göster',
+  auctionOffers_one: 'Açık artırmanda {{count}} teklif var',
+  auctionOffers_other: 'Açık artırmanda {{count}} teklif var',
+  ownMessage: 'Sen: {{text}}',
+  unreadCount_one: '{{count}} okunmamış mesaj',
+  unreadCount_other: '{{count}} okunmamış mesaj',
+  emptyTitle: 'Henüz teklif ya da sohbet yok.',
+  emptyMessage: 'Beğendiğin bir şey için eşyanı teklif et. Sana gelen teklifler burada görünür.',
+  noChatsTitle: 'Henüz sohbet yok',
+  noChatsMessage: 'Bir teklif kabul edilince sohbet açılır.',
+  status: {
+    newMatch: 'Yeni eşleşme',
+    yourTurn: 'Sıra sende',
+    waiting: 'Sıra onda',
+    locked: 'Anlaşıldı',
+    meetingSet: 'Buluşma var',
+    completed: 'Takas edildi',
+    cancelled: 'İptal edildi',
+    closed: 'Kapalı',
+  },
+  push: {
+    title: 'Hiçbir yanıtı kaçırma.',
+    message: 'Yeni teklif, eşleşme ve mesajlarda bildirim al.',
+    enable: 'Bildirimleri aç',
+    dismiss: 'Şimdi değil',
+  },
+};

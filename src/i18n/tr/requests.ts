@@ -80,7 +80,7 @@ export const requests: typeof english = {
     othersDeclined_other: 'Diğer {{count}} teklif reddedilir.',
     confirmChoice: 'Seç ve sohbeti aç',
     notYet: 'Şimdi değil',
-    offers: 'Teklifler',
+    selectFirst: 'Bir teklif seç',
     viewItem: 'Eşyayı gör',
     viewListing: 'İlanı gör',
     viewTrader: 'Profili gör',

@@ -1,1 +1,101 @@
-export { UnbuiltScreen as AuctionOffersScreen } from '../UnbuiltScreen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAuctionOffersInfiniteQuery, useGetOwnAuctionQuery } from '@/api/ownAuctions';
+import { AuctionOfferCard } from '@/components/auctions/AuctionOfferCard';
+import { AuctionSummary } from '@/components/auctions/AuctionSummary';
+import { ChooseOfferSheet } from '@/components/auctions/ChooseOfferSheet';
+import { NoAuctionOffers } from '@/components/auctions/NoAuctionOffers';
+import { CloseRequestSheet } from '@/components/requests/CloseRequestSheet';
+import { useRequestSheet } from '@/components/requests/useRequestSheet';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ListSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import type { RootScreenProps } from '@/navigation/types';
+
+const OFFERS_SKELETON = <ListSkeleton rowCount={3} thumbnailSize={80} />;
+const SCREEN_SKELETON = (
+  <View className="gap-3 p-4">
+    <SkeletonGroup>
+      <Skeleton className="h-52 rounded-card" />
+    </SkeletonGroup>
+    {OFFERS_SKELETON}
+  </View>
+);
+
+export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'AuctionOffers'>) {
+  const { itemId } = route.params;
+  const { t } = useTranslation();
+  const auctionQuery = useGetOwnAuctionQuery({ itemId });
+  const offersQuery = useAuctionOffersInfiniteQuery({ itemId });
+  const [selectedOfferId, setSelectedOfferId] = useState<string>();
+  const choice = useRequestSheet();
+  const decline = useRequestSheet();
+
+  const offers = offersQuery.currentData?.pages.flatMap((page) => page.results) ?? [];
+  const selectedOffer = offers.find((offer) => offer.id === selectedOfferId);
+  const matchId = offers.find((offer) => offer.matchId !== null)?.matchId;
+
+  function renderFooter() {
+    if (matchId) {
+      const openChat = () => navigation.navigate('Chat', { matchId });
+      return (
+        <Button label={t('requests.openChat')} icon="chatbubbles-outline" onPress={openChat} />
+      );
+    }
+    return (
+      offers.some((offer) => offer.state === 'pending') && (
+        <Button
+          label={t(selectedOffer ? 'requests.auction.choose' : 'requests.auction.selectFirst')}
+          disabled={!selectedOffer}
+          onPress={() => selectedOffer && choice.openSheet(selectedOffer)}
+        />
+      )
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('requests.auction.title')} />} footer={renderFooter()}>
+      <QueryState
+        query={{
+          ...auctionQuery,
+          refetch: () => Promise.all([auctionQuery.refetch(), offersQuery.refetch()]),
+        }}
+        skeleton={SCREEN_SKELETON}
+      >
+        {(auction) => (
+          <PagedList
+            query={offersQuery}
+            onRefresh={auctionQuery.refetch}
+            keyExtractor={(offer) => offer.id}
+            renderItem={(offer) => (
+              <AuctionOfferCard
+                offer={offer}
+                selected={offer.id === selectedOfferId}
+                onSelect={() => setSelectedOfferId(offer.id)}
+                onDecline={() => decline.openSheet(offer)}
+              />
+            )}
+            header={
+              <AuctionSummary
+                auction={auction}
+                onPress={() => navigation.navigate('ItemDetail', { itemId })}
+              />
+            }
+            skeleton={OFFERS_SKELETON}
+            empty={<NoAuctionOffers auction={auction} />}
+          />
+        )}
+      </QueryState>
+      <ChooseOfferSheet
+        {...choice.sheetProps}
+        otherOfferCount={(auctionQuery.currentData?.item.offerCount ?? 0) - 1}
+      />
+      <CloseRequestSheet {...decline.sheetProps} action="decline" />
+    </Screen>
+  );
+}

@@ -1,0 +1,174 @@
+import { NOTIFICATION_TAP_EVENT } from '../../dev/storageKeys';
+import { pressButton } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { forceOffline } from '../support/networkStates';
+import { offerNewItem, publishAuction } from '../support/offers';
+import { createMatch, findCategoryId, publishItem, sendMessage } from '../support/trades';
+import { t } from '../support/translations';
+
+test('check 4: a band 0 item is not offered for a band 3 item', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [owner, sender] = [await createTrader(), await createTrader()];
+  const target = await publishItem(owner, moderator, { band: 3 });
+  await publishItem(sender, moderator, { title: 'Kaykay', band: 0 });
+  await publishItem(sender, moderator, { title: 'Tablet', band: 2 });
+  const page = await openApp(sender, `/items/${target.id}`);
+
+  await pressButton(page, t('requests.mode.direct.open'));
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Tablet/]);
+
+  await pressButton(page, t('requests.picker.seeWhy'));
+  await expect(page.getByRole('dialog')).toContainText(/Kaykay.*Too far in value/);
+});
+
+test('check 5: a Books item cannot be offered for an item that wants Electronics', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [owner, sender] = [await createTrader(), await createTrader()];
+  const wantedCategoryIds = [await findCategoryId(owner, 'Electronics')];
+  const target = await publishItem(owner, moderator, { wantedCategoryIds });
+  await publishItem(sender, moderator, { categoryId: await findCategoryId(sender, 'Books') });
+  const page = await openApp(sender, `/items/${target.id}`);
+
+  await pressButton(page, t('requests.mode.direct.open'));
+
+  await expect(page.getByText('The owner wants only: Electronics')).toBeVisible();
+  await expect(page.getByRole('button', { name: t('requests.mode.direct.send') })).toBeHidden();
+});
+
+test('check 6: Accept in Messages opens a chat for both users', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader({ displayName: 'Elif' });
+  const sender = await createTrader({ displayName: 'Mert' });
+  const target = await publishItem(owner, moderator);
+  await publishItem(sender, moderator);
+  const ownerPage = await openApp(owner, '/messages');
+  const senderPage = await openApp(sender, `/items/${target.id}`);
+  await expect(ownerPage.getByText(t('messages.emptyTitle'))).toBeVisible();
+
+  await pressButton(senderPage, t('requests.mode.direct.open'));
+  await senderPage.getByLabel(t('requests.picker.note')).fill('Hafta sonu uygunum');
+  await pressButton(senderPage, t('requests.mode.direct.send'));
+  await expect(ownerPage.getByRole('tab', { name: 'Messages, 1 new' })).toBeVisible();
+  await pressButton(ownerPage, t('requests.accept'));
+
+  await Promise.all(
+    [ownerPage, senderPage].map((page) => page.getByText(t('requests.matched')).waitFor()),
+  );
+  await expect(ownerPage).toHaveURL(/\/chats\//);
+  await senderPage.goto('/messages');
+  await senderPage.getByRole('button', { name: /^Elif.*Hafta sonu uygunum/ }).click();
+  await expect(senderPage).toHaveURL(ownerPage.url());
+});
+
+test('check 10: choosing one of three offers matches it and declines the others', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [owner, winner, other] = [await createTrader(), await createTrader(), await createTrader()];
+  const auction = await publishAuction(owner, moderator);
+  await offerNewItem(winner, moderator, auction, { title: 'Bisiklet' });
+  await offerNewItem(other, moderator, auction, { title: 'Tablet' });
+  await offerNewItem(other, moderator, auction, { title: 'Çadır' });
+  const otherPage = await openApp(other, '/sent-requests');
+  const page = await openApp(owner, '/messages');
+
+  await page.getByRole('button', { name: t('messages.auctionOffers', { count: 3 }) }).click();
+  await page.getByRole('radio', { name: 'Bisiklet' }).click();
+  await pressButton(page, t('requests.auction.choose'));
+  await pressButton(page, t('requests.auction.confirmChoice'));
+
+  await expect(page).toHaveURL(/\/chats\//);
+  await expect(otherPage.getByText(t('requests.state.declined'))).toHaveCount(2);
+  await pressButton(page, t('common.back'));
+  await expect(page.getByText(t('requests.state.accepted'), { exact: true })).toHaveCount(1);
+  await expect(page.getByText(t('requests.state.declined'), { exact: true })).toHaveCount(2);
+});
+
+test('a bidder makes an offer and withdraws it', async ({ createTrader, moderator, openApp }) => {
+  const [owner, bidder] = [await createTrader(), await createTrader()];
+  const auction = await publishAuction(owner, moderator);
+  await publishItem(bidder, moderator, { title: 'Bisiklet' });
+  const ownerPage = await openApp(owner, `/auctions/${auction.id}/offers`);
+  const page = await openApp(bidder, `/items/${auction.id}`);
+
+  await pressButton(page, t('requests.mode.auction.open'));
+  await pressButton(page, t('requests.mode.auction.send'));
+  await expect(ownerPage.getByRole('radio', { name: 'Bisiklet' })).toBeVisible();
+
+  await pressButton(page, t('requests.mode.auction.sent'));
+  await pressButton(page, t('requests.withdraw.action'));
+  await page
+    .getByRole('dialog', { name: t('requests.withdraw.title') })
+    .getByRole('button', { name: t('requests.withdraw.action') })
+    .click();
+  await expect(ownerPage.getByText(t('requests.auction.liveTitle'))).toBeVisible();
+});
+
+test('the picker leads to the reverse request, and declining it tells its sender', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [owner, sender] = [await createTrader(), await createTrader()];
+  const request = await offerNewItem(sender, moderator, await publishItem(owner, moderator));
+  const senderPage = await openApp(sender, '/sent-requests');
+  const page = await openApp(owner, `/items/${request.offeredItem.id}`);
+
+  await pressButton(page, t('requests.action.seeTheirRequest'));
+  await pressButton(page, t('requests.picker.answer'));
+  await pressButton(page, t('requests.decline.action'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('requests.decline.action') })
+    .click();
+
+  await expect(senderPage.getByText(t('requests.closeReason.declined_by_owner'))).toBeVisible();
+});
+
+test('Messages opens offline after a restart, although it was never opened online', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [owner, sender] = [await createTrader(), await createTrader({ displayName: 'Mert' })];
+  const match = await createMatch(owner, sender, moderator);
+  await sendMessage(sender, match.id, 'Yarın uygun musun?');
+  await offerNewItem(sender, moderator, await publishItem(owner, moderator));
+  const page = await openApp(owner, '/profile');
+  await page.waitForFunction(() =>
+    ['getInbox(', 'chats(', 'tradeRequests('].every((name) =>
+      JSON.parse(localStorage.getItem('persist:apiCache') ?? '{}').queries?.includes(name),
+    ),
+  );
+
+  await forceOffline(page);
+  await page.goto('/messages');
+
+  await expect(page.getByText('Mert wants to trade')).toBeVisible();
+  await expect(page.getByText('Yarın uygun musun?')).toBeVisible();
+});
+
+test('a notification tap leaves a pushed screen for Messages', async ({
+  createTrader,
+  openApp,
+}) => {
+  const page = await openApp(await createTrader(), '/my-auctions');
+  await page.getByText(t('requests.myAuctions.emptyTitle')).waitFor();
+
+  await page.evaluate(
+    (type) => window.dispatchEvent(new CustomEvent(type, { detail: { path: 'messages' } })),
+    NOTIFICATION_TAP_EVENT,
+  );
+
+  await expect(page.getByText(t('messages.emptyTitle'))).toBeVisible();
+});

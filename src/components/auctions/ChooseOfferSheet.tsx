@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TradeRequestResponse } from '@/api/generated';
+import { RequestItems } from '@/components/requests/RequestItems';
+import { useAcceptRequest } from '@/components/requests/useAcceptRequest';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import type { SheetVisibilityProps } from '@/components/ui/Sheet';
+
+interface ChooseOfferSheetProps extends SheetVisibilityProps {
+  request: TradeRequestResponse | null;
+  otherOfferCount: number;
+}
+
+export function ChooseOfferSheet({
+  request,
+  otherOfferCount,
+  ...sheetProps
+}: ChooseOfferSheetProps) {
+  const { t } = useTranslation();
+  const acceptRequest = useAcceptRequest();
+  if (!request) {
+    return null;
+  }
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('requests.auction.chooseTitle')}
+      message={t('requests.auction.chooseMessage')}
+      confirmLabel={t('requests.auction.confirmChoice')}
+      cancelLabel={t('requests.auction.notYet')}
+      onConfirm={() => acceptRequest(request.id)}
+    >
+      <RequestItems request={request} isSender={false} />
+      {otherOfferCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('requests.auction.othersDeclined', { count: otherOfferCount })}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
