@@ -14,14 +14,17 @@ interface PagedQueryOptions<Arg> {
   /** Returns the request without `cursor`. */
   query: (arg: Arg) => ApiRequest;
   providesTags: Tags | ((arg: Arg) => Tags);
+  /** In seconds. Overrides the API's default. */
+  keepUnusedDataFor?: number;
 }
 
 /** Defines an infinite query over a cursor-paged list, from its generated response and argument types. */
 export function definePagedQuery<Response extends Page<unknown>, Arg = void>(
   build: EndpointBuilder<ApiBaseQuery, TagType, 'api'>,
-  { query, providesTags }: PagedQueryOptions<Arg>,
+  { query, providesTags, keepUnusedDataFor }: PagedQueryOptions<Arg>,
 ) {
   return build.infiniteQuery<Response, Arg, string | null>({
+    keepUnusedDataFor,
     infiniteQueryOptions: {
       initialPageParam: null,
       getNextPageParam: (lastPage) => lastPage.nextCursor,

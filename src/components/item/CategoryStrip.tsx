@@ -1,8 +1,12 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useCategories } from '@/hooks/useCategories';
+
+/** How much of the previous tab stays visible when the strip scrolls to the selected one. */
+const SCROLL_MARGIN = 64;
 
 interface CategoryStripProps {
   /** `null` selects all categories. */
@@ -14,9 +18,17 @@ interface CategoryStripProps {
 export function CategoryStrip({ value, onChange }: CategoryStripProps) {
   const { t } = useTranslation();
   const { activeCategories } = useCategories();
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetById = useRef(new Map<string | null, number>());
+
+  useEffect(() => {
+    const offset = offsetById.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(offset - SCROLL_MARGIN, 0) });
+  }, [value]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -30,6 +42,7 @@ export function CategoryStrip({ value, onChange }: CategoryStripProps) {
             key={id}
             role="tab"
             aria-selected={isSelected}
+            onLayout={({ nativeEvent }) => offsetById.current.set(id, nativeEvent.layout.x)}
             onPress={() => onChange(id)}
             className="gap-1.5 px-2.5 pb-3 pt-3.5 active:opacity-70"
           >

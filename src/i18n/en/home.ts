@@ -1,1 +1,45 @@
-export const home = {};
+export const home = {
+  search: 'Search items',
+  changeLocation: 'Change location: {{location}}',
+  newInCity: 'New in {{city}}',
+  newEverywhere: 'New across Turkey',
+  results: 'Results',
+  scope: {
+    compatible: 'In my range',
+    all: 'All ranges',
+  },
+  firstItem: {
+    title: 'Add an item to see offers in your range',
+    message: 'A photo, a category and a value range. It takes about a minute.',
+  },
+  inReview: {
+    title_one: 'Your item is in review',
+    title_other: 'Your items are in review',
+    message: 'We’re checking the photos. Once they’re approved, you’ll see offers in your range.',
+    action_one: 'See my item',
+    action_other: 'See my items',
+  },
+  filters: {
+    active: 'Filters, {{count}} active',
+    anyValue: 'Any value',
+    condition: 'Condition',
+    anyCondition: 'Any',
+    mutualFitHint: 'They accept what you have, and you want what they have.',
+    apply: 'Show results',
+    clear: 'Clear filters',
+  },
+  empty: {
+    title: 'Nothing to trade here yet',
+    message: 'New items appear as soon as they’re approved.',
+    noResultsMessage: 'Try fewer words, or widen your search.',
+    showAllTurkey: 'Look in all of Turkey',
+    showAllRanges: 'See all value ranges',
+  },
+  auctions: {
+    search: 'Search auctions',
+    own: 'My auctions',
+    emptyTitle: 'No live auctions right now',
+    emptyMessage: 'Put an item up for auction, collect offers and choose the best one.',
+    noResultsMessage: 'No live auction matches. Try fewer words or filters.',
+  },
+};

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { BANDS } from '@/constants/bands';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatBand } from '@/utils/money';
+
+interface BandChipsProps {
+  /** `null` selects every band. */
+  value: number | null;
+  onChange: (band: number | null) => void;
+  wrap?: boolean;
+  className?: string;
+}
+
+export function BandChips({ value, onChange, ...rowProps }: BandChipsProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <ChipRow {...rowProps}>
+      <Chip
+        label={t('home.filters.anyValue')}
+        selected={value === null}
+        onPress={() => onChange(null)}
+      />
+      {BANDS.map((band) => (
+        <Chip
+          key={band}
+          label={formatBand(band, language)}
+          selected={band === value}
+          onPress={() => onChange(band)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LocationFields } from '@/components/location/LocationFields';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { CONDITIONS } from '@/constants/conditions';
+
+import { BandChips } from './BandChips';
+import type { SheetFilters } from './listFilters';
+
+interface FilterSheetProps extends SheetVisibilityProps {
+  value: SheetFilters;
+  /** What Clear restores. */
+  defaultValue: SheetFilters;
+  onApply: (filters: SheetFilters) => void;
+  /** Mutual fit needs an active item of the user's own. */
+  canFilterByMutualFit: boolean;
+}
+
+/** Edits a draft of the filters, so that the list reloads once, on Show results. */
+export function FilterSheet({
+  open,
+  onClose,
+  value,
+  defaultValue,
+  onApply,
+  canFilterByMutualFit,
+}: FilterSheetProps) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(value);
+  const [previousOpen, setPreviousOpen] = useState(open);
+  if (open !== previousOpen) {
+    setPreviousOpen(open);
+    setDraft(open ? value : draft);
+  }
+
+  const changeDraft = (changes: Partial<SheetFilters>) =>
+    setDraft((current) => ({ ...current, ...changes }));
+
+  function handleApply() {
+    onApply(draft);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t('common.filters')}
+      footer={
+        <View className="flex-row gap-2.5">
+          <Button
+            variant="secondary"
+            label={t('common.clear')}
+            onPress={() => changeDraft(defaultValue)}
+          />
+          <Button className="flex-1" label={t('home.filters.apply')} onPress={handleApply} />
+        </View>
+      }
+    >
+      {(canFilterByMutualFit || value.mutualFit) && (
+        <SwitchRow
+          className="px-0"
+          icon="sparkles"
+          label={t('common.item.mutualFit')}
+          description={t('home.filters.mutualFitHint')}
+          value={draft.mutualFit}
+          onChange={(mutualFit) => changeDraft({ mutualFit })}
+        />
+      )}
+      <Field label={t('common.band.label')}>
+        <BandChips wrap value={draft.band} onChange={(band) => changeDraft({ band })} />
+      </Field>
+      <Field label={t('home.filters.condition')}>
+        <ChipRow wrap>
+          {[null, ...CONDITIONS].map((condition) => (
+            <Chip
+              key={condition}
+              label={t(condition ? `common.condition.${condition}` : 'home.filters.anyCondition')}
+              selected={condition === draft.condition}
+              onPress={() => changeDraft({ condition })}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <LocationFields allowAll value={draft} onChange={changeDraft} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ItemSummary } from '@/api/generated';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useCities } from '@/hooks/useCities';
+
+import { FirstItemCard } from './FirstItemCard';
+import { ScopeChips } from './ScopeChips';
+import type { HomeFilterState } from './useHomeFilters';
+
+interface HomeListHeaderProps {
+  filterState: HomeFilterState;
+  /** Undefined while loading, as is `inReviewCount`. */
+  activeItems: ItemSummary[] | undefined;
+  inReviewCount: number | undefined;
+}
+
+export function HomeListHeader({ filterState, activeItems, inReviewCount }: HomeListHeaderProps) {
+  const { t } = useTranslation();
+  const { getCityName } = useCities();
+  const { filters, scope, isNarrowed, changeFilters } = filterState;
+  const needsFirstItem = activeItems?.length === 0 && inReviewCount !== undefined;
+
+  return (
+    <>
+      {activeItems && activeItems.length > 0 && (
+        <ScopeChips
+          activeItems={activeItems}
+          value={scope}
+          onChange={(pickedScope) => changeFilters({ scope: pickedScope })}
+        />
+      )}
+      {needsFirstItem && !isNarrowed && (
+        <>
+          <FirstItemCard inReviewCount={inReviewCount} />
+          <SectionHeading
+            className="mt-1"
+            title={
+              filters.cityCode === null
+                ? t('home.newEverywhere')
+                : t('home.newInCity', { city: getCityName(filters.cityCode) })
+            }
+          />
+        </>
+      )}
+      {isNarrowed && <SectionHeading title={t('home.results')} />}
+    </>
+  );
+}
