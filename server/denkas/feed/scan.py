@@ -22,7 +22,7 @@ from denkas.feed.partitions import build_partition_conditions
 from denkas.items.models import Item
 
 # The rows per partition that a search reads in order before it turns to the title index.
-SEARCH_SCAN_ROW_COUNT = 1000
+SEARCH_SCAN_ROW_COUNT = 2000
 
 # The function behind `@@`. In this form, the planner cannot answer it from the title index.
 _MATCHES_TITLE_UNINDEXED = func.ts_match_vq(Item.title_prefixes, TITLE_QUERY)
@@ -53,7 +53,10 @@ class PageScan:
     def select_page(self, *conditions: ColumnElement[bool]) -> Select[Any, Any]:
         """Read at most one page from each partition, and merge those."""
         scan = self._scan_partition().where(*self.row_conditions, *conditions)
-        rows = scan.limit(_inline_integer(self.row_count)).lateral()
+        # The planner underestimates a large district, and would sort all its rows. For a LIMIT that
+        # it cannot evaluate, it always prefers the ordered scan.
+        row_count = select(_inline_integer(self.row_count)).scalar_subquery()
+        rows = scan.limit(row_count).lateral()
         return self._take_page(rows).select_from(self.partitions.join(rows, true()))
 
     def select_search_page(self) -> Select[Any, Any]:

@@ -65,7 +65,8 @@ _FEED_INDEXES = {
     "ix_items_feed_category": ("category_id", *_FEED_KEY),
     "ix_items_feed_city": ("city_code", *_FEED_KEY),
     "ix_items_feed_city_category": ("city_code", "category_id", *_FEED_KEY),
-    "ix_items_feed_district": ("city_code", "district", *_FEED_KEY, "category_id"),
+    "ix_items_feed_district": ("city_code", "district", *_FEED_KEY),
+    "ix_items_feed_district_category": ("city_code", "district", "category_id", *_FEED_KEY),
 }
 _AUCTION_INDEXES = {
     "ix_items_auctions": _AUCTION_KEY,

@@ -239,7 +239,14 @@ def upgrade() -> None:
     op.create_index(
         "ix_items_feed_district",
         "items",
-        ["city_code", "district", "band", "published_at", "id", "condition", "category_id"],
+        ["city_code", "district", "band", "published_at", "id", "condition"],
+        unique=False,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(
+        "ix_items_feed_district_category",
+        "items",
+        ["city_code", "district", "category_id", "band", "published_at", "id", "condition"],
         unique=False,
         postgresql_where=sa.text("state = 'active'"),
     )
