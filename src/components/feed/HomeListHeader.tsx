@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ItemSummary } from '@/api/generated';
+import { SaveSearchButton } from '@/components/saved/SaveSearchButton';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useCities } from '@/hooks/useCities';
 
@@ -43,7 +44,13 @@ export function HomeListHeader({ filterState, activeItems, inReviewCount }: Home
           />
         </>
       )}
-      {isNarrowed && <SectionHeading title={t('home.results')} />}
+      {isNarrowed && (
+        <SectionHeading
+          title={t('home.results')}
+          className="-my-1"
+          trailing={<SaveSearchButton filters={filters} />}
+        />
+      )}
     </>
   );
 }

@@ -2,7 +2,14 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { type HomeFilters, homeFiltersChanged, homeFiltersCleared } from '@/store/homeFiltersSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { countSheetFilters, hasAnyFilter, type ListFilters, NO_LIST_FILTERS, NO_SHEET_FILTERS, resolveScope } from './listFilters';
+import {
+  countSheetFilters,
+  hasAnyFilter,
+  type ListFilters,
+  NO_LIST_FILTERS,
+  NO_SHEET_FILTERS,
+  resolveScope,
+} from './listFilters';
 
 /** Completes Home's stored filters with their defaults. */
 export function useHomeFilters(activeItemIds: string[]) {

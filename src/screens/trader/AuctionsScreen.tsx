@@ -5,7 +5,14 @@ import { useGetInboxQuery } from '@/api/inbox';
 import { AUCTION_PHOTO_SIZE, AuctionCard } from '@/components/feed/AuctionCard';
 import { BandChips } from '@/components/feed/BandChips';
 import { FilterSheet } from '@/components/feed/FilterSheet';
-import { buildFeedArguments, countSheetFilters, hasAnyFilter, type ListFilters, NO_LIST_FILTERS, NO_SHEET_FILTERS } from '@/components/feed/listFilters';
+import {
+  buildFeedArguments,
+  countSheetFilters,
+  hasAnyFilter,
+  type ListFilters,
+  NO_LIST_FILTERS,
+  NO_SHEET_FILTERS,
+} from '@/components/feed/listFilters';
 import { SearchBar } from '@/components/feed/SearchBar';
 import { useActiveItems } from '@/components/feed/useActiveItems';
 import { useFeedList } from '@/components/feed/useFeedList';
@@ -64,7 +71,10 @@ export function AuctionsScreen({ navigation }: TabScreenProps<'Auctions'>) {
           title={t('navigation.auctions')}
           action={
             <HeaderPill
-              label={joinDetails(t('home.auctions.own'), ownAuctionCount ? String(ownAuctionCount) : null)}
+              label={joinDetails(
+                t('home.auctions.own'),
+                ownAuctionCount ? String(ownAuctionCount) : null,
+              )}
               onPress={() => navigation.navigate('MyAuctions')}
             />
           }

@@ -15,6 +15,7 @@ import { useHomeFilters } from '@/components/feed/useHomeFilters';
 import { CategoryStrip } from '@/components/item/CategoryStrip';
 import { ItemCard } from '@/components/item/ItemCard';
 import { ItemGridSkeleton } from '@/components/item/ItemGridSkeleton';
+import { SaveItemButton } from '@/components/saved/SaveItemButton';
 import { GradientHeader } from '@/components/ui/GradientHeader';
 import { Logo } from '@/components/ui/Logo';
 import { PagedList } from '@/components/ui/PagedList';
@@ -68,6 +69,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         renderItem={(item) => (
           <ItemCard
             item={item}
+            action={<SaveItemButton item={item} />}
             onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
           />
         )}
