@@ -16,6 +16,7 @@ from denkas.users.access import lock_users
 from denkas.users.events import publish_user_update
 from denkas.users.models import User, UserStatus
 from denkas.users.queries import load_user_summaries
+from denkas.users.retained_identifiers import set_identifier_suspended
 from denkas.users.schemas import SanctionResponse
 
 
@@ -38,6 +39,7 @@ async def suspend_user(transaction: Transaction, user: User, body: NewSanction) 
     """Suspend a user whose lock the caller holds. A current suspension keeps its reason."""
     if await _find_suspension(transaction, user) is None:
         _add_sanction(transaction, user, SanctionKind.SUSPENSION, body)
+    await set_identifier_suspended(transaction, user.id, is_suspended=True)
     if user.status == UserStatus.ACTIVE:
         user.status = UserStatus.SUSPENDED
         await publish_user_update(transaction, user)
@@ -51,6 +53,7 @@ async def lift_suspension(transaction: Transaction, moderator: User, user_id: UU
     if suspension is None:
         raise ApiError(ErrorCode.USER_NOT_SUSPENDED, f"User {user_id} is not suspended.")
     suspension.ended_at = transaction.now
+    await set_identifier_suspended(transaction, user.id, is_suspended=False)
     if user.status == UserStatus.SUSPENDED:
         user.status = UserStatus.ACTIVE
     record_action(transaction, moderator, AuditAction.SUSPENSION_LIFTED, target_user_id=user_id)
