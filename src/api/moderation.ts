@@ -1,3 +1,5 @@
+import type { AppThunk } from '@/store/types';
+
 import { cacheCurrentUser } from './account';
 import {
   generatedApi,
@@ -83,6 +85,20 @@ export const moderationApi = generatedApi
       }),
     }),
   });
+
+/** Reloads the account and returns whether it is still suspended. No socket reports the lifting. */
+export function recheckSuspension(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { socketConnection }) => {
+    const options = { forceRefetch: true, subscribe: false };
+    const { status } = await dispatch(
+      generatedApi.endpoints.getMe.initiate(undefined, options),
+    ).unwrap();
+    if (status === 'active') {
+      socketConnection.resume();
+    }
+    return status === 'suspended';
+  };
+}
 
 export const {
   useAcknowledgeWarningMutation,

@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useGetMeQuery } from '@/api/account';
+import { WarningGate } from '@/components/moderation/WarningGate';
 import { MatchCelebration } from '@/components/requests/MatchCelebration';
 import { useThemeColors, useThemeScheme } from '@/hooks/useThemeColors';
 import { LaunchScreen } from '@/screens/onboarding/LaunchScreen';
@@ -36,9 +37,11 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors }}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
-        <RootStack accessLevel={isSignedIn && user ? getAccessLevel(user) : 'signedOut'} />
-      </BottomSheetModalProvider>
+      <WarningGate warning={isSignedIn && user?.status === 'active' ? user.warning : null}>
+        <BottomSheetModalProvider>
+          <RootStack accessLevel={isSignedIn && user ? getAccessLevel(user) : 'signedOut'} />
+        </BottomSheetModalProvider>
+      </WarningGate>
       <MatchCelebration />
     </NavigationContainer>
   );

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import type { ImageContentFit } from 'expo-image';
+import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
 
 import type { PhotoUrls } from '@/api/generated';
 import { Pill } from '@/components/ui/Pill';
@@ -14,6 +19,9 @@ interface PhotoCarouselProps {
   height: number;
   /** The distance from the bottom edge to the counter. */
   counterOffset?: number;
+  contentFit?: ImageContentFit;
+  carouselRef?: Ref<CarouselRef>;
+  onIndexChange?: (index: number) => void;
 }
 
 /** Leaves vertical drags to the enclosing scroll view. */
@@ -22,7 +30,14 @@ function configurePanGesture(gesture: CarouselPanGesture): void {
 }
 
 /** An item's photos, at the width of the parent. A tap opens the full-screen viewer. */
-export function PhotoCarousel({ photos, height, counterOffset = 12 }: PhotoCarouselProps) {
+export function PhotoCarousel({
+  photos,
+  height,
+  counterOffset = 12,
+  contentFit,
+  carouselRef,
+  onIndexChange,
+}: PhotoCarouselProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -31,12 +46,16 @@ export function PhotoCarousel({ photos, height, counterOffset = 12 }: PhotoCarou
   return (
     <View className="bg-fill">
       <Carousel
+        ref={carouselRef}
         data={photos}
         loop={false}
         scrollEnabled={photos.length > 1}
         style={{ width: '100%', height }}
         onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setCurrentIndex}
+        onSnapToItem={(index) => {
+          setCurrentIndex(index);
+          onIndexChange?.(index);
+        }}
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
@@ -44,7 +63,12 @@ export function PhotoCarousel({ photos, height, counterOffset = 12 }: PhotoCarou
             onPress={() => navigation.navigate('PhotoViewer', { urls, index })}
             className="flex-1"
           >
-            <Photo url={item.fullUrl} placeholderUrl={item.thumbnailUrl} className="flex-1" />
+            <Photo
+              url={item.fullUrl}
+              contentFit={contentFit}
+              placeholderUrl={item.thumbnailUrl}
+              className="flex-1"
+            />
           </Pressable>
         )}
       />

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Icon, type IconName } from '@/components/ui/Icon';
+
+export const CATEGORY_ICONS = [
+  'pricetag-outline',
+  'camera-outline',
+  'headset-outline',
+  'tv-outline',
+  'watch-outline',
+  'glasses-outline',
+  'diamond-outline',
+  'barbell-outline',
+  'bonfire-outline',
+  'construct-outline',
+  'restaurant-outline',
+  'paw-outline',
+  'school-outline',
+  'brush-outline',
+  'film-outline',
+  'car-outline',
+  'briefcase-outline',
+  'gift-outline',
+] as const satisfies IconName[];
+
+interface CategoryIconPickerProps {
+  /** The category's saved icon, which stays on offer even if `CATEGORY_ICONS` lacks it. */
+  savedIcon: IconName;
+  value: string;
+  onChange: (icon: IconName) => void;
+}
+
+export function CategoryIconPicker({ savedIcon, value, onChange }: CategoryIconPickerProps) {
+  const { t } = useTranslation();
+  const icons = [...new Set([savedIcon, ...CATEGORY_ICONS])].slice(0, CATEGORY_ICONS.length);
+  return (
+    <Field label={t('moderation.categories.icon')}>
+      <View role="radiogroup" className="-m-0.5 flex-row flex-wrap">
+        {icons.map((icon) => (
+          <Pressable
+            key={icon}
+            role="radio"
+            aria-label={t('moderation.categories.iconOption', {
+              name: icon.replace('-outline', ''),
+            })}
+            aria-checked={icon === value}
+            onPress={() => onChange(icon)}
+            className="w-1/6 p-0.5 active:opacity-70"
+          >
+            <View
+              className={`h-11 items-center justify-center rounded-control border-2 ${icon === value ? 'border-accent bg-accent-tint' : 'border-transparent bg-fill'}`}
+            >
+              <Icon name={icon} size={21} color={icon === value ? 'accent' : 'text'} />
+            </View>
+          </Pressable>
+        ))}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,48 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import type { CarouselRef } from 'react-native-reanimated-carousel';
+
+import type { PhotoUrls } from '@/api/generated';
+import { Photo } from '@/components/item/Photo';
+import { PhotoCarousel } from '@/components/item/PhotoCarousel';
+
+export function useReviewPhotoHeight(): number {
+  return Math.round(useWindowDimensions().height * 0.31);
+}
+
+/** Shows each photo uncropped, because a phone number or a watermark is often at an edge. */
+export function ReviewPhotos({ photos }: { photos: PhotoUrls[] }) {
+  const { t } = useTranslation();
+  const height = useReviewPhotoHeight();
+  const carouselRef = useRef<CarouselRef>(null);
+  const [currentIndex, setCurrentIndex] = useState(0);
+
+  return (
+    <View>
+      <PhotoCarousel
+        photos={photos}
+        height={height}
+        contentFit="contain"
+        carouselRef={carouselRef}
+        onIndexChange={setCurrentIndex}
+      />
+      {photos.length > 1 && (
+        <View role="tablist" className="flex-row flex-wrap gap-1 px-3 pt-2.5">
+          {photos.map((photo, index) => (
+            <Pressable
+              key={photo.key}
+              role="tab"
+              aria-label={t('moderation.queue.showPhoto', { position: index + 1 })}
+              aria-selected={index === currentIndex}
+              onPress={() => carouselRef.current?.scrollTo({ index })}
+              className={`rounded-control border-2 active:opacity-70 ${index === currentIndex ? 'border-accent' : 'border-transparent'}`}
+            >
+              <Photo url={photo.thumbnailUrl} size={46} />
+            </Pressable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
