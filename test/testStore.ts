@@ -25,6 +25,12 @@ export function createFakeAdapters(initialTokens: Tokens | null = null): Adapter
     PinMap: null,
     dateTimePicker: { presentation: 'inline', Picker: () => null },
     appendFilePart: createAsyncMock(),
+    draftPhotos: {
+      savePhoto: createAsyncMock(),
+      getPhotoUri: (fileName) => `file:///draft-photos/${fileName}`,
+      deletePhoto: jest.fn(),
+      deleteAllPhotos: jest.fn(),
+    },
     notifications: {
       getPermission: createAsyncMock('undetermined'),
       requestPermission: createAsyncMock('granted'),

@@ -2,6 +2,7 @@ import type { Adapters, Tokens } from '@/adapters/types';
 
 import { previewStorageKeys } from '../storageKeys';
 import { DateTimeInput } from './DateTimeInput';
+import { draftPhotos } from './draftPhotos';
 import { DrawnMap } from './DrawnMap';
 import { readJson, writeJson } from './localJson';
 import { notifications } from './notifications';
@@ -18,6 +19,7 @@ export const previewAdapters: Adapters = {
     const response = await fetch(uri);
     form.append(fieldName, await response.blob(), name);
   },
+  draftPhotos,
   notifications,
   addCalendarEvent: (event) => writeJson(previewStorageKeys.calendarEvent, event),
   shareFile({ name, mimeType, content }) {

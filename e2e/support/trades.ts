@@ -31,7 +31,7 @@ export const demoPhotos = {
   tent: 'michael-guite-571169-unsplash.jpg',
 };
 
-type DemoPhoto = keyof typeof demoPhotos;
+export type DemoPhoto = keyof typeof demoPhotos;
 
 export function getDemoPhotoPath(photo: DemoPhoto): string {
   return path.join(PHOTO_DIRECTORY, demoPhotos[photo]);

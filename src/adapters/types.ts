@@ -50,6 +50,15 @@ export interface LocalFile {
   type: string;
 }
 
+/** Photos of unsaved items. They are addressed by name, because iOS moves the directory on updates. */
+export interface DraftPhotoStorage {
+  /** Takes over the temporary file at `uri`, which the system could delete at any time. */
+  savePhoto: (uri: string, fileName: string) => Promise<void>;
+  getPhotoUri: (fileName: string) => string;
+  deletePhoto: (fileName: string) => void;
+  deleteAllPhotos: () => void;
+}
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export type NotificationData = Record<string, unknown>;
 
@@ -101,6 +110,7 @@ export interface Adapters {
   PinMap: ComponentType<PinMapProps> | null;
   dateTimePicker: DateTimePickerAdapter;
   appendFilePart: (form: FormData, fieldName: string, file: LocalFile) => Promise<void>;
+  draftPhotos: DraftPhotoStorage;
   notifications: NotificationsAdapter;
   /** Opens the system's event form, prefilled with `event`. */
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;

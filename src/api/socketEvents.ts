@@ -1,4 +1,5 @@
 import { matchReported } from '@/store/celebrationSlice';
+import { announceReviewResult } from '@/components/item/announceReviewResult';
 import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
@@ -53,6 +54,7 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
   'item:update': (item) => (dispatch) => {
     // The feed depends on the bands of the user's active items.
     dispatch(invalidateTags(['OwnItems', 'Feed', { type: 'Item', id: item.id }]));
+    announceReviewResult(item);
   },
 
   'user:update': (user) => (dispatch) => {

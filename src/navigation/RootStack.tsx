@@ -59,7 +59,12 @@ export function RootStack({ accessLevel }: { accessLevel: AccessLevel }) {
       {(accessLevel === 'trader' || accessLevel === 'moderator') && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={FORM_OPTIONS} />
+          <Stack.Screen
+            name="ItemEditor"
+            component={ItemEditorScreen}
+            options={FORM_OPTIONS}
+            getId={({ params }) => params?.itemId ?? 'new'}
+          />
           <Stack.Screen
             name="ItemDetail"
             component={ItemDetailScreen}

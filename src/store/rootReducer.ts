@@ -6,6 +6,7 @@ import { authSlice, signedOut } from './authSlice';
 import { celebrationSlice } from './celebrationSlice';
 import { chatDraftsSlice } from './chatDraftsSlice';
 import { homeFiltersSlice } from './homeFiltersSlice';
+import { itemDraftsSlice } from './itemDraftsSlice';
 import { meetingsSlice } from './meetingsSlice';
 import { networkSlice } from './networkSlice';
 import { persistedCacheReducer } from './persistedCache';
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   celebrationSlice,
   chatDraftsSlice,
   homeFiltersSlice,
+  itemDraftsSlice,
   meetingsSlice,
   networkSlice,
   pushSlice,

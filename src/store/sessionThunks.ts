@@ -22,6 +22,7 @@ export function clearSession(): AppThunk<Promise<void>> {
     dispatch(signedOut());
     dispatch(baseApi.util.resetApiState());
     await Promise.all([session.deleteTokens(), adapters.notifications.clearNotifications()]);
+    adapters.draftPhotos.deleteAllPhotos();
   };
 }
 

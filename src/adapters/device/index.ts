@@ -2,6 +2,7 @@ import type { Adapters } from '../types';
 import { addCalendarEvent } from './calendar';
 import { startCrashReporting } from './crashReports';
 import { dateTimePicker } from './dateTimePicker';
+import { draftPhotos } from './draftPhotos';
 import { appendFilePart, shareFile } from './files';
 import { notifications } from './notifications';
 import { isMapAvailable, PinMap } from './PinMap';
@@ -13,6 +14,7 @@ export function createDeviceAdapters(): Adapters {
     PinMap: isMapAvailable() ? PinMap : null,
     dateTimePicker,
     appendFilePart,
+    draftPhotos,
     notifications,
     addCalendarEvent,
     shareFile,

@@ -20,7 +20,8 @@ export const item = {
   photos: {
     open: 'Open photo {{position}} of {{total}}',
     label: 'Photo {{position}} of {{total}}',
-    zoomHint: 'Pinch or double-tap to zoom',
+    previous: 'Previous photo',
+    next: 'Next photo',
   },
   gone: {
     title: 'This item is no longer available',

@@ -22,7 +22,8 @@ export const item: typeof english = {
   photos: {
     open: 'Fotoğrafı aç: {{position}} / {{total}}',
     label: 'Fotoğraf {{position}} / {{total}}',
-    zoomHint: 'Yakınlaştırmak için çift dokun',
+    previous: 'Önceki fotoğraf',
+    next: 'Sonraki fotoğraf',
   },
   gone: {
     title: 'Bu eşya artık yayında değil',
@@ -59,7 +60,7 @@ export const item: typeof english = {
     other: 'İlan kurallarına uymuyor.',
   },
   actions: {
-    resubmit: 'Düzelt ve yeniden gönder',
+    resubmit: 'Düzelt ve gönder',
     seeOffers: 'Teklifleri gör',
     openMessages: 'Mesajları aç',
   },

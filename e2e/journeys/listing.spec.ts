@@ -1,0 +1,195 @@
+import type { Page } from '@playwright/test';
+
+import type { ItemDetail, ListOwnItemsApiResponse } from '@/api/generated';
+import { getDayOffset } from '@/utils/dates';
+
+import { pressButton } from '../support/controls';
+import {
+  addPhotos,
+  advanceToLastStep,
+  fillDetails,
+  getPhotoTile,
+  UPLOAD_PATH,
+} from '../support/editor';
+import { expect, test, type TestUser } from '../support/fixtures';
+import { forceLoading } from '../support/networkStates';
+import { approveItem, publishItem, requestTrade, submitItem } from '../support/trades';
+import { t } from '../support/translations';
+
+async function listOwnItems({ api }: TestUser): Promise<ItemDetail[]> {
+  const { results } = await api.get<ListOwnItemsApiResponse>('/me/items');
+  return Promise.all(results.map(({ id }) => api.get<ItemDetail>(`/items/${id}`)));
+}
+
+async function fillNewItem(page: Page, title: string): Promise<void> {
+  await addPhotos(page, ['armchair', 'chairs']);
+  await fillDetails(page, title);
+  await advanceToLastStep(page);
+}
+
+function pressSheetButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+test('check 2: a saved item is in review on Profile and absent from other feeds', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [elif, deniz] = [await createTrader({ cityCode: 7 }), await createTrader({ cityCode: 7 })];
+  await publishItem(await createTrader({ cityCode: 7 }), moderator, { title: 'Onaylı kamera' });
+  const page = await openApp(elif);
+
+  await page.getByRole('tab', { name: t('navigation.addItem') }).click();
+  await fillNewItem(page, 'Kumaş berjer');
+  await pressButton(page, t('editor.publish'));
+
+  await expect(page.getByText(t('editor.submitted'))).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Kumaş berjer' })).toContainText(
+    t('common.itemState.pending_review'),
+  );
+  expect(await listOwnItems(elif)).toMatchObject([{ band: 2, photos: [{}, {}] }]);
+  const otherPage = await openApp(deniz);
+  await expect(otherPage.getByText('Onaylı kamera')).toBeVisible();
+  await expect(otherPage.getByText('Kumaş berjer')).toBeHidden();
+});
+
+test('an upload that fails halfway saves no item, and Retry saves exactly one', async ({
+  createTrader,
+  openApp,
+}) => {
+  const elif = await createTrader();
+  const page = await openApp(elif, '/editor');
+  let uploadCount = 0;
+  await page.route(
+    ({ pathname }) => UPLOAD_PATH.test(pathname),
+    (route) => (++uploadCount === 1 ? route.fallback() : route.abort()),
+  );
+  await fillNewItem(page, 'Kumaş berjer');
+
+  await pressButton(page, t('editor.publish'));
+  await expect(page.getByText(t('editor.saveFailed'))).toBeVisible();
+  expect(await listOwnItems(elif)).toEqual([]);
+
+  await page.unrouteAll();
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByText(t('editor.submitted'))).toBeVisible();
+  expect(await listOwnItems(elif)).toMatchObject([{ photos: [{}, {}] }]);
+});
+
+test('the draft and its photo files survive a restart', async ({ createTrader, openApp }) => {
+  const elif = await createTrader();
+  const page = await openApp(elif, '/editor');
+  await page.route(
+    ({ pathname }) => UPLOAD_PATH.test(pathname),
+    (route) => route.abort(),
+  );
+  await fillNewItem(page, '<b>x</b> {{name}}');
+  await page.getByRole('tab', { name: t('editor.trade.auction.label') }).click();
+  await page.getByRole('radio', { name: t('editor.trade.dayCount', { count: 14 }) }).click();
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText(t('editor.draft.restored'))).toBeVisible();
+  await pressButton(page, t('editor.publish'));
+
+  await expect(page.getByRole('button', { name: '<b>x</b> {{name}}' })).toBeVisible();
+  const items = await listOwnItems(elif);
+  expect(items).toMatchObject([{ photos: [{}, {}] }]);
+  expect(getDayOffset(items[0]?.auctionEndsAt ?? '', Date.now())).toBe(14);
+});
+
+test('changing the cover warns of the requests that it closes', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [elif, deniz] = [await createTrader(), await createTrader()];
+  const item = await publishItem(elif, moderator, { photos: ['camera', 'lens'] });
+  await requestTrade(deniz, await publishItem(deniz, moderator), item);
+  const page = await openApp(elif, `/items/${item.id}`);
+
+  await pressButton(page, t('common.edit'));
+  await getPhotoTile(page, 2, 2).click();
+  await pressSheetButton(page, t('editor.photos.makeCover'));
+  await advanceToLastStep(page);
+  await pressButton(page, t('editor.saveChanges'));
+  await expect(page.getByText(t('item.withdraw.closesRequests', { count: 1 }))).toBeVisible();
+  await pressSheetButton(page, t('editor.impact.confirm'));
+
+  await expect(page.getByText(t('item.status.pending_review'))).toBeVisible();
+  expect(await listOwnItems(elif)).toMatchObject([{ photoKeys: [...item.photoKeys].reverse() }]);
+});
+
+test('the owner hears of a rejection, resubmits and hears of the approval', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const elif = await createTrader();
+  const { id, revision } = await submitItem(elif);
+  const page = await openApp(elif, `/items/${id}`);
+  await page.getByText(t('item.status.pending_review')).waitFor();
+
+  await moderator.api.post(`/moderation/items/${id}/reject`, { revision, reason: 'wrong_band' });
+  await expect(page.getByText(t('item.review.rejected'))).toBeVisible();
+  await expect(page.getByText(t('item.rejection.wrong_band'))).toBeVisible();
+
+  await pressButton(page, t('item.actions.resubmit'));
+  await advanceToLastStep(page);
+  await pressButton(page, t('editor.resubmit'));
+  await page.getByText(t('item.status.pending_review')).waitFor();
+  await approveItem(moderator, await elif.api.get<ItemDetail>(`/items/${id}`));
+  await expect(page.getByText(t('item.review.approved'))).toBeVisible();
+});
+
+test('the owner withdraws an item and lists it again', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const elif = await createTrader();
+  const item = await publishItem(elif, moderator);
+  const page = await openApp(elif, `/items/${item.id}`);
+
+  await pressButton(page, t('item.withdraw.action'));
+  await pressSheetButton(page, t('item.withdraw.action'));
+  await expect(page.getByText(t('item.status.withdrawn'))).toBeVisible();
+
+  await pressButton(page, t('item.relist.action'));
+  await expect(page.getByText(t('item.status.active'))).toBeVisible();
+});
+
+test('a card opens before its detail arrives', async ({ createTrader, moderator, openApp }) => {
+  const elif = await createTrader({ cityCode: 8, displayName: 'Elif' });
+  const item = await publishItem(elif, moderator, { title: 'Artvin kamerası' });
+  const page = await openApp(await createTrader({ cityCode: 8 }));
+  const releaseDetail = await forceLoading(page, `/items/${item.id}`);
+
+  await page.getByRole('button', { name: item.title }).click();
+  await expect(page.getByRole('heading', { name: item.title })).toBeVisible();
+
+  await releaseDetail();
+  await expect(page.getByRole('button', { name: 'Elif' })).toBeVisible();
+});
+
+test('a swipe shows the next photo, and a tap opens it in the viewer', async ({
+  createTrader,
+  openApp,
+}) => {
+  const elif = await createTrader();
+  const item = await submitItem(elif, { photos: ['camera', 'lens'] });
+  const page = await openApp(elif, `/items/${item.id}`);
+  await page.getByText('1 / 2').waitFor();
+
+  await page.mouse.move(350, 220);
+  await page.mouse.down();
+  await page.mouse.move(20, 220, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('2 / 2')).toBeVisible();
+
+  await pressButton(page, t('item.photos.open', { position: 2, total: 2 }));
+  await expect(page.getByRole('button', { name: t('item.photos.next') })).toBeDisabled();
+  await pressButton(page, t('item.photos.previous'));
+  await expect(page.getByText('1 / 2')).toBeVisible();
+});

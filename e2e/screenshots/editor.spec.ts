@@ -1,0 +1,81 @@
+import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import {
+  addPhotos,
+  advanceToLastStep,
+  chooseBand,
+  fillDetails,
+  getPhotoTile,
+  UPLOAD_PATH,
+} from '../support/editor';
+import { test } from '../support/fixtures';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { publishItem, requestTrade } from '../support/trades';
+import { t } from '../support/translations';
+
+test('new item', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader({ district: 'Kadıköy' }), '/editor');
+  await page.getByRole('button', { name: t('common.item.category') }).waitFor();
+  await captureScreen(page, 'editor-empty');
+  await pressButton(page, t('common.next'));
+  await captureScreen(page, 'editor-errors');
+
+  await addPhotos(page, ['armchair', 'chairs', 'sofa']);
+  await fillDetails(page, 'Kumaş berjer');
+  await getPhotoTile(page, 3, 3).click();
+  await captureScreen(page, 'editor-photo-menu');
+  await pressButton(page, t('editor.photos.moveEarlier'));
+  await captureScreen(page, 'editor-item');
+
+  await pressButton(page, t('common.next'));
+  await chooseBand(page, 2);
+  await captureScreen(page, 'editor-value');
+  await pressButton(page, t('common.next'));
+  await captureScreen(page, 'editor-trade');
+
+  await page.getByRole('tab', { name: t('editor.trade.auction.label') }).click();
+  await captureScreen(page, 'editor-auction');
+  await page.getByRole('switch').click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'editor-wanted');
+
+  await forceOffline(page);
+  await page.reload();
+  await pressButton(page, t('editor.publish'));
+  await page.getByText(t('editor.saveFailed')).waitFor();
+  await captureScreen(page, 'editor-restored-offline');
+  await pressButton(page, t('editor.draft.discard'));
+  await captureScreen(page, 'editor-discard');
+});
+
+test('uploads', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/editor');
+  await forceError(page, UPLOAD_PATH);
+  const releaseUploads = await forceLoading(page, UPLOAD_PATH);
+  await addPhotos(page, ['camera', 'lens', 'instantCamera', 'laptop', 'tablet']);
+  await getPhotoTile(page, 5, 5).waitFor();
+  await captureScreen(page, 'editor-uploading');
+
+  await releaseUploads();
+  await page.getByText(t('errors.service_unavailable')).waitFor();
+  await captureScreen(page, 'editor-upload-failed');
+});
+
+test('edit with a pending request', async ({ createTrader, moderator, openApp }) => {
+  const [elif, deniz] = [await createTrader(), await createTrader()];
+  const item = await publishItem(elif, moderator);
+  await requestTrade(deniz, await publishItem(deniz, moderator), item);
+  const page = await openApp(elif, `/editor/${item.id}`);
+  await addPhotos(page, ['lens']);
+  await getPhotoTile(page, 2, 2).waitFor();
+  await advanceToLastStep(page);
+  await pressButton(page, t('editor.saveChanges'));
+  await page.getByText(t('editor.impact.leavesFeed')).waitFor();
+  await captureScreen(page, 'editor-impact');
+});
+
+test('prohibited items', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/editor');
+  await pressButton(page, t('editor.details.prohibitedLink'));
+  await captureScreen(page, 'prohibited-items');
+});

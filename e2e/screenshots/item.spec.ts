@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays } from '@/components/editor/auctionEnd';
+
+import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
+import { t } from '../support/translations';
+
+test('item of another trader', async ({ createTrader, moderator, openApp }) => {
+  const elif = await createTrader({ displayName: 'Elif', district: 'Kadıköy' });
+  const deniz = await createTrader();
+  const item = await publishItem(elif, moderator, {
+    title: 'Analog SLR, 50 mm lens',
+    description: 'Işıkölçeri çalışıyor, contaları geçen bahar değişti. Askısı ve iki filmi var.',
+    photos: ['camera', 'lens', 'instantCamera'],
+    wantedCategoryIds: ['furniture', 'books'],
+  });
+  await publishItem(deniz, moderator, {
+    title: 'Kumaş berjer',
+    photos: ['armchair'],
+    categoryId: 'furniture',
+    wantedCategoryIds: ['electronics'],
+  });
+  const page = await openApp(deniz, `/items/${item.id}`);
+  await page.getByText(t('item.mutualFitTitle')).waitFor();
+  await captureScreen(page, 'item-detail');
+
+  await pressButton(page, t('common.moreOptions'));
+  await captureScreen(page, 'item-menu');
+  await pressButton(page, t('common.cancel'));
+
+  await pressButton(page, t('item.photos.open', { position: 1, total: 3 }));
+  await captureScreen(page, 'photo-viewer');
+  await pressButton(page, t('common.close'));
+
+  await forceOffline(page);
+  await captureScreen(page, 'item-offline');
+});
+
+test('loading, error, gone and unavailable', async ({ createTrader, moderator, openApp }) => {
+  const page = await openApp(await createTrader(), '/my-items');
+  await page.getByText(t('item.own.empty')).waitFor();
+  await captureScreen(page, 'my-items-empty');
+
+  const path = `/items/${randomUUID()}`;
+  const restoreResponses = await forceError(page, path);
+  const releaseRequests = await forceLoading(page, path);
+  await page.goto(path);
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'item-loading');
+  await releaseRequests();
+  await page.getByText(t('errors.service_unavailable')).waitFor();
+  await captureScreen(page, 'item-error');
+  await restoreResponses();
+  await pressButton(page, t('common.retry'));
+  await page.getByText(t('item.gone.title')).waitFor();
+  await captureScreen(page, 'item-gone');
+
+  const match = await createMatch(await createTrader(), await createTrader(), moderator);
+  await page.goto(`/items/${match.own.item.id}`);
+  await page.getByText(t('item.unavailable.matched')).waitFor();
+  await captureScreen(page, 'item-unavailable');
+});
+
+test('own items', async ({ createTrader, moderator, openApp }) => {
+  const [elif, deniz] = [await createTrader(), await createTrader()];
+  await createMatch(elif, deniz, moderator);
+  await submitItem(elif, { title: 'Cruiser kaykay', photos: ['skateboard'], band: 1 });
+  const rejectedItem = await submitItem(elif, {
+    title: 'Üç kişilik dört mevsim kamp çadırı, taşıma çantası ve kazıkl',
+    photos: ['tent'],
+  });
+  await moderator.api.post(`/moderation/items/${rejectedItem.id}/reject`, {
+    revision: rejectedItem.revision,
+    reason: 'unclear_photos',
+    note: 'Çadırın içini de gösterir misin?',
+  });
+  const auction = await publishItem(elif, moderator, {
+    title: 'Deri kanepe',
+    photos: ['sofa'],
+    categoryId: 'furniture',
+    band: 3,
+    mode: 'auction',
+    auctionEndsAt: addDays(Date.now(), 3),
+  });
+  await requestTrade(deniz, await publishItem(deniz, moderator), auction);
+  const page = await openApp(elif, '/my-items');
+  await page.getByText(auction.title).waitFor();
+  await captureScreen(page, 'my-items');
+
+  await page.getByText(rejectedItem.title).click();
+  await page.getByText(t('item.rejection.unclear_photos')).waitFor();
+  await captureScreen(page, 'item-own-rejected');
+
+  await page.goto(`/items/${auction.id}`);
+  await page.getByText(t('item.actions.seeOffers')).waitFor();
+  await captureScreen(page, 'item-own-auction');
+  await pressButton(page, t('item.withdraw.action'));
+  await captureScreen(page, 'item-withdraw');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('item.withdraw.action') })
+    .click();
+  await pressButton(page, t('item.relist.action'));
+  await captureScreen(page, 'item-relist');
+});
