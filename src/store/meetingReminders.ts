@@ -1,4 +1,4 @@
-import type { NotificationPermission, Reminder } from '@/adapters/types';
+import type { Reminder } from '@/adapters/types';
 import type { MatchResponse } from '@/api/generated';
 import { meetingsApi } from '@/api/meetings';
 import { i18n, type Language } from '@/i18n';
@@ -6,6 +6,7 @@ import { formatClockTime } from '@/utils/dates';
 import { getTraderName } from '@/utils/traderName';
 
 import { remindersScheduled } from './meetingsSlice';
+import { enablePushOnce } from './pushSlice';
 import type { AppThunk } from './types';
 
 export const REMINDER_LEAD_TIME_MS = 2 * 60 * 60 * 1000;
@@ -48,11 +49,10 @@ export function syncMeetingReminders(
   };
 }
 
-/** Shows the system prompt if the user has not answered it, then has the reminders rescheduled. */
-export function requestReminderPermission(): AppThunk<Promise<NotificationPermission>> {
-  return async (dispatch, _getState, { adapters }) => {
-    const permission = await adapters.notifications.requestPermission();
+/** Asks for the notification permission once, then has the reminders rescheduled with it. */
+export function requestReminderPermission(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(enablePushOnce());
     dispatch(meetingsApi.util.invalidateTags(['Meeting']));
-    return permission;
   };
 }

@@ -1,5 +1,4 @@
 export const meeting = {
-  suggest: 'Suggest meeting',
   openChat: 'Open chat',
   mapLabel: 'Map with a pin at {{place}}',
   warnings: {
@@ -57,7 +56,6 @@ export const meeting = {
     timePassed: 'Choose a time in the future.',
     timeTooFar: 'Choose a day in the next {{count}} days.',
     send: 'Send suggestion',
-    sent: 'Suggestion sent',
   },
   unavailable: {
     negotiating: {
@@ -89,12 +87,8 @@ export const meeting = {
     accept: 'Accept',
     open: 'Details',
   },
-  record: {
-    proposed: { own: 'You suggested a meeting', partner: '{{name}} suggested a meeting' },
-    accepted: { own: 'You accepted the meeting', partner: '{{name}} accepted the meeting' },
-    cancelled: 'Meeting cancelled.',
-  },
   cancel: {
+    record: 'Meeting cancelled.',
     action: 'Cancel meeting',
     title: 'Cancel this meeting?',
     message: 'The trade and its prices stay as they are. Either of you can suggest a new meeting.',
@@ -102,7 +96,6 @@ export const meeting = {
     keep: 'Keep it',
   },
   day: {
-    title: 'Your meeting',
     emptyTitle: 'No meeting planned',
     emptyMessage: 'The prices are locked. Suggest a busy place and a time that suits you.',
     inMinutes_one: '{{day}}, in {{count}} minute',

@@ -61,6 +61,7 @@ export const safety = {
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'If someone bothers you, block them from the menu of their item or your chat.',
     unblock: 'Unblock',
+    confirm: 'Yes, unblock',
     unblockLabel: 'Unblock {{name}}',
     confirmTitle: 'Unblock {{name}}?',
     confirmMessage:

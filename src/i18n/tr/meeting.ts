@@ -1,7 +1,6 @@
 import type { meeting as english } from '../en/meeting';
 
 export const meeting: typeof english = {
-  suggest: 'Buluşma öner',
   openChat: 'Sohbeti aç',
   mapLabel: 'Haritada işaretli yer: {{place}}',
   warnings: {
@@ -59,7 +58,6 @@ export const meeting: typeof english = {
     timePassed: 'İleri bir saat seç.',
     timeTooFar: 'Önümüzdeki {{count}} gün içinden bir gün seç.',
     send: 'Öneriyi gönder',
-    sent: 'Öneri gönderildi',
   },
   unavailable: {
     negotiating: {
@@ -91,12 +89,8 @@ export const meeting: typeof english = {
     accept: 'Kabul et',
     open: 'Ayrıntılar',
   },
-  record: {
-    proposed: { own: 'Buluşma önerdin', partner: '{{name}} buluşma önerdi' },
-    accepted: { own: 'Buluşmayı kabul ettin', partner: '{{name}} buluşmayı kabul etti' },
-    cancelled: 'Buluşma iptal edildi.',
-  },
   cancel: {
+    record: 'Buluşma iptal edildi.',
     action: 'Buluşmayı iptal et',
     title: 'Buluşma iptal edilsin mi?',
     message: 'Takas ve fiyatlar olduğu gibi kalır. İkiniz de yeni bir buluşma önerebilirsiniz.',
@@ -104,7 +98,6 @@ export const meeting: typeof english = {
     keep: 'Vazgeç',
   },
   day: {
-    title: 'Buluşman',
     emptyTitle: 'Planlanmış buluşma yok',
     emptyMessage: 'Fiyatlar kesinleşti. Kalabalık bir yer ve sana uyan bir saat öner.',
     inMinutes_one: '{{day}}, {{count}} dakika sonra',

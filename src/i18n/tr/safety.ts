@@ -63,6 +63,7 @@ export const safety: typeof english = {
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage: 'Seni rahatsız eden olursa ilanın ya da sohbetin menüsünden engelleyebilirsin.',
     unblock: 'Kaldır',
+    confirm: 'Engeli kaldır',
     unblockLabel: 'Engeli kaldır: {{name}}',
     confirmTitle: '{{name}} için engel kaldırılsın mı?',
     confirmMessage:
