@@ -49,10 +49,15 @@ export function syncMeetingReminders(
   };
 }
 
+/** Refetches the upcoming meetings, after which `useUpcomingMeetingsSync` schedules them again. */
+export function rescheduleReminders() {
+  return meetingsApi.util.invalidateTags(['Meeting']);
+}
+
 /** Asks for the notification permission once, then has the reminders rescheduled with it. */
 export function requestReminderPermission(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(enablePushOnce());
-    dispatch(meetingsApi.util.invalidateTags(['Meeting']));
+    dispatch(rescheduleReminders());
   };
 }

@@ -28,7 +28,7 @@ class NewMeeting(Schema):
     place_name: PlaceName
     lat: StrictFloat | None = Field(default=None, ge=-90, le=90)
     lng: StrictFloat | None = Field(default=None, ge=-180, le=180)
-    starts_at: AwareDatetime = Field(description="In the future, and at most 60 days ahead.")
+    starts_at: AwareDatetime = Field(description="In the future, and at most 90 days ahead.")
 
     @model_validator(mode="after")
     def check_pin(self) -> Self:

@@ -16,7 +16,7 @@ from denkas.rate_limits.service import enforce_rate_limit
 from denkas.runtime import Transaction
 from denkas.users.models import User
 
-MAX_LEAD_TIME = timedelta(days=60)
+MAX_LEAD_TIME = timedelta(days=90)
 
 
 async def propose_meeting(

@@ -9,8 +9,8 @@ import { countCodePoints } from '@/utils/text';
 import { hasMeetingStarted } from './meetingTime';
 
 const MIN_PLACE_NAME_LENGTH = 3;
-export const MAX_PLACE_NAME_LENGTH = 80;
-const MAX_LEAD_DAYS = 60;
+const MAX_PLACE_NAME_LENGTH = 80;
+const MAX_LEAD_DAYS = 90;
 const DEFAULT_HOUR = 14;
 
 export function isPlaceNameValid(placeName: string): boolean {

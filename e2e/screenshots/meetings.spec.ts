@@ -1,0 +1,115 @@
+import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
+import {
+  acceptMeeting,
+  createLockedMatch,
+  fillPlace,
+  getMeetingTime,
+  pickDateTime,
+  proposeMeeting,
+} from '../support/meetings';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { t } from '../support/translations';
+
+const PIN = { lat: 40.9926, lng: 29.0232 };
+const LONGEST_PLACE_NAME =
+  'Kadıköy Eminönü–Karaköy İskelesi’nin karşısındaki Haldun Taner Sahnesi’nin önü';
+
+test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
+  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
+  const match = await createLockedMatch(deniz, elif, moderator);
+  const page = await openApp(deniz);
+  const finishLoading = await forceLoading(page, `/matches/${match.id}`);
+  await page.goto(`/chats/${match.id}/meeting-proposal`);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'meeting-proposal-loading');
+
+  await finishLoading();
+  await page.getByRole('radio', { name: t('meeting.placeKinds.shoppingCentre.label') }).click();
+  await pressButton(page, t('meeting.form.send'));
+  await captureScreen(page, 'meeting-proposal-errors');
+
+  await fillPlace(page, 'Kadıköy İskelesi, ana giriş');
+  await page.getByRole('img', { name: t('meeting.form.pinMapLabel') }).click();
+  await captureScreen(page, 'meeting-proposal');
+
+  await fillPlace(page, 'Benim evim');
+  await pickDateTime(page, 'time', '20:30');
+  await page.getByText(t('meeting.warnings.privatePlace')).waitFor();
+  await captureScreen(page, 'meeting-proposal-warnings');
+});
+
+test('meeting card', async ({ createTrader, moderator, openApp }) => {
+  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
+  const match = await createLockedMatch(deniz, elif, moderator);
+  await proposeMeeting(deniz, match.id);
+  const page = await openApp(deniz, `/chats/${match.id}`);
+  await page.getByTestId('meeting-card').waitFor();
+  await captureScreen(page, 'meeting-card-sent');
+
+  const fields = { placeName: 'Akasya AVM, ana giriş', startsAt: getMeetingTime(20), ...PIN };
+  await proposeMeeting(elif, match.id, fields);
+  await page.getByText(t('meeting.warnings.nighttime')).waitFor();
+  await captureScreen(page, 'meeting-card-received');
+
+  await pressButton(page, t('meeting.card.accept'));
+  await page.getByRole('button', { name: t('meeting.card.open') }).waitFor();
+  await captureScreen(page, 'meeting-card-accepted');
+
+  await pressButton(page, t('meeting.cancel.action'));
+  await captureScreen(page, 'meeting-cancel-sheet');
+
+  await pressButton(page, t('meeting.cancel.confirm'));
+  await page.getByText(t('meeting.cancel.record')).waitFor();
+  await captureScreen(page, 'meeting-cancelled');
+});
+
+test('meeting day', async ({ createTrader, moderator, openApp }) => {
+  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
+  const match = await createLockedMatch(deniz, elif, moderator);
+  const page = await openApp(deniz);
+  const restoreRequests = await forceError(page, `/matches/${match.id}`);
+  await page.goto(`/chats/${match.id}/meeting`);
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(page, 'meeting-error');
+
+  await restoreRequests();
+  await pressButton(page, t('common.retry'));
+  await page.getByText(t('meeting.day.emptyTitle')).waitFor();
+  await captureScreen(page, 'meeting-empty');
+
+  await acceptMeeting(elif, await proposeMeeting(deniz, match.id, PIN));
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+  await captureScreen(page, 'meeting-day');
+
+  await page.getByRole('button', { name: t('meeting.cancel.action') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meeting-day-end');
+
+  await deniz.api.post(`/matches/${match.id}/completion`);
+  await elif.api.post(`/matches/${match.id}/completion`);
+  await page.getByText(t('meeting.unavailable.completed.message')).waitFor();
+  await captureScreen(page, 'meeting-completed');
+});
+
+test('past meeting of a user under 18, with long names', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const efe = await createTrader({ displayName: 'Efe', isMinor: true });
+  const partner = await createTrader({ displayName: 'Abdurrahman Karamustafaoğlu Jr' });
+  const match = await createLockedMatch(partner, efe, moderator);
+  await acceptMeeting(efe, await proposeMeeting(partner, match.id, { placeName: LONGEST_PLACE_NAME }));
+  const page = await openApp(efe);
+  await page.clock.setSystemTime(getMeetingTime(15));
+  await page.goto(`/chats/${match.id}/meeting`);
+  await pressButton(page, t('meeting.day.reportNoShow'));
+  await captureScreen(page, 'meeting-no-show-sheet');
+
+  await page.reload();
+  await page.getByText(t('meeting.checklist.title')).waitFor();
+  await forceOffline(page);
+  await captureScreen(page, 'meeting-past-offline');
+});

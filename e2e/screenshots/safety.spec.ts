@@ -1,0 +1,67 @@
+import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import { test } from '../support/fixtures';
+import { createLockedMatch } from '../support/meetings';
+import { forceError, forceLoading } from '../support/networkStates';
+import { sendMessage } from '../support/trades';
+import { t } from '../support/translations';
+
+test('safety guide', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/safety-guide');
+  await page.getByText(t('safety.guide.headline')).waitFor();
+  await captureScreen(page, 'safety-guide');
+
+  for (const section of ['steps', 'tricks', 'badge'] as const) {
+    await page
+      .getByRole('heading', { name: t(`safety.guide.${section}.title`) })
+      .evaluate((heading) => heading.scrollIntoView());
+    await captureScreen(page, `safety-guide-${section}`);
+  }
+});
+
+test('warning, complaint and block', async ({ createTrader, moderator, openApp }) => {
+  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
+  const match = await createLockedMatch(deniz, elif, moderator);
+  await sendMessage(elif, match.id, 'Önce 500 TL kapora gönderir misin?');
+  const page = await openApp(deniz, `/chats/${match.id}`);
+  await page.getByText(t('safety.onlyYouSeeThis')).waitFor();
+  await captureScreen(page, 'safety-warning');
+
+  await pressButton(page, t('complaints.complain'));
+  await captureScreen(page, 'safety-complaint-sheet');
+
+  await page.reload();
+  await pressButton(page, t('common.moreOptions'));
+  await page.getByRole('button', { name: t('chat.menu.block') }).click();
+  await page.getByRole('checkbox').waitFor();
+  await captureScreen(page, 'safety-block-sheet');
+});
+
+test('blocked users', async ({ createTrader, openApp }) => {
+  const deniz = await createTrader();
+  const page = await openApp(deniz);
+  const restoreRequests = await forceError(page, '/blocks');
+  const finishLoading = await forceLoading(page, '/blocks');
+  await page.goto('/blocked-users');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'blocked-users-loading');
+
+  await finishLoading();
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(page, 'blocked-users-error');
+
+  await restoreRequests();
+  await pressButton(page, t('common.retry'));
+  await page.getByText(t('safety.blocked.emptyTitle')).waitFor();
+  await captureScreen(page, 'blocked-users-empty');
+
+  for (const displayName of ['Abdurrahman Karamustafaoğlu Jr', 'Selin', 'Kerem']) {
+    await deniz.api.put(`/blocks/${(await createTrader({ displayName })).id}`);
+  }
+  await page.reload();
+  await page.getByText('Kerem').waitFor();
+  await captureScreen(page, 'blocked-users');
+
+  await pressButton(page, t('safety.blocked.unblockLabel', { name: 'Kerem' }));
+  await captureScreen(page, 'blocked-users-unblock-sheet');
+});
