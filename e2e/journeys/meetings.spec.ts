@@ -47,7 +47,10 @@ test('lock, proposal, counter, accept and both completions trade both items', as
   const denizPage = await openApp(deniz, `/chats/${matchId}`);
 
   await pressButton(elifPage, t('chat.steps.agreed'));
-  await elifPage.getByRole('dialog').getByRole('button', { name: t('chat.steps.agreed') }).click();
+  await elifPage
+    .getByRole('dialog')
+    .getByRole('button', { name: t('chat.steps.agreed') })
+    .click();
   await pressButton(elifPage, t('chat.meeting.suggest'));
   await fillPlace(elifPage, 'Kadıköy İskelesi');
   await pressButton(elifPage, t('meeting.form.send'));

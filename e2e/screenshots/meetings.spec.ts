@@ -101,7 +101,10 @@ test('past meeting of a user under 18, with long names', async ({
   const efe = await createTrader({ displayName: 'Efe', isMinor: true });
   const partner = await createTrader({ displayName: 'Abdurrahman Karamustafaoğlu Jr' });
   const match = await createLockedMatch(partner, efe, moderator);
-  await acceptMeeting(efe, await proposeMeeting(partner, match.id, { placeName: LONGEST_PLACE_NAME }));
+  await acceptMeeting(
+    efe,
+    await proposeMeeting(partner, match.id, { placeName: LONGEST_PLACE_NAME }),
+  );
   const page = await openApp(efe);
   await page.clock.setSystemTime(getMeetingTime(15));
   await page.goto(`/chats/${match.id}/meeting`);

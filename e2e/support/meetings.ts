@@ -16,7 +16,12 @@ export async function createLockedMatch(owner: TestUser, sender: TestUser, moder
 
 /** Returns `hour`:30 in Istanbul, three days from now. */
 export function getMeetingTime(hour = 14): string {
-  return toIstanbulTime(Date.now()).add(3, 'days').hour(hour).minute(30).startOf('minute').toISOString();
+  return toIstanbulTime(Date.now())
+    .add(3, 'days')
+    .hour(hour)
+    .minute(30)
+    .startOf('minute')
+    .toISOString();
 }
 
 export function proposeMeeting(proposer: TestUser, matchId: string, fields?: Partial<NewMeeting>) {

@@ -1447,7 +1447,7 @@ export type NewMeeting = {
   lat?: number | null;
   lng?: number | null;
   placeName: string;
-  /** In the future, and at most 60 days ahead. */
+  /** In the future, and at most 90 days ahead. */
   startsAt: string;
 };
 export type PageMessageResponse = {

@@ -30,7 +30,10 @@ export function InspectionChecklist({ match }: { match: MatchResponse }) {
         className="mb-1"
         trailing={
           <Pill
-            label={t('meeting.checklist.progress', { checked: checkedCount, total: entries.length })}
+            label={t('meeting.checklist.progress', {
+              checked: checkedCount,
+              total: entries.length,
+            })}
             tone={checkedCount === entries.length ? 'success' : 'neutral'}
           />
         }

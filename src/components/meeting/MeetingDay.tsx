@@ -69,7 +69,11 @@ export function MeetingDay({ match, meeting }: MeetingDayProps) {
           onPress={() => setOpenSheet('cancel')}
         />
       </Card>
-      <CancelMeetingSheet meetingId={meeting.id} open={openSheet === 'cancel'} onClose={closeSheet} />
+      <CancelMeetingSheet
+        meetingId={meeting.id}
+        open={openSheet === 'cancel'}
+        onClose={closeSheet}
+      />
       <ComplaintSheet
         subject={{ targetUserId: partner.id, matchId: match.id }}
         initialReason="no_show"

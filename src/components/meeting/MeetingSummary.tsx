@@ -39,7 +39,10 @@ export function MeetingSummary({ match, meeting, now }: MeetingSummaryProps) {
         </Text>
       </Gradient>
       <View className="flex-row items-center gap-3.5 p-3.5">
-        <ItemPair backUrl={match.partner.item.thumbnailUrl} frontUrl={match.own.item.thumbnailUrl} />
+        <ItemPair
+          backUrl={match.partner.item.thumbnailUrl}
+          frontUrl={match.own.item.thumbnailUrl}
+        />
         <View className="flex-1">
           <PriceDifference difference={difference} />
           <Text variant="secondary" color="muted">

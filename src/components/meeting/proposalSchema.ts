@@ -46,7 +46,11 @@ export function createProposalSchema(t: TFunction) {
 
 /** Starts from the current meeting, if any. Without a future time, it is tomorrow afternoon. */
 export function createDraft(meeting: MeetingResponse | null, now: number): MeetingDraft {
-  const defaultStart = toIstanbulTime(now).add(1, 'day').hour(DEFAULT_HOUR).startOf('hour').valueOf();
+  const defaultStart = toIstanbulTime(now)
+    .add(1, 'day')
+    .hour(DEFAULT_HOUR)
+    .startOf('hour')
+    .valueOf();
   if (meeting === null) {
     return { placeName: '', pin: null, startsAt: defaultStart };
   }
