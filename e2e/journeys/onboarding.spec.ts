@@ -1,6 +1,15 @@
+import type { TokenPair } from '@/api/generated';
+
 import { pressButton } from '../support/controls';
 import { createEmail, expect, test } from '../support/fixtures';
-import { acceptSafetyRules, fillProfile, requestEmailCode } from '../support/onboarding';
+import { forceOffline } from '../support/networkStates';
+import {
+  acceptSafetyRules,
+  deriveWrongCode,
+  enterWrongCodesUntilLocked,
+  fillProfile,
+  requestEmailCode,
+} from '../support/onboarding';
 import { t } from '../support/translations';
 
 test('a new user signs in, completes onboarding and reaches Home', async ({ api, openApp }) => {
@@ -20,7 +29,7 @@ test('a wrong code shows an error', async ({ api, openApp }) => {
   const email = createEmail();
   const page = await openApp(null);
   await requestEmailCode(page, email);
-  const wrongCode = (await api.getSignInCode(email)) === '004217' ? '004218' : '004217';
+  const wrongCode = deriveWrongCode(await api.getSignInCode(email));
 
   await page.getByLabel(t('onboarding.code.label')).fill(wrongCode);
 
@@ -44,4 +53,74 @@ test('a staff-like name returns the user to the name field', async ({ api, openA
   await acceptSafetyRules(page);
 
   await expect(page.getByText(t('errors.display_name_reserved'))).toBeVisible();
+});
+
+test('a phone number signs in to the same account in another spelling', async ({
+  api,
+  openApp,
+}) => {
+  await api.post('/auth/code', { phone: '05012345678' });
+  const code = await api.getSignInCode('05012345678');
+  const tokens = await api.post<TokenPair>('/auth/verify', { identifier: '05012345678', code });
+  const firstPage = await openApp({ tokens });
+  await fillProfile(firstPage, 'Yetkin');
+  await pressButton(firstPage, t('common.continue'));
+  await acceptSafetyRules(firstPage);
+  await firstPage.getByRole('tab', { name: t('navigation.home') }).waitFor();
+  const page = await openApp(null);
+
+  await page.getByLabel(t('onboarding.signIn.phone.label')).fill('+90 (501) 234-56-78');
+  await pressButton(page, t('onboarding.signIn.sendCode'));
+  await expect(page.getByText('+90 501 234 56 78')).toBeVisible();
+  await page.keyboard.type(await api.getSignInCode('05012345678'));
+  await page.getByRole('tab', { name: t('navigation.profile') }).click();
+
+  await expect(page.getByRole('heading', { name: 'Yetkin' })).toBeVisible();
+});
+
+test('five wrong codes pause sign-in until the timer ends', async ({ api, openApp }) => {
+  const email = createEmail();
+  const page = await openApp(null);
+  await requestEmailCode(page, email);
+
+  await enterWrongCodesUntilLocked(page, await api.getSignInCode(email));
+
+  await expect(page.getByRole('button', { name: /New code in 1[45]:\d\d/ })).toBeDisabled();
+  await expect(page.getByLabel(t('onboarding.code.label'))).toBeHidden();
+});
+
+test('a new code can be requested when the countdown ends', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.clock.install();
+  await requestEmailCode(page, createEmail());
+  await expect(page.getByRole('button', { name: /New code in [01]:\d\d/ })).toBeDisabled();
+
+  await page.clock.fastForward('01:00');
+
+  await expect(page.getByRole('button', { name: t('onboarding.code.resend') })).toBeEnabled();
+});
+
+test('an unreachable server keeps the code for a retry', async ({ api, openApp }) => {
+  const email = createEmail();
+  const page = await openApp(null);
+  await requestEmailCode(page, email);
+  const restoreConnection = await forceOffline(page);
+  await page.getByLabel(t('onboarding.code.label')).fill(await api.getSignInCode(email));
+  await expect(page.getByText(t('errors.network_error'))).toBeVisible();
+
+  await restoreConnection();
+  await pressButton(page, t('common.continue'));
+
+  await expect(page.getByText(t('onboarding.profile.title'))).toBeVisible();
+});
+
+test('the privacy notice opens before sign-in', async ({ openApp }) => {
+  const page = await openApp(null);
+  const response = page.context().waitForEvent('response', (candidate) => {
+    return candidate.url().endsWith('/privacy?language=en');
+  });
+
+  await page.getByText('Privacy notice', { exact: true }).click();
+
+  expect((await response).status()).toBe(200);
 });

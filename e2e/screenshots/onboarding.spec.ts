@@ -2,7 +2,7 @@ import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { createEmail, test } from '../support/fixtures';
 import { forceError } from '../support/networkStates';
-import { fillProfile, requestEmailCode } from '../support/onboarding';
+import { enterWrongCodesUntilLocked, fillProfile, requestEmailCode } from '../support/onboarding';
 import { t } from '../support/translations';
 
 test('sign-in and code', async ({ openApp }) => {
@@ -18,6 +18,22 @@ test('sign-in and code', async ({ openApp }) => {
   await page.getByLabel(t('onboarding.code.label')).fill('004217');
   await page.getByText(t('errors.service_unavailable')).waitFor();
   await captureScreen(page, 'onboarding-code-error');
+});
+
+test('e-mail only, and the lockout', async ({ api, openApp }) => {
+  const email = createEmail();
+  const page = await openApp(null);
+  await page.route('**/auth/methods', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { phone: false } }),
+  );
+  await page.reload();
+  await page.getByLabel(t('onboarding.signIn.email.label')).fill(email);
+  await captureScreen(page, 'onboarding-sign-in-email-only');
+
+  await pressButton(page, t('onboarding.signIn.sendCode'));
+  await page.getByLabel(t('onboarding.code.label')).waitFor();
+  await enterWrongCodesUntilLocked(page, await api.getSignInCode(email));
+  await captureScreen(page, 'onboarding-code-locked');
 });
 
 test('profile and safety rules', async ({ api, openApp }) => {

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { pressButton } from './controls';
 import { t } from './translations';
@@ -22,4 +22,17 @@ export async function acceptSafetyRules(page: Page): Promise<void> {
   // The centre of the row is near the link to the terms.
   await page.getByRole('checkbox').click({ position: { x: 10, y: 20 } });
   await pressButton(page, t('onboarding.rules.start'));
+}
+
+export function deriveWrongCode(code: string): string {
+  return code === '004217' ? '004218' : '004217';
+}
+
+export async function enterWrongCodesUntilLocked(page: Page, code: string): Promise<void> {
+  const input = page.getByLabel(t('onboarding.code.label'));
+  for (let attempt = 0; attempt < 5; attempt += 1) {
+    await expect(input).toHaveValue('');
+    await input.fill(deriveWrongCode(code));
+  }
+  await page.getByText(t('errors.identifier_locked')).waitFor();
 }

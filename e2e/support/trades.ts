@@ -136,3 +136,10 @@ export async function lockPrices(owner: TestUser, sender: TestUser, matchId: str
   await agreeToPrices(sender, matchId);
   return agreeToPrices(owner, matchId);
 }
+
+/** Locks the prices as `lockPrices` does, then marks the trade completed on both sides. */
+export async function completeTrade(owner: TestUser, sender: TestUser, matchId: string) {
+  await lockPrices(owner, sender, matchId);
+  await sender.api.post(`/matches/${matchId}/completion`);
+  return owner.api.post<MatchResponse>(`/matches/${matchId}/completion`);
+}

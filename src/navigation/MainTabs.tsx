@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/ui/TabBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useMessagesBadge } from '@/hooks/useMessagesBadge';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useUpcomingMeetingsSync } from '@/hooks/useUpcomingMeetingsSync';
@@ -20,6 +21,7 @@ export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
   const isModerator = useCurrentUser()?.role === 'moderator';
   const messagesBadge = useMessagesBadge();
   usePushRegistration();
+  useLanguageSync();
   useNotificationTaps();
   useUpcomingMeetingsSync();
 

@@ -13,6 +13,14 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
+/** Keeps the digits of `text`. A whole code that is pasted after `previousCode` replaces it. */
+function extractCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isPastedAfter = digits.length >= previousCode.length + CODE_LENGTH;
+  const startIndex = isPastedAfter ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + CODE_LENGTH);
+}
+
 /** Six boxes under one transparent input, so that paste and autofill deliver the whole code. */
 export function CodeInput({ code, error, onChange }: CodeInputProps) {
   const { t } = useTranslation();
@@ -35,7 +43,7 @@ export function CodeInput({ code, error, onChange }: CodeInputProps) {
         <TextInput
           aria-label={label}
           value={code}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(extractCode(text, code))}
           autoFocus
           caretHidden
           inputMode="numeric"

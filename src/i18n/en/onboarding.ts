@@ -20,7 +20,8 @@ export const onboarding = {
     sentTo: 'We sent a 6-digit code to <b>{{identifier}}</b>. It works for 10 minutes.',
     label: 'Sign-in code',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'New code in {{time}}',
+    lockoutHint: 'Ask for a new code when the timer ends.',
     resent: 'We sent you a new code',
   },
   profile: {
@@ -28,6 +29,7 @@ export const onboarding = {
     name: 'Display name',
     nameHint: 'Other traders see this. Your first name is enough.',
     nameLength: 'Use {{min}} to {{max}} characters.',
+    nameWithoutLetter: 'Use at least one letter or digit.',
     cityRequired: 'Choose the city where you’ll meet.',
     age: 'Age',
     ageHint: 'Only used for safety tips. Nobody else sees it.',

@@ -1,8 +1,7 @@
 export const profile = {
-  stats: { trades: 'Trades', rating: 'Rating', activeItems: 'Active items', none: '–' },
+  stats: { trades: 'Trades', rating: 'Rating', activeItems: 'Active items' },
   saved: 'Saved items and searches',
   blockedUsers: 'Blocked users',
-  publicProfile: 'See my profile as others do',
   edit: {
     title: 'Edit profile',
     locationHint: 'Your items move with you when you change city or district.',
@@ -13,19 +12,19 @@ export const profile = {
   },
   history: {
     title: 'Trade history',
-    gave: 'You gave',
-    got: 'You got',
-    offered: 'Your item',
-    requested: 'Their item',
     received: 'You received {{amount}}',
     paid: 'You paid {{amount}}',
     browse: 'Browse items',
     completed: {
+      ownItem: 'You gave',
+      partnerItem: 'You got',
       tab: 'Completed',
       emptyTitle: 'No completed trades yet',
       emptyMessage: 'A trade appears here once you have both marked it as completed.',
     },
     cancelled: {
+      ownItem: 'Your item',
+      partnerItem: 'Their item',
       tab: 'Cancelled',
       emptyTitle: 'No cancelled trades',
       emptyMessage: 'If a trade falls through, you’ll find its record here.',

@@ -22,7 +22,8 @@ export const onboarding: typeof english = {
     sentTo: '10 dakika geçerli, 6 haneli kodunu şuraya gönderdik: <b>{{identifier}}</b>',
     label: 'Giriş kodu',
     resend: 'Yeni kod gönder',
-    resendIn: 'Yeni kod için {{seconds}} sn',
+    resendIn: 'Yeni kod için {{time}}',
+    lockoutHint: 'Süre dolunca yeni bir kod isteyebilirsin.',
     resent: 'Yeni kodunu gönderdik',
   },
   profile: {
@@ -30,6 +31,7 @@ export const onboarding: typeof english = {
     name: 'Görünen ad',
     nameHint: 'Diğer takasçılar bunu görür. Sadece adın yeterli.',
     nameLength: 'En az {{min}}, en çok {{max}} karakter kullan.',
+    nameWithoutLetter: 'En az bir harf ya da rakam kullan.',
     cityRequired: 'Buluşacağın şehri seç.',
     age: 'Yaş',
     ageHint: 'Sadece güvenlik önerileri için. Başka kimse görmez.',

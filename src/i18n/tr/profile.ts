@@ -1,10 +1,9 @@
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  stats: { trades: 'Takas', rating: 'Puan', activeItems: 'Aktif ilan', none: '–' },
+  stats: { trades: 'Takas', rating: 'Puan', activeItems: 'Aktif ilan' },
   saved: 'Kaydedilen ilanlar ve aramalar',
   blockedUsers: 'Engellenen kullanıcılar',
-  publicProfile: 'Profilim nasıl görünüyor?',
   edit: {
     title: 'Profili düzenle',
     locationHint: 'Şehrini ya da ilçeni değiştirirsen ilanların da seninle taşınır.',
@@ -15,19 +14,19 @@ export const profile: typeof english = {
   },
   history: {
     title: 'Takas geçmişi',
-    gave: 'Verdiğin',
-    got: 'Aldığın',
-    offered: 'Senin eşyan',
-    requested: 'Onun eşyası',
     received: '{{amount}} aldın',
     paid: '{{amount}} ödedin',
     browse: 'İlanlara göz at',
     completed: {
+      ownItem: 'Verdiğin',
+      partnerItem: 'Aldığın',
       tab: 'Tamamlanan',
       emptyTitle: 'Henüz tamamlanan takasın yok',
       emptyMessage: 'İkiniz de takası tamamladığınızda burada görünür.',
     },
     cancelled: {
+      ownItem: 'Senin eşyan',
+      partnerItem: 'Onun eşyası',
       tab: 'İptal edilen',
       emptyTitle: 'İptal edilen takasın yok',
       emptyMessage: 'Bir takas gerçekleşmezse kaydını burada bulursun.',

@@ -49,6 +49,9 @@ export const settings: typeof english = {
     messages: { label: 'Mesajlar', description: 'Sohbetlerine yeni mesaj geldiğinde' },
     trades: { label: 'Takas gelişmeleri', description: 'Eşleşmeler, fiyatlar ve buluşmalar' },
     items: { label: 'İlanların', description: 'İnceleme sonuçları ve ilanlarınla ilgili haberler' },
-    saved_searches: { label: 'Kayıtlı aramalar', description: 'Aramana uyan yeni bir ilan geldiğinde' },
+    saved_searches: {
+      label: 'Kayıtlı aramalar',
+      description: 'Aramana uyan yeni bir ilan geldiğinde',
+    },
   },
 };

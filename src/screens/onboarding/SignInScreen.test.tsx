@@ -26,7 +26,7 @@ test('a repeated request opens the code screen for the code that was already sen
   const { server, navigate } = await renderSignIn({ hasSmsSender: true });
   server.onPost('/auth/code').reply(429, { code: 'code_resend_too_soon' }, { 'retry-after': '42' });
 
-  await userEvent.type(screen.getByLabelText('Mobile number'), '5012345678');
+  await userEvent.type(await screen.findByLabelText('Mobile number'), '5012345678');
   await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
 
   expect(navigate).toHaveBeenCalledWith('VerifyCode', {

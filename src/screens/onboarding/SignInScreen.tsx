@@ -9,6 +9,7 @@ import { WelcomePanel } from '@/components/onboarding/WelcomePanel';
 import { Button } from '@/components/ui/Button';
 import { RichText } from '@/components/ui/RichText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -25,7 +26,8 @@ const inputPropsByMethod = {
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isPhoneAvailable = useGetSignInMethodsQuery().data?.phone ?? true;
+  const methodsQuery = useGetSignInMethodsQuery();
+  const isPhoneAvailable = methodsQuery.data?.phone ?? true;
   const [requestCode] = useRequestCodeMutation();
   const [chosenMethod, setChosenMethod] = useState<(typeof METHODS)[number]>('phone');
   const [identifiers, setIdentifiers] = useState({ phone: '', email: '' });
@@ -59,6 +61,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         <>
           <Button
             label={t('onboarding.signIn.sendCode')}
+            disabled={methodsQuery.isLoading}
             loading={sendCode.isPending}
             onPress={sendCode.run}
           />
@@ -72,34 +75,46 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         </>
       }
     >
-      {isPhoneAvailable && (
-        <SegmentedControl
-          options={METHODS.map((value) => ({ value, label: t(`onboarding.signIn.${value}.tab`) }))}
-          value={method}
-          onChange={(value) => {
-            setChosenMethod(value);
-            setError(undefined);
-          }}
-        />
+      {methodsQuery.isLoading ? (
+        <SkeletonGroup className="gap-4">
+          <Skeleton className="h-11 rounded-control" />
+          <Skeleton className="h-[52px] rounded-control" />
+        </SkeletonGroup>
+      ) : (
+        <>
+          {isPhoneAvailable && (
+            <SegmentedControl
+              options={METHODS.map((value) => ({
+                value,
+                label: t(`onboarding.signIn.${value}.tab`),
+              }))}
+              value={method}
+              onChange={(value) => {
+                setChosenMethod(value);
+                setError(undefined);
+              }}
+            />
+          )}
+          <TextField
+            key={method}
+            label={t(`onboarding.signIn.${method}.label`)}
+            hideLabel
+            placeholder={t(`onboarding.signIn.${method}.label`)}
+            hint={t(`onboarding.signIn.${method}.hint`)}
+            error={error ? getErrorMessage(error) : undefined}
+            value={identifiers[method]}
+            onChangeText={(text) => {
+              setIdentifiers({ ...identifiers, [method]: text });
+              setError(undefined);
+            }}
+            onSubmitEditing={sendCode.run}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            {...inputPropsByMethod[method]}
+          />
+        </>
       )}
-      <TextField
-        key={method}
-        label={t(`onboarding.signIn.${method}.label`)}
-        hideLabel
-        placeholder={t(`onboarding.signIn.${method}.label`)}
-        hint={t(`onboarding.signIn.${method}.hint`)}
-        error={error ? getErrorMessage(error) : undefined}
-        value={identifiers[method]}
-        onChangeText={(text) => {
-          setIdentifiers({ ...identifiers, [method]: text });
-          setError(undefined);
-        }}
-        onSubmitEditing={sendCode.run}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        {...inputPropsByMethod[method]}
-      />
     </OnboardingLayout>
   );
 }

@@ -2,20 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/api/account';
+import { isApiError } from '@/api/errors';
 import { CODE_LENGTH, CodeInput } from '@/components/onboarding/CodeInput';
 import { OnboardingLayout } from '@/components/onboarding/OnboardingLayout';
 import { StepPanel } from '@/components/onboarding/StepPanel';
+import { useCountdown } from '@/components/onboarding/useCountdown';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { RichText } from '@/components/ui/RichText';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useNow } from '@/hooks/useNow';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
 import { signIn } from '@/store/sessionThunks';
 import { getErrorMessage } from '@/utils/errorMessage';
-
-const MS_PER_SECOND = 1_000;
+import { formatIdentifier } from '@/utils/identifier';
 
 export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyCode'>) {
   const { identifier, resendAfterSeconds } = route.params;
@@ -26,16 +27,23 @@ export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyC
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [requestCode] = useRequestCodeMutation();
   const [code, setCode] = useState('');
-  const now = useNow(MS_PER_SECOND);
-  const [resendTime, setResendTime] = useState(now + resendAfterSeconds * MS_PER_SECOND);
-  const remainingSeconds = Math.ceil((resendTime - now) / MS_PER_SECOND);
+  const resendDelay = useCountdown(resendAfterSeconds);
+  const lockout = useCountdown(0);
+  const countdown = lockout.isRunning ? lockout : resendDelay;
 
   async function submitCode(completeCode: string): Promise<void> {
-    const { data: tokens } = await verifyCode({
+    const { data: tokens, error } = await verifyCode({
       codeVerification: { identifier, code: completeCode },
     });
     if (tokens) {
       await dispatch(signIn(tokens));
+    } else if (isApiError(error) && error.code === 'identifier_locked') {
+      setCode('');
+      verification.reset();
+      lockout.start(error.retryAfterSeconds ?? 0);
+    } else if (isApiError(error) && error.status === 401) {
+      // Any other failure keeps the code, so that Continue retries it.
+      setCode('');
     }
   }
 
@@ -54,8 +62,9 @@ export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyC
     const codeSent = await requestCode({
       codeRequest: { [method]: identifier, language },
     }).unwrap();
-    setResendTime(now + codeSent.resendAfterSeconds * MS_PER_SECOND);
-    changeCode('');
+    resendDelay.start(codeSent.resendAfterSeconds);
+    setCode('');
+    verification.reset();
     showToast(t('onboarding.code.resent'));
   }
 
@@ -78,20 +87,35 @@ export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyC
         />
       }
     >
-      <RichText i18nKey="onboarding.code.sentTo" values={{ identifier }} color="muted" />
-      <CodeInput
-        code={code}
-        error={verification.error && getErrorMessage(verification.error)}
-        onChange={changeCode}
-      />
+      {lockout.isRunning ? (
+        <Notice
+          tone="warning"
+          icon="lock-closed"
+          title={t('errors.identifier_locked')}
+          message={t('onboarding.code.lockoutHint')}
+        />
+      ) : (
+        <>
+          <RichText
+            i18nKey="onboarding.code.sentTo"
+            values={{ identifier: formatIdentifier(identifier) }}
+            color="muted"
+          />
+          <CodeInput
+            code={code}
+            error={verification.error && getErrorMessage(verification.error)}
+            onChange={changeCode}
+          />
+        </>
+      )}
       <Button
         variant="text"
         size="medium"
         className="self-center"
-        disabled={remainingSeconds > 0}
+        disabled={countdown.isRunning}
         label={
-          remainingSeconds > 0
-            ? t('onboarding.code.resendIn', { seconds: remainingSeconds })
+          countdown.isRunning
+            ? t('onboarding.code.resendIn', { time: countdown.remainingTime })
             : t('onboarding.code.resend')
         }
         onPress={resendCode}

@@ -1,1 +1,59 @@
-export { UnbuiltScreen as NotificationSettingsScreen } from '../UnbuiltScreen';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateMeMutation } from '@/api/account';
+import type { NotificationTopic } from '@/api/generated';
+import { NotificationPermissionNotice } from '@/components/account/NotificationPermissionNotice';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconText } from '@/components/ui/IconText';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { showErrorToast } from '@/components/ui/toast';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+const ICON_BY_TOPIC: Record<NotificationTopic, IconName> = {
+  requests: 'swap-horizontal-outline',
+  messages: 'chatbubble-outline',
+  trades: 'people-outline',
+  items: 'pricetag-outline',
+  saved_searches: 'search-outline',
+};
+const TOPICS = Object.keys(ICON_BY_TOPIC) as NotificationTopic[];
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [updateMe, update] = useUpdateMeMutation();
+  // Shows the requested choice during the request, and the stored one after it.
+  const profile = update.isLoading ? update.originalArgs?.profileUpdate : user;
+  const mutedTopics = profile?.mutedNotificationTopics ?? [];
+
+  function setTopicEnabled(topic: NotificationTopic, isEnabled: boolean): void {
+    const mutedNotificationTopics = isEnabled
+      ? mutedTopics.filter((mutedTopic) => mutedTopic !== topic)
+      : [...mutedTopics, topic];
+    updateMe({ profileUpdate: { mutedNotificationTopics } }).unwrap().catch(showErrorToast);
+  }
+
+  return (
+    <ScrollScreen header={<ScreenHeader title={t('settings.notifications.title')} />}>
+      <NotificationPermissionNotice />
+      <Card className="py-1">
+        {TOPICS.map((topic) => (
+          <SwitchRow
+            key={topic}
+            icon={ICON_BY_TOPIC[topic]}
+            label={t(`settings.notifications.${topic}.label`)}
+            description={t(`settings.notifications.${topic}.description`)}
+            value={!mutedTopics.includes(topic)}
+            onChange={(isEnabled) => setTopicEnabled(topic, isEnabled)}
+          />
+        ))}
+      </Card>
+      <IconText icon="information-circle-outline" variant="secondary">
+        {t('settings.notifications.description')}
+      </IconText>
+    </ScrollScreen>
+  );
+}
