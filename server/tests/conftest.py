@@ -10,7 +10,9 @@ from denkas.settings import Settings
 from dev.databases import create_database, drop_database, replace_database_name
 from dev.runtime import DevelopmentSettings
 from tests.support.items import approve_item, submit_item
+from tests.support.moderation import suspend_user
 from tests.support.responses import get_body
+from tests.support.safety import block_user
 from tests.support.server import ApiServer
 from tests.support.sockets import open_socket
 from tests.support.trades import accept_request, complete_trade, lock_prices, send_request
@@ -110,6 +112,24 @@ def locked_match(ada, bora, match):
 @pytest.fixture
 def completed_match(ada, bora, locked_match):
     return complete_trade(ada, bora, locked_match)
+
+
+@pytest.fixture(params=["blocked by viewer", "blocks viewer", "suspended", "deleted"])
+def hide_user(request, moderator):
+    """Return a function that hides `user` from `viewer`. The test runs once for each way."""
+
+    def hide(user, viewer):
+        match request.param:
+            case "blocked by viewer":
+                get_body(block_user(viewer, user))
+            case "blocks viewer":
+                get_body(block_user(user, viewer))
+            case "suspended":
+                suspend_user(moderator, viewer, user)
+            case "deleted":
+                get_body(user.delete("/me"))
+
+    return hide
 
 
 @pytest.fixture

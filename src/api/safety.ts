@@ -12,6 +12,7 @@ const BLOCK_DEPENDENT_TAGS: TagType[] = [
   'Feed',
   'Item',
   'SavedItems',
+  'SavedSearches',
   'TradeRequests',
   'Trader',
   'Ratings',

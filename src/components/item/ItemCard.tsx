@@ -38,10 +38,12 @@ interface ItemCardProps {
   action?: ReactNode;
   /** Replaces the auction and mutual-fit pills. */
   pill?: ReactNode;
+  /** Fades the photo of an item that is gone. */
+  dimmed?: boolean;
 }
 
 /** The card of two-column item grids. */
-export function ItemCard({ item, onPress, action, pill }: ItemCardProps) {
+export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { getCityName } = useCities();
@@ -51,6 +53,7 @@ export function ItemCard({ item, onPress, action, pill }: ItemCardProps) {
     <View className="grow">
       <Card onPress={onPress} className="grow">
         <Photo url={item.thumbnailUrl} className="aspect-[8/7] w-full">
+          {dimmed && <View className="absolute inset-0 bg-scrim" />}
           <View className="absolute bottom-2 left-2 right-0.5 items-start gap-1">
             {pill ?? (
               <>

@@ -19,7 +19,6 @@ export const ratings = {
   hiddenRater: 'Denkas user',
   options: 'Rating options',
   complain: 'Complain about this rating',
-  removeComment: 'Remove comment',
   profile: {
     title: 'Trader profile',
     memberSince: 'Member since {{date}}',

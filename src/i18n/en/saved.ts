@@ -25,6 +25,7 @@ export const saved = {
     newCount: '{{amount}} new',
     usage: '{{used}} of {{max}} searches. Counts show what was listed since you last looked.',
     delete: 'Delete search',
+    deleteNamed: 'Delete the search {{name}}',
     deleteTitle: 'Delete this search?',
     deleteMessage: '“{{name}}” will no longer bring you new items.',
     empty: 'No saved searches yet',

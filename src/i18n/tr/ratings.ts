@@ -21,7 +21,6 @@ export const ratings: typeof english = {
   hiddenRater: 'Denkas kullanıcısı',
   options: 'Değerlendirme seçenekleri',
   complain: 'Değerlendirmeyi şikâyet et',
-  removeComment: 'Yorumu kaldır',
   profile: {
     title: 'Takasçı profili',
     memberSince: 'Üyelik: {{date}}',

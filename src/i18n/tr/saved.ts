@@ -27,6 +27,7 @@ export const saved: typeof english = {
     newCount: '{{amount}} yeni',
     usage: '{{used}} / {{max}} arama. Sayılar, son bakışından beri eklenen ilanları gösterir.',
     delete: 'Aramayı sil',
+    deleteNamed: 'Aramayı sil: {{name}}',
     deleteTitle: 'Bu arama silinsin mi?',
     deleteMessage: '“{{name}}” araması için artık yeni ilanları görmeyeceksin.',
     empty: 'Henüz kayıtlı araman yok',

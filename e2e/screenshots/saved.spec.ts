@@ -1,0 +1,73 @@
+import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
+import { ISTANBUL_CITY_CODE, test } from '../support/fixtures';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { createMatch, findCategoryId, publishItem } from '../support/trades';
+import { t } from '../support/translations';
+
+test('saved items', async ({ createTrader, moderator, openApp }) => {
+  const [viewer, owner, blocker] = [await createTrader(), await createTrader(), await createTrader()];
+  const match = await createMatch(owner, blocker, moderator);
+  const tent = await publishItem(owner, moderator, { title: 'Kamp çadırı', photos: ['tent'] });
+  const sofa = await publishItem(owner, moderator, { title: 'Deri kanepe', photos: ['sofa'] });
+  for (const item of [match.partner.item, tent, match.own.item, sofa]) {
+    await viewer.api.put(`/me/saved-items/${item.id}`);
+  }
+  await owner.api.post(`/items/${tent.id}/withdraw`);
+  await blocker.api.put(`/blocks/${viewer.id}`);
+
+  const page = await openApp(viewer, '/saved');
+  await page.getByText(t('saved.items.gone.matched')).waitFor();
+  await captureScreen(page, 'saved-items');
+
+  await forceOffline(page);
+  await page.getByText(t('common.offline')).last().waitFor();
+  await captureScreen(page, 'saved-offline');
+});
+
+test('saved searches', async ({ createTrader, moderator, openApp }) => {
+  const [viewer, owner] = [await createTrader(), await createTrader()];
+  const categoryId = await findCategoryId(viewer, 'Furniture');
+  const cityCode = ISTANBUL_CITY_CODE;
+  const searches = [
+    { query: 'az kullanılmış katlanabilir elektrikli şehir bisikleti', band: 4, condition: 'new' },
+    { categoryId, cityCode, district: 'Kadıköy', band: 2 },
+    { query: 'kaykay' },
+    { query: 'analog fotoğraf makinesi', cityCode },
+  ];
+  for (const filters of searches) {
+    await viewer.api.post('/me/saved-searches', filters);
+  }
+  await publishItem(owner, moderator);
+  await publishItem(owner, moderator);
+  await publishItem(owner, moderator, { title: 'Ahşap kaykay', photos: ['skateboard'] });
+
+  const page = await openApp(viewer, '/saved?tab=searches');
+  await page.getByText('kaykay', { exact: true }).waitFor();
+  await captureScreen(page, 'saved-searches');
+
+  await pressButton(page, t('saved.searches.deleteNamed', { name: 'kaykay' }));
+  await captureScreen(page, 'saved-search-delete');
+});
+
+test('saved states', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader());
+  const restoreError = await forceError(page, '/me/saved-items');
+  const finishLoading = await forceLoading(page, '/me/saved-items');
+  await page.goto('/saved');
+  await page.getByRole('heading', { name: t('saved.title') }).waitFor();
+  await captureScreen(page, 'saved-loading');
+
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'saved-error');
+
+  await restoreError();
+  await pressButton(page, t('common.retry'));
+  await page.getByText(t('saved.items.empty')).waitFor();
+  await captureScreen(page, 'saved-items-empty');
+
+  await page.getByRole('tab', { name: t('saved.searches.tab') }).click();
+  await page.getByText(t('saved.searches.empty')).waitFor();
+  await captureScreen(page, 'saved-searches-empty');
+});
