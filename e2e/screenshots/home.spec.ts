@@ -8,7 +8,7 @@ import {
   searchHome,
   selectRadio,
 } from '../support/feed';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { type ItemOptions, publishItem, submitItem } from '../support/trades';
 import { t } from '../support/translations';
@@ -36,6 +36,7 @@ test('Home and Auctions with content', async ({ createTrader, moderator, openApp
   await captureScreen(page, 'home-first-visit');
 
   await submitItem(viewer);
+  await page.reload();
   await page.getByText(t('home.inReview.title', { count: 1 })).waitFor();
   await captureScreen(page, 'home-in-review');
 
@@ -69,6 +70,22 @@ test('Home and Auctions with content', async ({ createTrader, moderator, openApp
   await captureScreen(page, 'auctions-offline');
   await page.getByRole('tab', { name: t('navigation.home') }).click();
   await captureScreen(page, 'home-offline');
+});
+
+test('Home while the next page loads', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader());
+  await openCitySheet(page);
+  await selectRadio(page, t('common.location.allTurkey'));
+  await page.getByText(t('home.newEverywhere')).waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await forceLoading(page, '/items');
+
+  await expect(async () => {
+    await page.mouse.move(160, 500);
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 0.5, timeout: 500 });
+  }).toPass();
+  await captureScreen(page, 'home-loading-more');
 });
 
 test('an empty city and the location sheets', async ({ createTrader, openApp }) => {
