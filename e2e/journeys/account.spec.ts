@@ -128,7 +128,7 @@ test('leaving an edited profile asks first', async ({ createTrader, openApp }) =
   await pressButton(page, t('common.back'));
   await pressButton(page, t('profile.edit.discard'));
 
-  await expect(page.getByRole('tab', { name: t('navigation.home') })).toBeVisible();
+  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
 });
 
 test('a language chosen offline reaches the server later', async ({ createTrader, openApp }) => {

@@ -22,7 +22,7 @@ test('a new user signs in, completes onboarding and reaches Home', async ({ api,
   await pressButton(page, t('common.continue'));
   await acceptSafetyRules(page);
 
-  await expect(page.getByRole('tab', { name: t('navigation.home') })).toBeVisible();
+  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
 });
 
 test('a wrong code shows an error', async ({ api, openApp }) => {
@@ -66,7 +66,7 @@ test('a phone number signs in to the same account in another spelling', async ({
   await fillProfile(firstPage, 'Yetkin');
   await pressButton(firstPage, t('common.continue'));
   await acceptSafetyRules(firstPage);
-  await firstPage.getByRole('tab', { name: t('navigation.home') }).waitFor();
+  await firstPage.getByRole('tab', { name: t('navigation.home'), exact: true }).waitFor();
   const page = await openApp(null);
 
   await page.getByLabel(t('onboarding.signIn.phone.label')).fill('+90 (501) 234-56-78');

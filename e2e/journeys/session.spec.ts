@@ -13,7 +13,7 @@ test('a launch without a connection stays signed in', async ({ createTrader, ope
   await forceOffline(page);
   await page.reload();
 
-  await expect(page.getByRole('tab', { name: t('navigation.home') })).toBeVisible();
+  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
 });
 
 test('an invalid access token is refreshed at launch', async ({ createTrader, openApp }) => {
@@ -21,7 +21,7 @@ test('an invalid access token is refreshed at launch', async ({ createTrader, op
 
   const page = await openApp({ tokens: { ...tokens, accessToken: 'expired' } });
 
-  await expect(page.getByRole('tab', { name: t('navigation.home') })).toBeVisible();
+  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
 });
 
 test('only a moderator has the Review tab', async ({ createTrader, moderator, openApp }) => {
@@ -29,6 +29,8 @@ test('only a moderator has the Review tab', async ({ createTrader, moderator, op
   const moderatorPage = await openApp(moderator);
 
   await expect(moderatorPage.getByRole('tab', { name: t('navigation.review') })).toBeVisible();
-  await expect(traderPage.getByRole('tab', { name: t('navigation.home') })).toBeVisible();
+  await expect(
+    traderPage.getByRole('tab', { name: t('navigation.home'), exact: true }),
+  ).toBeVisible();
   await expect(traderPage.getByRole('tab', { name: t('navigation.review') })).toBeHidden();
 });

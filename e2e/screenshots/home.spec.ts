@@ -68,7 +68,7 @@ test('Home and Auctions with content', async ({ createTrader, moderator, openApp
 
   await forceOffline(page);
   await captureScreen(page, 'auctions-offline');
-  await page.getByRole('tab', { name: t('navigation.home') }).click();
+  await page.getByRole('tab', { name: t('navigation.home'), exact: true }).click();
   await captureScreen(page, 'home-offline');
 });
 
