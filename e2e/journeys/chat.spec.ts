@@ -6,7 +6,10 @@ import { expect } from '../support/fixtures';
 import { sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 
-test('a message is ticked as sent, then as read once the partner opens the chat', async ({ createTrade, openApp }) => {
+test('a message is ticked as sent, then as read once the partner opens the chat', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, chatPath } = await createTrade();
   const denizPage = await openApp(deniz, chatPath);
 
@@ -41,7 +44,10 @@ test('a draft survives a restart', async ({ createTrade, openApp }) => {
   await expect(getComposer(page)).toHaveValue('Cumartesi uygun mu');
 });
 
-test('scrolling up loads older history, and the jump button returns to a new message', async ({ createTrade, openApp }) => {
+test('scrolling up loads older history, and the jump button returns to a new message', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   for (let index = 1; index <= 60; index += 1) {
     await sendMessage(index % 2 === 0 ? deniz : elif, matchId, `Mesaj ${index}`);
@@ -63,7 +69,10 @@ test('scrolling up loads older history, and the jump button returns to a new mes
   await expect(jumpButton).toBeHidden();
 });
 
-test('cancelling closes the chat for both and withdraws the own item on request', async ({ createTrade, openApp }) => {
+test('cancelling closes the chat for both and withdraws the own item on request', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
 

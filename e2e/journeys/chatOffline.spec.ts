@@ -1,6 +1,13 @@
 import type { PageMessageResponse } from '@/api/generated';
 
-import { getBubbles, getBubbleTexts, getComposer, test, typeAndSend, waitUntilPersisted } from '../support/chat';
+import {
+  getBubbles,
+  getBubbleTexts,
+  getComposer,
+  test,
+  typeAndSend,
+  waitUntilPersisted,
+} from '../support/chat';
 import { pressButton } from '../support/controls';
 import { expect, type TestUser } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
@@ -12,7 +19,10 @@ async function getStoredBodies(user: TestUser, matchId: string): Promise<string[
   return results.map(({ body }) => body);
 }
 
-test('three messages sent offline arrive once and in order after a restart', async ({ createTrade, openApp }) => {
+test('three messages sent offline arrive once and in order after a restart', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await sendMessage(elif, matchId, 'Merhaba');
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
@@ -35,7 +45,10 @@ test('three messages sent offline arrive once and in order after a restart', asy
   expect(await getStoredBodies(deniz, matchId)).toEqual(expectedTexts);
 });
 
-test('offline, a price change and Agreed say that they need a connection', async ({ createTrade, openApp }) => {
+test('offline, a price change and Agreed say that they need a connection', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await setPrice(deniz, matchId, 8_000);
   await setPrice(elif, matchId, 7_200);
@@ -51,7 +64,10 @@ test('offline, a price change and Agreed say that they need a connection', async
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('a message whose response is lost gives one row and one bubble', async ({ createTrade, openApp }) => {
+test('a message whose response is lost gives one row and one bubble', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, matchId, chatPath } = await createTrade();
   const page = await openApp(deniz, chatPath);
   // Without the socket's copy, only a retry can confirm the message.
@@ -90,7 +106,10 @@ test('a refused message shows the reason and can be deleted', async ({ createTra
   await expect(getBubbles(page)).toHaveCount(0);
 });
 
-test('after three reconnects, one message gives an unread count of 1', async ({ createTrade, openApp }) => {
+test('after three reconnects, one message gives an unread count of 1', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   const page = await openApp(deniz, chatPath);
   await getComposer(page).waitFor();

@@ -6,7 +6,10 @@ import { expect } from '../support/fixtures';
 import { agreeToPrices, lockPrices, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 
-test('check 7: with prices of 3,000 and 2,200, one side receives 800 TL and the other pays it', async ({ createTrade, openApp }) => {
+test('check 7: with prices of 3,000 and 2,200, one side receives 800 TL and the other pays it', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, chatPath } = await createTrade();
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
 
@@ -17,7 +20,10 @@ test('check 7: with prices of 3,000 and 2,200, one side receives 800 TL and the 
   await expect(elifPage.getByTestId('price-summary')).toContainText('You pay 800 TL');
 });
 
-test('check 8: after both agree, neither can edit a price and the summary remains', async ({ createTrade, openApp }) => {
+test('check 8: after both agree, neither can edit a price and the summary remains', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await setPrice(deniz, matchId, 8_000);
   await setPrice(elif, matchId, 7_200);
@@ -27,8 +33,11 @@ test('check 8: after both agree, neither can edit a price and the summary remain
   await confirmAgreement(elifPage);
   await denizPage.reload();
 
-  for (const page of [denizPage, elifPage]) {
-    await expect(page.getByTestId('locked-summary')).toContainText(/8,000\sTL.*7,200\sTL/);
+  for (const [page, expectedSummary] of [
+    [denizPage, /8,000\sTL.*7,200\sTL.*You receive 800\sTL/],
+    [elifPage, /7,200\sTL.*8,000\sTL.*You pay 800\sTL/],
+  ] as const) {
+    await expect(page.getByTestId('locked-summary')).toContainText(expectedSummary);
     await expect(page.getByTestId('price-card-own')).toHaveCount(0);
     await page.getByTestId('price-summary').click();
     await expect(page.getByRole('dialog')).toContainText(t('prices.locked.title'));
@@ -53,7 +62,10 @@ test('check 9: a price change resets Agreed on both sides', async ({ createTrade
   await expect(denizPage.getByText('Elif changed their price: 7,200 → 7,500 TL')).toBeVisible();
 });
 
-test('the price field groups digits, previews the difference and names each error', async ({ createTrade, openApp }) => {
+test('the price field groups digits, previews the difference and names each error', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await setPrice(elif, matchId, 1_000);
   const page = await openApp(deniz, chatPath);
@@ -79,7 +91,10 @@ test('the price field groups digits, previews the difference and names each erro
   }
 });
 
-test('Agreed on a price that changed just before the tap agrees to nothing', async ({ createTrade, openApp }) => {
+test('Agreed on a price that changed just before the tap agrees to nothing', async ({
+  createTrade,
+  openApp,
+}) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await setPrice(deniz, matchId, 8_000);
   await setPrice(elif, matchId, 7_200);
@@ -130,4 +145,5 @@ test('a trade is completed once both sides have marked it', async ({ createTrade
   await elif.api.post(`/matches/${matchId}/completion`);
 
   await expect(page.getByTestId('price-summary')).toContainText(t('common.itemState.traded'));
+  await expect(page.getByText(t('ratings.prompt', { name: 'Elif' }))).toBeInViewport();
 });

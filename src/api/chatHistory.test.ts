@@ -3,6 +3,7 @@ import {
   createMessage,
   createMessages,
   MATCH_ID,
+  MATCH_PATH,
   MESSAGES_PATH,
   serveMessages,
 } from '@test/chatFixtures';
@@ -104,6 +105,17 @@ test('a message that arrives during the first fetch is kept', async () => {
   await subscribeToHistory(app);
 
   await waitFor(() => expect(getCachedMessages(app)).toEqual(createMessages(1, 2)));
+});
+
+test('a message in a chat that was never opened caches that chat', async () => {
+  const app = await startApp();
+  serveMessages(app, createMessages(1, 2));
+  app.server.onGet(MATCH_PATH).reply(200, createMatch());
+
+  getLatestSocket().receiveEvent('message:new', createMessage(2));
+
+  await waitFor(() => expect(getCachedMessages(app)).toEqual(createMessages(1, 2)));
+  expect(getCachedMatch(app)).toEqual(createMatch());
 });
 
 test('a resync keeps the offline copy of a closed chat', async () => {

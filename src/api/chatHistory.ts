@@ -67,14 +67,15 @@ function cacheMessages(matchId: string, messages: MessageResponse[]) {
   );
 }
 
-/** Adds `message`, from the socket or a send's response, to its chat if that chat is cached. */
+/** Adds `message`, from the socket or a send's response, to its chat. */
 export function receiveMessage(message: MessageResponse): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { matchId, clientMessageId } = message;
-    const history = chatHistoryApi.endpoints.getChatHistory.select(matchId)(getState());
-    if (history.data === undefined && history.isLoading) {
-      // The response of the first fetch may predate `message`.
-      await dispatch(chatHistoryApi.util.getRunningQueryThunk('getChatHistory', matchId));
+    const { getChatHistory, getMatch } = chatHistoryApi.endpoints;
+    if (getChatHistory.select(matchId)(getState()).data === undefined) {
+      // Makes the chat readable offline. A fetch that is already running may predate `message`.
+      void dispatch(getMatch.initiate({ matchId }, { subscribe: false }));
+      await dispatch(getChatHistory.initiate(matchId, { subscribe: false }));
     }
     dispatch(cacheMessages(matchId, [message]));
     if (clientMessageId !== null) {

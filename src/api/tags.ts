@@ -11,7 +11,6 @@ export const TAG_TYPES = [
   'TradeRequests',
   'Match',
   'Matches',
-  'Messages',
   'Meeting',
   'Trader',
   'Ratings',

@@ -54,7 +54,9 @@ describe('parsePrice', () => {
     fc.assert(
       fc.property(texts, (text) => {
         const { price, error } = parsePrice(text);
-        return price === null ? error !== null : Number.isInteger(price) && price >= 1 && price <= MAX_PRICE;
+        return price === null
+          ? error !== null
+          : Number.isInteger(price) && price >= 1 && price <= MAX_PRICE;
       }),
       SEEDED,
     );
@@ -74,7 +76,9 @@ describe('formatPriceInput', () => {
   test('keeps the value of a price typed with the separators of either language', () => {
     fc.assert(
       fc.property(prices, languages, languages, (price, typedLanguage, language) => {
-        expect(parsePrice(typeText(formatNumber(price, typedLanguage), language)).price).toBe(price);
+        expect(parsePrice(typeText(formatNumber(price, typedLanguage), language)).price).toBe(
+          price,
+        );
       }),
       SEEDED,
     );

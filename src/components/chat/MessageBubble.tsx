@@ -1,17 +1,20 @@
 import { setStringAsync } from 'expo-clipboard';
 import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { joinClassNames } from '@/utils/classNames';
 import { formatClockTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 export type DeliveryStatus = 'sending' | 'sent' | 'read' | 'failed';
 
+const TIME_WIDTH = 40;
+const STATUS_WIDTH = 16;
 const STATUS_ICONS: Record<DeliveryStatus, IconName> = {
   sending: 'time-outline',
   sent: 'checkmark',
@@ -33,6 +36,8 @@ export function MessageBubble({ body, createdAt, senderName, side, status }: Mes
   const { t } = useTranslation();
   const isRight = side === 'right';
   const time = formatClockTime(createdAt);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const detailWidth = TIME_WIDTH * fontScale + (status ? STATUS_WIDTH : 0);
   const detailColor = isRight ? 'onPrimary' : 'muted';
 
   async function copyBody() {
@@ -49,16 +54,18 @@ export function MessageBubble({ body, createdAt, senderName, side, status }: Mes
       onAccessibilityAction={copyBody}
       onLongPress={copyBody}
       className={joinClassNames(
-        'max-w-[84%] flex-row flex-wrap items-end gap-x-2 rounded-[18px] border px-3 py-2 active:opacity-80',
+        'max-w-[84%] rounded-[18px] border px-3 py-2 active:opacity-80',
         isRight
           ? 'self-end rounded-br-md border-primary bg-primary'
           : 'self-start rounded-bl-md border-border bg-card',
       )}
     >
-      <Text color={isRight ? 'onPrimary' : 'text'} className="max-w-full">
+      <Text color={isRight ? 'onPrimary' : 'text'}>
         {body}
+        {/* Reserves the end of the last line for the time. */}
+        <View style={{ width: detailWidth, height: 1 }} />
       </Text>
-      <View className="ml-auto flex-row items-center gap-0.5 pb-0.5">
+      <View className="absolute bottom-2 right-3 flex-row items-center gap-0.5">
         <Text variant="micro" weight="regular" color={detailColor} tabular>
           {time}
         </Text>

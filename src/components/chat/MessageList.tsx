@@ -22,6 +22,8 @@ import { useReadPosition } from './useReadPosition';
 
 /** Within this share of its height from the end, the list follows new messages. */
 const BOTTOM_THRESHOLD = 0.3;
+/** Within this distance from the end, it also follows a row that grows and the keyboard. */
+const PINNED_DISTANCE = 16;
 const SCROLL_BEHAVIOR = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
@@ -47,6 +49,7 @@ function useFirstUnreadMessage({ own }: MatchResponse, messages: MessageResponse
 export function MessageList({ match, messages, onComplain }: MessageListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const isPinned = useRef(true);
   const [isAtBottom, setIsAtBottom] = useState(true);
   const [loadOlderMessages, olderMessagesRequest] = useLoadOlderMessagesMutation();
   const queuedMessages = useAppSelector(
@@ -77,14 +80,21 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentSize, contentOffset, layoutMeasurement: viewport } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - viewport.height;
+    isPinned.current = distanceToEnd <= PINNED_DISTANCE;
     setIsAtBottom(distanceToEnd <= viewport.height * BOTTOM_THRESHOLD);
+  }
+
+  function handleResize() {
+    if (isPinned.current) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
   }
 
   function renderRow({ item: row }: { item: ChatRow }) {
     switch (row.type) {
       case 'safetyNotice':
         return (
-          <View className="px-4 pb-1.5 pt-3">
+          <View className="px-4 pb-1.5 pt-9">
             <ChatSafetyNotice />
           </View>
         );
@@ -123,7 +133,7 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleResize}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -133,6 +143,7 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
         getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"

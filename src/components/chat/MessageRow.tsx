@@ -37,9 +37,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       <DayLabel createdAt={message.createdAt} previousCreatedAt={previousCreatedAt} />
       {isFirstUnread && <UnreadDivider />}
       <MessageContent {...props} />
-      {safetySignal && (
-        <SafetyWarning signal={safetySignal} onComplain={onComplain} />
-      )}
+      {safetySignal && <SafetyWarning signal={safetySignal} onComplain={onComplain} />}
     </View>
   );
 });

@@ -15,7 +15,7 @@ export function OlderMessagesStatus({ hasFailed, onRetry }: OlderMessagesStatusP
   const { t } = useTranslation();
   const colors = useThemeColors();
   return (
-    <View className="min-h-14 flex-row items-center justify-center gap-2 px-4">
+    <View className="mt-6 min-h-14 flex-row items-center justify-center gap-2 px-4">
       {hasFailed ? (
         <>
           <Text variant="secondary" color="muted" className="shrink">

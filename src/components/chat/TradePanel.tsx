@@ -35,7 +35,8 @@ export function TradePanel(props: TradePanelProps) {
   return (
     <View
       className={joinClassNames(
-        'rounded-b-header border-b border-border bg-card px-4 pb-3',
+        // The list scrolls behind the rounded corners.
+        'z-10 -mb-6 rounded-b-header border-b border-border bg-card px-4 pb-3',
         isOnline ? 'pt-1' : 'pt-3',
       )}
     >

@@ -34,7 +34,9 @@ export function describeMessage(
       return t('prices.locked.title');
     case 'meeting_changed': {
       const { state, startsAt, placeName } = data.meeting;
-      return t(`chat.events.meeting.${state}`, { details: joinDetails(formatMeetingTime(startsAt, language), placeName) });
+      return t(`chat.events.meeting.${state}`, {
+        details: joinDetails(formatMeetingTime(startsAt, language), placeName),
+      });
     }
     case 'completion_marked':
       return data.tradeCompleted

@@ -19,8 +19,8 @@ export const chat = {
     other: 'This chat is closed to new messages.',
   },
   empty: {
-    title: 'It’s a match',
-    message: 'Say hello, then each of you enters the price of your own item.',
+    title: 'Say hello',
+    message: 'Ask about the item, then each of you enters the price of your own.',
   },
   you: 'You',
   newMessages: 'New messages',

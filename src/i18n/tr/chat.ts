@@ -21,8 +21,8 @@ export const chat: typeof english = {
     other: 'Bu sohbet yeni mesajlara kapalı.',
   },
   empty: {
-    title: 'Eşleştiniz',
-    message: 'Önce bir selam ver. Sonra herkes kendi eşyasının fiyatını girsin.',
+    title: 'Bir selam ver',
+    message: 'Merak ettiklerini sor. Sonra ikiniz de kendi eşyanızın fiyatını girin.',
   },
   you: 'Sen',
   newMessages: 'Yeni mesajlar',

@@ -37,11 +37,11 @@ async function renderChat(messages: MessageResponse[], fields: Partial<MatchResp
   const match = createMatch({ lastSequence, own, ...fields });
   testStore.server.onGet(MATCH_PATH).reply(200, match);
   testStore.server.onGet(MESSAGES_PATH).reply(200, { results: messages, nextCursor: null });
-  testStore.server.onPut(`${MATCH_PATH}/read-position`).reply(204);
+  testStore.server.onPut(`${MATCH_PATH}/read-position`).reply(204, '');
   await testStore.rehydration;
   await testStore.store.dispatch(signIn(TOKENS));
   await renderWithProviders(<ChatScreen {...SCREEN_PROPS} />, testStore);
-  await screen.findByText(messages.at(-1)?.body ?? 'It’s a match', {}, { timeout: 30_000 });
+  await screen.findByText(messages.at(-1)?.body ?? 'Say hello', {}, { timeout: 30_000 });
   jest.mocked(MessageBubble).mockClear();
   return { ...testStore, match };
 }
@@ -83,7 +83,9 @@ test('a received message advances the read position', async () => {
 
   await receiveEvent('message:new', createMessage(3));
 
-  await waitFor(() => expect(server.history.put.map(({ data }) => data)).toEqual(['{"sequence":3}']));
+  await waitFor(() =>
+    expect(server.history.put.map(({ data }) => data)).toEqual(['{"sequence":3}']),
+  );
 });
 
 test('the read position stops before a missed message', async () => {
@@ -91,7 +93,9 @@ test('the read position stops before a missed message', async () => {
 
   await receiveEvent('message:new', createMessage(4));
 
-  await waitFor(() => expect(server.history.put.map(({ data }) => data)).toEqual(['{"sequence":2}']));
+  await waitFor(() =>
+    expect(server.history.put.map(({ data }) => data)).toEqual(['{"sequence":2}']),
+  );
 });
 
 test('a long press copies the message', async () => {

@@ -22,7 +22,10 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
   return (
     <Screen header={<ScreenHeader title={t('chat.title')} />}>
       {error && !isFetching ? (
-        <ErrorState error={error} onRetry={() => Promise.all([refetch(), historyQuery.refetch()])} />
+        <ErrorState
+          error={error}
+          onRetry={() => Promise.all([refetch(), historyQuery.refetch()])}
+        />
       ) : (
         <ChatSkeleton />
       )}
