@@ -1,14 +1,11 @@
 import type { NewRating } from '@/api/generated';
 
 import type { TestUser } from './fixtures';
-import { createMatch, lockPrices } from './trades';
+import { completeTrade, createMatch } from './trades';
 
 export async function createCompletedMatch(owner: TestUser, sender: TestUser, moderator: TestUser) {
   const match = await createMatch(owner, sender, moderator);
-  await lockPrices(owner, sender, match.id);
-  await owner.api.post(`/matches/${match.id}/completion`);
-  await sender.api.post(`/matches/${match.id}/completion`);
-  return match;
+  return completeTrade(owner, sender, match.id);
 }
 
 export function rateTrade(rater: TestUser, matchId: string, rating: NewRating) {
