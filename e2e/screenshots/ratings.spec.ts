@@ -59,7 +59,10 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   await captureScreen(page, 'trader-offline');
   await restore();
 
-  await page.getByRole('button', { name: t('ratings.options') }).first().click();
+  await page
+    .getByRole('button', { name: t('ratings.options') })
+    .first()
+    .click();
   await captureScreen(page, 'trader-rating-menu');
 });
 

@@ -6,7 +6,11 @@ import { createMatch, findCategoryId, publishItem } from '../support/trades';
 import { t } from '../support/translations';
 
 test('saved items', async ({ createTrader, moderator, openApp }) => {
-  const [viewer, owner, blocker] = [await createTrader(), await createTrader(), await createTrader()];
+  const [viewer, owner, blocker] = [
+    await createTrader(),
+    await createTrader(),
+    await createTrader(),
+  ];
   const match = await createMatch(owner, blocker, moderator);
   const tent = await publishItem(owner, moderator, { title: 'Kamp çadırı', photos: ['tent'] });
   const sofa = await publishItem(owner, moderator, { title: 'Deri kanepe', photos: ['sofa'] });

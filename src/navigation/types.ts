@@ -34,7 +34,7 @@ export type RootStackParamList = {
   BlockedUsers: undefined;
   AuctionOffers: { itemId: string };
   MyAuctions: undefined;
-  TraderProfile: { userId: string };
+  TraderProfile: { userId: string; tab?: 'items' | 'ratings' };
   Saved: { tab?: 'items' | 'searches' } | undefined;
   Settings: undefined;
   EditProfile: undefined;

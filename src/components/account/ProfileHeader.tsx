@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Me } from '@/api/generated';
 import { useCountOwnItemsQuery } from '@/api/items';
@@ -8,38 +7,11 @@ import { getItemCount } from '@/components/item/ItemStateChips';
 import { Avatar } from '@/components/ui/Avatar';
 import { GradientHeader } from '@/components/ui/GradientHeader';
 import { Text } from '@/components/ui/Text';
+import { ProfileStats } from '@/components/user/ProfileStats';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatNumber, formatRating } from '@/utils/money';
-
-interface StatTileProps {
-  label: string;
-  /** Undefined while the value is unknown. */
-  value: string | undefined;
-  onPress: () => void;
-}
-
-function StatTile({ label, value = '–', onPress }: StatTileProps) {
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className="flex-1 items-center rounded-control bg-glass px-1 py-2 active:opacity-70"
-    >
-      <Text variant="heading" color="onPrimary" tabular>
-        {value}
-      </Text>
-      <Text variant="caption" color="onPrimary" className="text-center">
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
 
 export function ProfileHeader({ user }: { user: Me }) {
-  const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useNavigation();
   const { formatLocation } = useCities();
   const { data: itemCounts } = useCountOwnItemsQuery();
@@ -63,23 +35,15 @@ export function ProfileHeader({ user }: { user: Me }) {
 
   return (
     <GradientHeader title={identity}>
-      <View className="flex-row gap-2">
-        <StatTile
-          label={t('profile.stats.trades')}
-          value={formatNumber(user.completedTrades, language)}
-          onPress={() => navigation.navigate('TradeHistory')}
-        />
-        <StatTile
-          label={t('profile.stats.rating')}
-          value={user.ratingAverage ? formatRating(user.ratingAverage, language) : undefined}
-          onPress={() => navigation.navigate('TraderProfile', { userId: user.id })}
-        />
-        <StatTile
-          label={t('profile.stats.activeItems')}
-          value={itemCounts && formatNumber(getItemCount(itemCounts, 'active'), language)}
-          onPress={() => navigation.navigate('MyItems', { state: 'active' })}
-        />
-      </View>
+      <ProfileStats
+        user={user}
+        activeItemCount={itemCounts && getItemCount(itemCounts, 'active')}
+        actions={{
+          trades: () => navigation.navigate('TradeHistory'),
+          rating: () => navigation.navigate('TraderProfile', { userId: user.id, tab: 'ratings' }),
+          activeItems: () => navigation.navigate('MyItems', { state: 'active' }),
+        }}
+      />
     </GradientHeader>
   );
 }

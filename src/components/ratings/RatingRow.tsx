@@ -57,7 +57,12 @@ export function RatingRow({ rating, ratedUserId }: RatingRowProps) {
             {summary}
           </Pressable>
           {/* The key keeps a recycled list cell from reusing another rating's complaint text. */}
-          <RatingMenu key={rating.id} rating={rating} raterId={rater.id} ratedUserId={ratedUserId} />
+          <RatingMenu
+            key={rating.id}
+            rating={rating}
+            raterId={rater.id}
+            ratedUserId={ratedUserId}
+          />
         </View>
       ) : (
         summary

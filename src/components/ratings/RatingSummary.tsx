@@ -52,7 +52,10 @@ function ScoreBar({ score, count, total }: { score: number; count: number; total
         {score}
       </Text>
       <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-fill">
-        <View className="h-1.5 rounded-full bg-gold" style={{ width: `${(count / total) * 100}%` }} />
+        <View
+          className="h-1.5 rounded-full bg-gold"
+          style={{ width: `${(count / total) * 100}%` }}
+        />
       </View>
     </View>
   );

@@ -42,7 +42,9 @@ export function SavedSearchRow({ search }: { search: SavedSearchResponse }) {
             <Text weight="semibold" numberOfLines={2} className="shrink">
               {name}
             </Text>
-            {hasNewItems && <Pill tone="accent" label={formatNewItemCount(search.newItemCount, t)} />}
+            {hasNewItems && (
+              <Pill tone="accent" label={formatNewItemCount(search.newItemCount, t)} />
+            )}
           </View>
           <Text variant="secondary" color="muted">
             {details}

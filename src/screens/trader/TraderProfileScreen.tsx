@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,10 +18,12 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/types';
 import { joinDetails } from '@/utils/text';
 
+type ProfileTab = 'items' | 'ratings';
+
 export function TraderProfileScreen({ navigation, route }: RootScreenProps<'TraderProfile'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { userId } = route.params;
+  const { userId, tab = 'items' } = route.params;
   const query = useGetTraderQuery({ userId }, { refetchOnMountOrArgChange: true });
   // A block, suspension or deletion also hides the cached profile.
   const isHidden = isApiError(query.error) && query.error.status === 404;
@@ -46,16 +47,29 @@ export function TraderProfileScreen({ navigation, route }: RootScreenProps<'Trad
         />
       ) : (
         <QueryState query={query} skeleton={<ProfileSkeleton />}>
-          {(profile) => <ProfileContent trader={profile} onRefresh={query.refetch} />}
+          {(profile) => (
+            <ProfileContent
+              trader={profile}
+              tab={tab}
+              onTabChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+              onRefresh={query.refetch}
+            />
+          )}
         </QueryState>
       )}
     </Screen>
   );
 }
 
-function ProfileContent({ trader, onRefresh }: { trader: TraderProfile; onRefresh: () => unknown }) {
+interface ProfileContentProps {
+  trader: TraderProfile;
+  tab: ProfileTab;
+  onTabChange: (tab: ProfileTab) => void;
+  onRefresh: () => unknown;
+}
+
+function ProfileContent({ trader, tab, onTabChange, onRefresh }: ProfileContentProps) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<'items' | 'ratings'>('items');
   const itemsLabel = joinDetails(t('ratings.profile.itemsTab'), String(trader.activeItemCount));
   const ratingsLabel = joinDetails(t('ratings.profile.ratingsTab'), String(trader.ratingCount));
   const header = (
@@ -63,7 +77,7 @@ function ProfileContent({ trader, onRefresh }: { trader: TraderProfile; onRefres
       <TraderCard trader={trader} />
       <SegmentedControl
         value={tab}
-        onChange={setTab}
+        onChange={onTabChange}
         options={[
           { value: 'items', label: itemsLabel },
           { value: 'ratings', label: ratingsLabel },
