@@ -73,8 +73,9 @@ for (const [name, path, emptyKey] of [
   test(`${name} without content`, async ({ createTrader, moderator, openApp }) => {
     const user = await createTrader();
     const itemId = name === 'auction-offers' ? (await publishAuction(user, moderator)).id : '';
-    // A path outside the app, so that no list is cached before its request is intercepted.
-    const page = await openApp(user, '/favicon.ico');
+    const page = await openApp(user, '/safety-guide');
+    // The app caches the lists of Messages at every launch.
+    await page.addInitScript(() => localStorage.removeItem('persist:apiCache'));
     const restoreRequests = await forceError(page, LIST_PATHS);
     const releaseRequests = await forceLoading(page, LIST_PATHS);
     await page.goto(path.replace(':itemId', itemId));
