@@ -30,7 +30,7 @@ export function AuctionOfferCard({ offer, selected, onSelect, onDecline }: Aucti
   const navigation = useNavigation();
   const { offeredItem, fromUser, state } = offer;
   const row = (
-    <ItemRow item={offeredItem} photoSize={80}>
+    <ItemRow item={offeredItem} photoSize={72}>
       <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
         <TraderName user={fromUser} variant="caption" weight="medium" />
         <TraderStats user={fromUser} variant="caption" />

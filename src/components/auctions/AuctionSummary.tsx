@@ -25,7 +25,7 @@ export function AuctionSummary({ auction, onPress }: { auction: OwnAuction; onPr
   return (
     <>
       <Card onPress={onPress}>
-        <Photo url={item.thumbnailUrl} className="h-36" />
+        <Photo url={item.thumbnailUrl} className="h-32" />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 p-3.5">
           <View className="max-w-full gap-0.5">
             <Text variant="heading" numberOfLines={2}>

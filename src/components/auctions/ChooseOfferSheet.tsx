@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TradeRequestResponse } from '@/api/generated';
 import { RequestItems } from '@/components/requests/RequestItems';
 import { useAcceptRequest } from '@/components/requests/useAcceptRequest';
+import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
@@ -31,7 +32,9 @@ export function ChooseOfferSheet({
       cancelLabel={t('requests.auction.notYet')}
       onConfirm={() => acceptRequest(request.id)}
     >
-      <RequestItems request={request} isSender={false} />
+      <Card className="p-3">
+        <RequestItems request={request} isSender={false} />
+      </Card>
       {otherOfferCount > 0 && (
         <Notice
           tone="warning"

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters/AdaptersContext';
-import type { NotificationPermission } from '@/adapters/types';
 import { Notice } from '@/components/ui/Notice';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { enablePush, pushPromptAnswered } from '@/store/pushSlice';
 
@@ -11,20 +9,15 @@ import { enablePush, pushPromptAnswered } from '@/store/pushSlice';
 export function PushPrompt() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { notifications, reportError } = useAdapters();
+  const { permission } = useNotificationPermission();
   const isAnswered = useAppSelector((state) => state.push.isPromptAnswered);
-  const [permission, setPermission] = useState<NotificationPermission>();
-
-  useEffect(() => {
-    notifications.getPermission().then(setPermission, reportError);
-  }, [notifications, reportError]);
 
   if (isAnswered || permission !== 'undetermined') {
     return null;
   }
   return (
     <Notice
-      tone="gold"
+      tone="accent"
       icon="notifications"
       title={t('messages.push.title')}
       message={t('messages.push.message')}

@@ -5,6 +5,7 @@ import {
   useDeclineTradeRequestMutation,
   useWithdrawTradeRequestMutation,
 } from '@/api/tradeRequests';
+import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
@@ -39,7 +40,9 @@ export function CloseRequestSheet({ action, request, ...sheetProps }: CloseReque
       confirmLabel={t(`requests.${action}.action`)}
       onConfirm={() => handleConfirm(request.id)}
     >
-      <RequestItems request={request} isSender={action === 'withdraw'} />
+      <Card className="p-3">
+        <RequestItems request={request} isSender={action === 'withdraw'} />
+      </Card>
     </ConfirmSheet>
   );
 }

@@ -91,7 +91,6 @@ export const requests = {
     editListing: 'Edit listing',
     withdrawnTitle: 'This auction is closed',
     withdrawnMessage: 'List the item again with a new end date to get new offers.',
-    relist: 'List again',
     inactiveTitle: 'Not open to offers',
     inactiveMessage: 'An auction takes offers only while its item is active.',
   },

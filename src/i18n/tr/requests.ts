@@ -93,7 +93,6 @@ export const requests: typeof english = {
     editListing: 'İlanı düzenle',
     withdrawnTitle: 'Bu açık artırma kapandı',
     withdrawnMessage: 'Yeni teklifler için eşyanı yeni bir bitiş tarihiyle yayınla.',
-    relist: 'Yeniden yayınla',
     inactiveTitle: 'Tekliflere açık değil',
     inactiveMessage: 'Açık artırma yalnızca eşya yayındayken teklif alır.',
   },

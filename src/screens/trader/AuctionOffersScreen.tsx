@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAuctionOffersInfiniteQuery, useGetOwnAuctionQuery } from '@/api/ownAuctions';
+import { AuctionMenu } from '@/components/auctions/AuctionMenu';
 import { AuctionOfferCard } from '@/components/auctions/AuctionOfferCard';
 import { AuctionSummary } from '@/components/auctions/AuctionSummary';
 import { ChooseOfferSheet } from '@/components/auctions/ChooseOfferSheet';
 import { NoAuctionOffers } from '@/components/auctions/NoAuctionOffers';
+import { OwnerActions } from '@/components/detail/OwnerActions';
 import { CloseRequestSheet } from '@/components/requests/CloseRequestSheet';
 import { useRequestSheet } from '@/components/requests/useRequestSheet';
 import { Button } from '@/components/ui/Button';
@@ -17,7 +19,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ListSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import type { RootScreenProps } from '@/navigation/types';
 
-const OFFERS_SKELETON = <ListSkeleton rowCount={3} thumbnailSize={80} />;
+const OFFERS_SKELETON = <ListSkeleton rowCount={3} thumbnailSize={72} />;
 const SCREEN_SKELETON = (
   <View className="gap-3 p-4">
     <SkeletonGroup>
@@ -36,6 +38,7 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
   const choice = useRequestSheet();
   const decline = useRequestSheet();
 
+  const item = auctionQuery.currentData?.item;
   const offers = offersQuery.currentData?.pages.flatMap((page) => page.results) ?? [];
   const selectedOffer = offers.find((offer) => offer.id === selectedOfferId);
   const matchId = offers.find((offer) => offer.matchId !== null)?.matchId;
@@ -47,19 +50,34 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
         <Button label={t('requests.openChat')} icon="chatbubbles-outline" onPress={openChat} />
       );
     }
-    return (
-      offers.some((offer) => offer.state === 'pending') && (
+    if (offers.some((offer) => offer.state === 'pending')) {
+      return (
         <Button
           label={t(selectedOffer ? 'requests.auction.choose' : 'requests.auction.selectFirst')}
           disabled={!selectedOffer}
           onPress={() => selectedOffer && choice.openSheet(selectedOffer)}
         />
+      );
+    }
+    return (
+      item?.offerCount === 0 && (
+        <View className="flex-row gap-2.5">
+          <OwnerActions item={item} />
+        </View>
       )
     );
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('requests.auction.title')} />} footer={renderFooter()}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('requests.auction.title')}
+          actions={item && <AuctionMenu item={item} />}
+        />
+      }
+      footer={renderFooter()}
+    >
       <QueryState
         query={{
           ...auctionQuery,
@@ -91,10 +109,7 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
           />
         )}
       </QueryState>
-      <ChooseOfferSheet
-        {...choice.sheetProps}
-        otherOfferCount={(auctionQuery.currentData?.item.offerCount ?? 0) - 1}
-      />
+      <ChooseOfferSheet {...choice.sheetProps} otherOfferCount={(item?.offerCount ?? 0) - 1} />
       <CloseRequestSheet {...decline.sheetProps} action="decline" />
     </Screen>
   );
