@@ -10,6 +10,9 @@ import { API_URL, PREVIEW_URL } from './environment';
 import { getLanguage } from './translations';
 
 const MODERATOR_EMAIL = 'moderator@example.com';
+// Chromium itself logs refusals, lost connections, and haptics before the page's first tap.
+const BROWSER_LOG_PATTERN =
+  /^(Failed to load resource|WebSocket connection to|Blocked call to navigator\.vibrate)/;
 export const ISTANBUL_CITY_CODE = 34;
 
 export interface TestUser extends Me {
@@ -36,9 +39,7 @@ function collectErrors(context: BrowserContext, errors: string[]): void {
     errors.push(webError.error().stack ?? String(webError.error())),
   );
   context.on('console', (message) => {
-    // Chromium itself logs refusals and lost connections, which the app handles.
-    const isNetworkLog = /^(Failed to load resource|WebSocket connection to)/.test(message.text());
-    if (message.type() === 'error' && !isNetworkLog) {
+    if (message.type() === 'error' && !BROWSER_LOG_PATTERN.test(message.text())) {
       errors.push(message.text());
     }
   });
