@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 
 import type { HomeFilterState } from './useHomeFilters';
 
@@ -28,19 +28,29 @@ export function HomeEmptyState({ filterState, hasActiveItems }: HomeEmptyStatePr
     isNarrowed && { label: t('home.filters.clear'), onPress: clearFilters },
   ].filter((action) => action !== false);
 
-  return (
-    <View className="items-center">
-      <EmptyState
-        className="!pb-5 !pt-8"
-        icon={isNarrowed ? 'search' : 'swap-horizontal'}
-        title={t(isNarrowed ? 'common.noResults' : 'home.empty.title')}
-        message={t(isNarrowed ? 'home.empty.noResultsMessage' : 'home.empty.message')}
+  // The first-item card is above, and a second large block would push the action off the screen.
+  if (!hasActiveItems && !isNarrowed) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="swap-horizontal"
+        message={t('home.empty.title')}
+        actions={actions}
       />
-      <View className="min-w-56 gap-1">
-        {actions.map((action, index) => (
-          <Button key={action.label} {...action} variant={index === 0 ? 'tinted' : 'text'} />
-        ))}
-      </View>
-    </View>
+    );
+  }
+  const [firstAction, ...otherActions] = actions;
+  return (
+    <EmptyState
+      className="-mt-3"
+      icon={isNarrowed ? 'search' : 'swap-horizontal'}
+      title={t(isNarrowed ? 'common.noResults' : 'home.empty.title')}
+      message={t(isNarrowed ? 'home.empty.noResultsMessage' : 'home.empty.message')}
+      action={firstAction && { ...firstAction, variant: 'tinted' }}
+    >
+      {otherActions.map((action) => (
+        <Button key={action.label} {...action} variant="text" size="medium" />
+      ))}
+    </EmptyState>
   );
 }

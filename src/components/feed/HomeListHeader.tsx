@@ -14,9 +14,16 @@ interface HomeListHeaderProps {
   /** Undefined while loading, as is `inReviewCount`. */
   activeItems: ItemSummary[] | undefined;
   inReviewCount: number | undefined;
+  /** Leaves out the first-item card, which would push Retry off the screen. */
+  hasFeedFailed: boolean;
 }
 
-export function HomeListHeader({ filterState, activeItems, inReviewCount }: HomeListHeaderProps) {
+export function HomeListHeader({
+  filterState,
+  activeItems,
+  inReviewCount,
+  hasFeedFailed,
+}: HomeListHeaderProps) {
   const { t } = useTranslation();
   const { getCityName } = useCities();
   const { filters, scope, isNarrowed, changeFilters } = filterState;
@@ -31,7 +38,7 @@ export function HomeListHeader({ filterState, activeItems, inReviewCount }: Home
           onChange={(pickedScope) => changeFilters({ scope: pickedScope })}
         />
       )}
-      {needsFirstItem && !isNarrowed && (
+      {needsFirstItem && !isNarrowed && !hasFeedFailed && (
         <>
           <FirstItemCard inReviewCount={inReviewCount} />
           <SectionHeading

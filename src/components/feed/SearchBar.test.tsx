@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 
 import '@/i18n';
 
@@ -18,6 +18,10 @@ function createSearchBar(query: string) {
   );
 }
 
+async function renderSearchBar(query: string) {
+  await renderAsync(createSearchBar(query));
+}
+
 const getInput = () => screen.getByPlaceholderText('Search items');
 const finishTyping = () => act(() => jest.runOnlyPendingTimers());
 
@@ -27,8 +31,8 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-it('reports a burst of keystrokes once, trimmed', () => {
-  render(createSearchBar(''));
+it('reports a burst of keystrokes once, trimmed', async () => {
+  await renderSearchBar('');
 
   for (const text of ['a', 'ay', 'ayna ']) {
     fireEvent.changeText(getInput(), text);
@@ -38,19 +42,19 @@ it('reports a burst of keystrokes once, trimmed', () => {
   expect(onQueryChange.mock.calls).toEqual([['ayna']]);
 });
 
-it('keeps a trailing space when the query returns', () => {
-  render(createSearchBar(''));
+it('keeps a trailing space when the query returns', async () => {
+  await renderSearchBar('');
   fireEvent.changeText(getInput(), 'ayna ');
 
-  screen.rerender(createSearchBar('ayna'));
+  await screen.rerenderAsync(createSearchBar('ayna'));
 
   expect(getInput()).toHaveDisplayValue('ayna ');
 });
 
-it('shows a query that was set elsewhere, without reporting it', () => {
-  render(createSearchBar('ayna'));
+it('shows a query that was set elsewhere, without reporting it', async () => {
+  await renderSearchBar('ayna');
 
-  screen.rerender(createSearchBar('bisiklet'));
+  await screen.rerenderAsync(createSearchBar('bisiklet'));
   finishTyping();
 
   expect(getInput()).toHaveDisplayValue('bisiklet');

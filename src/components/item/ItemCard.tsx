@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
@@ -29,7 +30,7 @@ type CardItem = Pick<
   | 'district'
   | 'publishedAt'
   | 'mutualFit'
->;
+> & { ownerSecureTrader?: boolean };
 
 interface ItemCardProps {
   item: CardItem;
@@ -75,12 +76,17 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
           <IconText icon="swap-horizontal" numberOfLines={1}>
             {wantedLabel}
           </IconText>
-          <IconText icon="location-outline" numberOfLines={1}>
-            {joinDetails(
-              item.district ?? getCityName(item.cityCode),
-              item.publishedAt && formatAge(item.publishedAt, language),
-            )}
-          </IconText>
+          <View className="flex-row items-center gap-1">
+            <View className="flex-1">
+              <IconText icon="location-outline" numberOfLines={1}>
+                {joinDetails(
+                  item.district ?? getCityName(item.cityCode),
+                  item.publishedAt && formatAge(item.publishedAt, language),
+                )}
+              </IconText>
+            </View>
+            {item.ownerSecureTrader && <SecureTraderBadge iconOnly />}
+          </View>
         </View>
       </Card>
       <View className="absolute right-0.5 top-0.5">{action}</View>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/constants/tones';
@@ -18,6 +19,8 @@ interface EmptyStateProps {
   /** `card` is a bordered block above other content. `page` stands alone. */
   variant?: 'page' | 'card';
   className?: string;
+  /** Further actions, under `action`. */
+  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -28,6 +31,7 @@ export function EmptyState({
   tone = 'accent',
   variant = 'page',
   className,
+  children,
 }: EmptyStateProps) {
   const isCard = variant === 'card';
   const content = (
@@ -42,6 +46,7 @@ export function EmptyState({
         </Text>
       ) : null}
       {action && <Button {...action} className={isCard ? 'mt-2 self-stretch' : 'mt-3 min-w-44'} />}
+      {children}
     </>
   );
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetInboxQuery } from '@/api/inbox';
-import { AUCTION_PHOTO_SIZE, AuctionCard } from '@/components/feed/AuctionCard';
+import { AuctionCard, AuctionListSkeleton } from '@/components/feed/AuctionCard';
 import { BandChips } from '@/components/feed/BandChips';
 import { FilterSheet } from '@/components/feed/FilterSheet';
 import {
@@ -21,7 +21,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { GradientHeader, HeaderPill } from '@/components/ui/GradientHeader';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { TabScreenProps } from '@/navigation/types';
 import { joinDetails } from '@/utils/text';
 
@@ -112,7 +111,7 @@ export function AuctionsScreen({ navigation }: TabScreenProps<'Auctions'>) {
             onChange={(band) => changeFilters({ band })}
           />
         }
-        skeleton={<ListSkeleton thumbnailSize={AUCTION_PHOTO_SIZE} />}
+        skeleton={<AuctionListSkeleton />}
         empty={emptyState}
       />
       <FilterSheet

@@ -38,6 +38,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     buildFeedArguments(filterState.launchFilters, { kind: 'compatible' }),
   );
 
+  const refetchAll = () =>
+    Promise.all([query.refetch(), activeItemsQuery.refetch(), countsQuery.refetch()]);
+  const hasFailed = query.isError && query.currentData === undefined;
+
   return (
     <Screen
       header={
@@ -63,7 +67,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     >
       <PagedList
         layout="grid"
-        query={query}
+        query={{ ...query, refetch: refetchAll }}
         listRef={listRef}
         keyExtractor={(item) => item.id}
         renderItem={(item) => (
@@ -78,11 +82,11 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
             filterState={filterState}
             activeItems={activeItems}
             inReviewCount={countsQuery.data?.pendingReview}
+            hasFeedFailed={hasFailed}
           />
         }
         skeleton={<ItemGridSkeleton />}
         empty={<HomeEmptyState filterState={filterState} hasActiveItems={hasActiveItems} />}
-        onRefresh={() => Promise.all([activeItemsQuery.refetch(), countsQuery.refetch()])}
       />
       <FilterSheet
         open={isFilterSheetOpen}
