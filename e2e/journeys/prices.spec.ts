@@ -74,7 +74,7 @@ test('the price field groups digits, previews the difference and names each erro
 
   await getPriceField(page).pressSequentially('1234567');
   await expect(getPriceField(page)).toHaveValue('1,234,567');
-  await expect(sheet).toContainText('Your price is outside your item’s range');
+  await expect(sheet).toContainText('Your price is outside its range');
 
   for (const [text, expectedText] of [
     ['1.200', 'You receive 200 TL'],

@@ -87,6 +87,8 @@ test('longest values and cancellation', async ({ createTrade, openApp }) => {
   const page = await openApp(deniz, chatPath);
   await getComposer(page).fill('Uzun bir mesaj. '.repeat(64));
   await captureScreen(page, 'chat-longest');
+  await pressButton(page, t('prices.hidePanel'));
+  await captureScreen(page, 'chat-collapsed');
 
   await pressButton(page, t('common.moreOptions'));
   await captureScreen(page, 'chat-menu');

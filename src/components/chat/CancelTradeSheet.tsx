@@ -7,7 +7,6 @@ import { Divider } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
-import { getTraderName } from '@/utils/traderName';
 
 const REASONS: CancelReason[] = [
   'no_longer_interested',
@@ -30,7 +29,7 @@ export function CancelTradeSheet({
     <ReasonSheet
       {...visibilityProps}
       title={t('chat.cancellation.title')}
-      subtitle={t('chat.cancellation.subtitle', { name: getTraderName(match.partner.user, t) })}
+      subtitle={t('chat.cancellation.subtitle')}
       options={REASONS.map((value) => ({ value, label: t(`chat.cancellation.reasons.${value}`) }))}
       submitLabel={t('chat.cancellation.submit')}
       onSubmit={(reason) =>

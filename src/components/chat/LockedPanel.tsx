@@ -25,7 +25,7 @@ export function LockedPanel({ match, onShowSummary }: LockedPanelProps) {
   const meetingLabelKey = hasAcceptedMeeting ? 'open' : meeting ? 'change' : 'suggest';
 
   return (
-    <View className="-mt-2">
+    <View className="-mt-1">
       <Pressable
         role="button"
         accessibilityHint={t('prices.locked.show')}
@@ -37,10 +37,11 @@ export function LockedPanel({ match, onShowSummary }: LockedPanelProps) {
         <View className="flex-1">
           <PriceHeadline match={match} />
         </View>
-        {match.state === 'completed' && (
+        {match.state === 'completed' ? (
           <Pill label={t('common.itemState.traded')} tone="success" icon="checkmark-done" />
+        ) : (
+          <Icon name="chevron-forward" size={18} color="muted" />
         )}
-        <Icon name="chevron-forward" size={18} color="muted" />
       </Pressable>
       {match.state === 'locked' && (
         <View className="flex-row gap-2">

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useLoadOlderMessagesMutation } from '@/api/chatHistory';
@@ -18,17 +18,8 @@ import { buildChatRows, type ChatRow } from './chatRows';
 import { isCardMessage, MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { QueuedMessageRow } from './QueuedMessageRow';
+import { useBottomAnchor } from './useBottomAnchor';
 import { useReadPosition } from './useReadPosition';
-
-/** Within this share of its height from the end, the list follows new messages. */
-const BOTTOM_THRESHOLD = 0.3;
-/** Within this distance from the end, it also follows a row that grows and the keyboard. */
-const PINNED_DISTANCE = 16;
-const SCROLL_BEHAVIOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: BOTTOM_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
 
 interface MessageListProps {
   match: MatchResponse;
@@ -49,8 +40,7 @@ function useFirstUnreadMessage({ own }: MatchResponse, messages: MessageResponse
 export function MessageList({ match, messages, onComplain }: MessageListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const isPinned = useRef(true);
-  const [isAtBottom, setIsAtBottom] = useState(true);
+  const { isAtBottom, listProps } = useBottomAnchor(listRef);
   const [loadOlderMessages, olderMessagesRequest] = useLoadOlderMessagesMutation();
   const queuedMessages = useAppSelector(
     (state) => state.sendQueue.filter((message) => message.matchId === match.id),
@@ -74,19 +64,6 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
   function loadOlderPage() {
     if (hasOlder && !olderMessagesRequest.isLoading) {
       void loadOlderMessages({ matchId: match.id, beforeSequence: messages[0]?.sequence });
-    }
-  }
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentSize, contentOffset, layoutMeasurement: viewport } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - viewport.height;
-    isPinned.current = distanceToEnd <= PINNED_DISTANCE;
-    setIsAtBottom(distanceToEnd <= viewport.height * BOTTOM_THRESHOLD);
-  }
-
-  function handleResize() {
-    if (isPinned.current) {
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }
 
@@ -133,7 +110,7 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
   }
 
   return (
-    <View className="flex-1" onLayout={handleResize}>
+    <View className="flex-1">
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -141,9 +118,7 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
-        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
-        onScroll={handleScroll}
-        onContentSizeChange={handleResize}
+        {...listProps}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -29,7 +30,7 @@ interface TradePanelProps {
   onOpenSheet: (name: ChatSheetName) => void;
 }
 
-/** The state of the trade, under the chat's header. One line high while the keyboard is open. */
+/** The state of the trade, under the chat's header. It collapses to one line, also for the keyboard. */
 export function TradePanel(props: TradePanelProps) {
   const isOnline = useIsOnline();
   return (
@@ -48,6 +49,12 @@ export function TradePanel(props: TradePanelProps) {
 function TradePanelContent({ match, onOpenSheet }: TradePanelProps) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  function expandPanel() {
+    Keyboard.dismiss();
+    setIsCollapsed(false);
+  }
 
   if (match.cancelReason !== null) {
     return (
@@ -59,12 +66,12 @@ function TradePanelContent({ match, onOpenSheet }: TradePanelProps) {
       </IconText>
     );
   }
-  if (isKeyboardVisible) {
+  if (isCollapsed || isKeyboardVisible) {
     return (
       <Pressable
         role="button"
         accessibilityHint={t('prices.showPanel')}
-        onPress={() => Keyboard.dismiss()}
+        onPress={expandPanel}
         className="-mb-2 min-h-11 flex-row items-center justify-between gap-2 active:opacity-70"
       >
         <PriceHeadline match={match} />
@@ -74,10 +81,20 @@ function TradePanelContent({ match, onOpenSheet }: TradePanelProps) {
   }
   return (
     <View className="gap-2.5">
-      <StepProgress
-        labels={STEPS.map((step) => t(`chat.steps.${step}`))}
-        currentIndex={STEPS.indexOf(getCurrentStep(match))}
-      />
+      <View>
+        <StepProgress
+          labels={STEPS.map((step) => t(`chat.steps.${step}`))}
+          currentIndex={STEPS.indexOf(getCurrentStep(match))}
+        />
+        <Pressable
+          role="button"
+          aria-label={t('prices.hidePanel')}
+          onPress={() => setIsCollapsed(true)}
+          className="absolute -right-3 -top-1.5 size-11 items-center justify-center active:opacity-60"
+        >
+          <Icon name="chevron-up" size={16} color="muted" />
+        </Pressable>
+      </View>
       {match.state === 'negotiating' ? (
         <PricePanel
           match={match}

@@ -19,9 +19,10 @@ export const prices = {
     offline: 'Agreeing needs a connection',
   },
   showPanel: 'Show prices',
+  hidePanel: 'Hide prices',
   outOfBand: {
-    own: 'Your price is outside your item’s range, {{range}}.',
-    partner: 'Their price is outside their item’s range, {{range}}.',
+    own: 'Your price is outside its range: {{range}}',
+    partner: 'Their price is outside its range: {{range}}',
   },
   sheet: {
     save: 'Save price',

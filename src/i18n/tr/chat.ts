@@ -81,7 +81,7 @@ export const chat: typeof english = {
   },
   cancellation: {
     title: 'Takas iptal edilsin mi?',
-    subtitle: 'Sohbet kapanır, iki ilan da yeniden yayına girer. {{name}} seçtiğin nedeni görür.',
+    subtitle: 'Sohbet kapanır, ilanlar yayına döner. Karşı taraf seçtiğin nedeni görür.',
     withdrawItem: 'İlanımı da yayından kaldır',
     submit: 'Takası iptal et',
     cancelled: 'Takas iptal edildi',

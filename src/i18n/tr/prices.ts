@@ -7,8 +7,8 @@ export const prices: typeof english = {
   enter: 'Fiyat gir',
   status: {
     agreed: 'Onaylandı',
-    waitingForOwn: 'Onayın bekleniyor',
-    waitingForPartner: 'Henüz onaylamadı',
+    waitingForOwn: 'Onayın gerekli',
+    waitingForPartner: 'Bekleniyor',
     missing: 'Henüz fiyat yok',
   },
   summary: {
@@ -21,9 +21,10 @@ export const prices: typeof english = {
     offline: 'Onay için bağlantı gerekli',
   },
   showPanel: 'Fiyatları göster',
+  hidePanel: 'Fiyatları gizle',
   outOfBand: {
-    own: 'Fiyatın, ilanındaki aralığın dışında: {{range}}.',
-    partner: 'Onun fiyatı, ilanındaki aralığın dışında: {{range}}.',
+    own: 'Fiyatın aralık dışında: {{range}}',
+    partner: 'Onun fiyatı aralık dışında: {{range}}',
   },
   sheet: {
     save: 'Fiyatı kaydet',
