@@ -55,7 +55,8 @@ test('a saved search counts a newly approved item until it is opened', async ({
   await page.getByRole('button', { name: t('saved.searches.saved'), exact: true }).waitFor();
 
   await publishItem(await createTrader(), moderator, { title: 'Aynalı teleskop', band: 5 });
-  await page.goto('/saved');
+  await page.getByRole('tab', { name: t('navigation.profile') }).click();
+  await page.getByRole('button', { name: `${t('profile.saved')} ${newItemLabel}` }).click();
   await page.getByRole('tab', { name: newItemLabel }).click();
   await page.getByRole('button', { name: `teleskop ${newItemLabel}` }).click();
   await expect(page.getByRole('button', { name: 'Aynalı teleskop' })).toBeVisible();

@@ -1,7 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { useListSavedSearchesQuery } from '@/api/savedSearches';
 
-/** Returns the sum of the new items in the user's saved searches. No event reports a new item. */
+/** Sums the new items of the saved searches. No event reports one, so each visit refetches. */
 export function useNewSavedItemCount(): number {
-  const { data } = useListSavedSearchesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const { data } = useListSavedSearchesQuery(undefined, {
+    skip: !useIsFocused(),
+    refetchOnMountOrArgChange: true,
+  });
   return data?.results.reduce((sum, search) => sum + search.newItemCount, 0) ?? 0;
 }

@@ -7,7 +7,6 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 
 from denkas.feed.schemas import SearchFilters
 from denkas.items.models import Item
-from denkas.items.search import build_title_query
 
 _COLUMN_FILTER_NAMES = ("category_id", "city_code", "district", "band", "condition")
 
@@ -24,13 +23,3 @@ def get_column_filters(filters: SearchFilters) -> dict[str, object]:
 def build_column_conditions(filter_names: Iterable[str]) -> list[ColumnElement[bool]]:
     """Compare each named column with the bind parameter of the same name."""
     return [getattr(Item, name) == bindparam(name) for name in filter_names]
-
-
-def build_search_conditions(filters: SearchFilters) -> list[ColumnElement[bool]]:
-    """Return the conditions of `filters` with their values bound. Visibility is not among them."""
-    values = get_column_filters(filters)
-    conditions = build_column_conditions(values)
-    if filters.query:
-        values["title_query"] = build_title_query(filters.query)
-        conditions.append(MATCHES_TITLE)
-    return [condition.unique_params(values) for condition in conditions]

@@ -41,7 +41,7 @@ async def save_search(
     transaction: CurrentTransaction, user: Trader, body: NewSavedSearch
 ) -> SavedSearchResponse:
     search = await searches.save_search(transaction, user, body)
-    return await searches.present_search(transaction, search)
+    return await searches.present_search(transaction, user, search)
 
 
 @router.post("/saved-searches/{search_id}/open", status_code=HTTPStatus.NO_CONTENT)

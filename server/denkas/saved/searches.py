@@ -2,22 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from denkas.categories.service import check_categories_active
 from denkas.cities.service import check_district
 from denkas.database import lock_row
 from denkas.errors import ApiError, ErrorCode, NotFoundError
-from denkas.feed.filters import build_search_conditions
 from denkas.feed.schemas import SearchFilters
-from denkas.items.access import build_live_predicate, build_visibility_predicate
-from denkas.items.bands import BANDS
-from denkas.items.models import Item
 from denkas.items.search import split_query_words
 from denkas.pagination import Page
 from denkas.runtime import Transaction
 from denkas.saved.models import SavedSearch
-from denkas.saved.schemas import MAX_NEW_ITEM_COUNT, SavedSearchResponse
+from denkas.saved.new_items import count_new_items
+from denkas.saved.schemas import SavedSearchResponse
 from denkas.saved.terms import build_search_terms
 from denkas.users.access import lock_users
 from denkas.users.models import User
@@ -73,23 +70,18 @@ async def delete_search(transaction: Transaction, user: User, search_id: UUID) -
 
 async def list_searches(transaction: Transaction, user: User) -> Page[SavedSearchResponse]:
     searches = await _load_searches(transaction, user)
-    results = [await present_search(transaction, search) for search in searches]
+    results = [await present_search(transaction, user, search) for search in searches]
     return Page(results=results, next_cursor=None)
 
 
-async def present_search(transaction: Transaction, search: SavedSearch) -> SavedSearchResponse:
-    filters = SearchFilters.model_validate(search)
-    new_items = select(Item.id).where(
-        *build_search_conditions(filters),
-        Item.band.in_(BANDS),
-        Item.published_at > search.opened_at,
-        Item.owner_id != search.user_id,
-        build_live_predicate(transaction.now),
-        build_visibility_predicate(search.user_id),
+async def present_search(
+    transaction: Transaction, user: User, search: SavedSearch
+) -> SavedSearchResponse:
+    return SavedSearchResponse(
+        id=search.id,
+        filters=SearchFilters.model_validate(search),
+        new_item_count=await count_new_items(transaction, user, search),
     )
-    statement = select(func.count()).select_from(new_items.limit(MAX_NEW_ITEM_COUNT).subquery())
-    new_item_count = (await transaction.session.scalars(statement)).one()
-    return SavedSearchResponse(id=search.id, filters=filters, new_item_count=new_item_count)
 
 
 async def _load_searches(transaction: Transaction, user: User) -> list[SavedSearch]:

@@ -9,10 +9,10 @@ export const saved = {
     browse: 'Browse items',
     savedOn: 'Saved {{date}}',
     gone: {
-      matched: 'In another trade',
+      matched: 'In a trade',
       traded: 'Traded',
       auctionEnded: 'Auction ended',
-      unavailable: 'No longer available',
+      unavailable: 'Not available',
     },
   },
   searches: {

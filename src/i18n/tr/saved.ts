@@ -11,7 +11,7 @@ export const saved: typeof english = {
     browse: 'İlanlara göz at',
     savedOn: 'Kaydedildi: {{date}}',
     gone: {
-      matched: 'Başka takasta',
+      matched: 'Takas sürüyor',
       traded: 'Takas edildi',
       auctionEnded: 'Süresi doldu',
       unavailable: 'Yayında değil',

@@ -5,10 +5,12 @@ import { accountApi, useGetMeQuery } from '@/api/account';
 import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { ProfileHeader } from '@/components/account/ProfileHeader';
 import { OwnItemsSection } from '@/components/item/OwnItemsSection';
+import { formatNewItemCount } from '@/components/saved/formatNewItemCount';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useNewSavedItemCount } from '@/hooks/useNewSavedItemCount';
 import type { TabScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -23,6 +25,8 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const newItemCount = useNewSavedItemCount();
+  const newItemsLabel = newItemCount > 0 ? formatNewItemCount(newItemCount, t) : undefined;
   // Refetches on each visit, because a rating can become public without an event.
   const { refetch } = useGetMeQuery(undefined, {
     skip: !useIsFocused() || !user,
@@ -30,7 +34,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   });
 
   function refreshProfile() {
-    dispatch(accountApi.util.invalidateTags(['OwnItems']));
+    dispatch(accountApi.util.invalidateTags(['OwnItems', 'SavedSearches']));
     return refetch();
   }
 
@@ -43,6 +47,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
             key={route}
             icon={icon}
             label={t(labelKey)}
+            value={route === 'Saved' ? newItemsLabel : undefined}
             onPress={() => navigation.navigate(route)}
           />
         ))}
