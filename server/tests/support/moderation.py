@@ -1,11 +1,11 @@
 """Files and resolves complaints through the API."""
 
 from tests.support.responses import get_body
+from tests.support.safety import file_complaint
 
 
 def open_complaint(reporter, target, **fields):
-    body = {"targetUserId": target.id, "reason": "scam", **fields}
-    return get_body(reporter.post("/complaints", body))
+    return get_body(file_complaint(reporter, target, **fields))
 
 
 def resolve_complaint(moderator, complaint, decision, **fields):
