@@ -55,20 +55,20 @@ export function createQueueSender(): Middleware {
   const listener = createListenerMiddleware<RootState, AppDispatch>();
   listener.startListening({
     predicate: (_action, state) => selectNextMessage(state) !== undefined,
-    async effect(_action, { condition, dispatch, getState, subscribe, unsubscribe }) {
+    async effect(_action, listenerApi) {
       // A second loop would break the order.
-      unsubscribe();
+      listenerApi.unsubscribe();
       let delayMs = RETRY_BASE_DELAY_MS;
       let message: QueuedMessage | undefined;
-      while ((message = selectNextMessage(getState()))) {
-        if (await dispatch(sendQueuedMessage(message))) {
+      while ((message = selectNextMessage(listenerApi.getState()))) {
+        if (await listenerApi.dispatch(sendQueuedMessage(message))) {
           delayMs = RETRY_BASE_DELAY_MS;
         } else {
-          await condition(endsRetryDelay, delayMs);
+          await listenerApi.condition(endsRetryDelay, delayMs);
           delayMs = Math.min(delayMs * 2, RETRY_MAX_DELAY_MS);
         }
       }
-      subscribe();
+      listenerApi.subscribe();
     },
   });
   return listener.middleware;

@@ -28,6 +28,21 @@ jest.mock('@/components/chat/MessageBubble', () => ({
   MessageBubble: jest.fn(jest.requireActual('@/components/chat/MessageBubble').MessageBubble),
 }));
 
+// Jest has no layout. These sizes, as in FlashList's own Jest setup, make the list virtualize.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 45 }),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(useKeyboardState).mockReturnValue(false);
+});
+afterEach(() => jest.useRealTimers());
+
+const LAYOUT_DURATION_MS = 500;
 const SCREEN_PROPS = { route: { params: { matchId: MATCH_ID } } } as RootScreenProps<'Chat'>;
 
 async function renderChat(messages: MessageResponse[], fields: Partial<MatchResponse> = {}) {
@@ -41,7 +56,8 @@ async function renderChat(messages: MessageResponse[], fields: Partial<MatchResp
   await testStore.rehydration;
   await testStore.store.dispatch(signIn(TOKENS));
   await renderWithProviders(<ChatScreen {...SCREEN_PROPS} />, testStore);
-  await screen.findByText(messages.at(-1)?.body ?? 'Say hello', {}, { timeout: 30_000 });
+  await screen.findByText(messages.at(-1)?.body ?? 'Say hello');
+  await act(() => jest.advanceTimersByTimeAsync(LAYOUT_DURATION_MS));
   jest.mocked(MessageBubble).mockClear();
   return { ...testStore, match };
 }
