@@ -145,11 +145,11 @@ test('Messages opens offline after a restart, although it was never opened onlin
   await sendMessage(sender, match.id, 'Yarın uygun musun?');
   await offerNewItem(sender, moderator, await publishItem(owner, moderator));
   const page = await openApp(owner, '/profile');
-  await page.waitForFunction(() =>
-    ['getInbox(', 'chats(', 'tradeRequests('].every((name) =>
-      JSON.parse(localStorage.getItem('persist:apiCache') ?? '{}').queries?.includes(name),
-    ),
-  );
+  await page.waitForFunction(() => {
+    const cache = localStorage.getItem('persist:apiCache') ?? '{}';
+    const { queries = '' } = JSON.parse(cache) as { queries?: string };
+    return ['getInbox(', 'chats(', 'tradeRequests('].every((name) => queries.includes(name));
+  });
 
   await forceOffline(page);
   await page.goto('/messages');
