@@ -11,9 +11,13 @@ export function findLayoutDefects(): string[] {
     element.checkVisibility({ visibilityProperty: true }) &&
     element.closest('[aria-hidden="true"]') === null;
 
+  const getVisibleLabel = (element: HTMLElement) =>
+    (element instanceof HTMLInputElement ? element.labels?.[0]?.innerText : undefined) ??
+    element.innerText;
+
   // An icon is a private-use character, which is not a label.
   const getLabel = (element: HTMLElement) =>
-    (element.ariaLabel ?? element.getAttribute('aria-labelledby') ?? element.innerText)
+    (element.ariaLabel ?? element.getAttribute('aria-labelledby') ?? getVisibleLabel(element))
       .replace(/[\uE000-\uF8FF]/g, '')
       .trim();
 

@@ -1,6 +1,9 @@
 """Account deletion. The user's row stays, without personal data, for partners' trade records."""
 
+from typing import Any
+
 from sqlalchemy import delete, select, update
+from sqlalchemy.orm import InstrumentedAttribute
 
 from denkas.auth.codes import consume_code, delete_challenge
 from denkas.auth.models import SignInSession
@@ -34,7 +37,7 @@ DELETED_REFERENCES = (
 )
 
 # Rows that refer to the user through one of these columns stay, with these values.
-ERASED_VALUES_BY_REFERENCE = {
+ERASED_VALUES_BY_REFERENCE: dict[InstrumentedAttribute[Any], dict[str, object]] = {
     Item.owner_id: {
         "state": ItemState.WITHDRAWN,
         "description": "",

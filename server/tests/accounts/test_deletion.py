@@ -188,6 +188,12 @@ def test_deletion_racing_accept_cancels_new_match(server, ada, bora, pending_req
     assert get_item_state(bora, match["own"]["item"]) == "active"
 
 
+def test_deletion_racing_deletion_succeeds_twice(server, ada):
+    responses = run_race(server, lambda: ada.delete("/me"), lambda: ada.delete("/me"))
+
+    assert [response.status_code for response in responses] == [204, 204]
+
+
 def test_deletion_racing_sign_in_leaves_no_session(server, ada):
     code = request_code(server, ada.identifier)
 

@@ -8,6 +8,7 @@ from tests.support.moderation import (
     resolve_complaint,
     suspend_user,
 )
+from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
 from tests.support.users import ApiUser, request_code
 
@@ -38,6 +39,18 @@ def test_delete_while_suspended_refuses_identifier(server, ada, bora, moderator)
     suspend_user(moderator, bora, ada)
 
     get_body(ada.delete("/me"))
+
+    assert get_refusal(attempt_sign_in(server, ada)) == (403, "account_suspended")
+
+
+def test_delete_racing_suspension_refuses_identifier(server, ada, bora, moderator):
+    complaint = open_complaint(bora, ada)
+
+    run_race(
+        server,
+        lambda: resolve_complaint(moderator, complaint, "suspend"),
+        lambda: ada.delete("/me"),
+    )
 
     assert get_refusal(attempt_sign_in(server, ada)) == (403, "account_suspended")
 

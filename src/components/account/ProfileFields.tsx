@@ -21,13 +21,6 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
         autoCapitalize="words"
         autoComplete="given-name"
       />
-      <LocationFields
-        value={form.values}
-        cityError={form.visibleErrors.cityCode}
-        onChange={({ cityCode, district }) =>
-          void form.setValues({ ...form.values, cityCode, district })
-        }
-      />
       <Field
         label={t('onboarding.profile.age')}
         hint={t('onboarding.profile.ageHint')}
@@ -42,6 +35,13 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
           onChange={(ageGroup) => void form.setFieldValue('ageGroup', ageGroup)}
         />
       </Field>
+      <LocationFields
+        value={form.values}
+        cityError={form.visibleErrors.cityCode}
+        onChange={({ cityCode, district }) =>
+          void form.setValues({ ...form.values, cityCode, district })
+        }
+      />
     </>
   );
 }

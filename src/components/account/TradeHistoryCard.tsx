@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TraderName } from '@/components/user/TraderName';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -73,5 +74,28 @@ export function TradeHistoryCard({ match, onPress }: TradeHistoryCardProps) {
         )}
       </View>
     </Card>
+  );
+}
+
+export function TradeHistorySkeleton() {
+  const itemRow = (
+    <View className="flex-row items-center gap-3">
+      <Skeleton className="size-12 rounded-xl" />
+      <Skeleton className="h-3.5 w-1/2 rounded-full" />
+    </View>
+  );
+  const card = (
+    <Card className="gap-2.5 p-3">
+      <Skeleton className="mb-3 h-6 w-1/3 rounded-full" />
+      {itemRow}
+      {itemRow}
+      <Skeleton className="h-6 w-2/5 rounded-full" />
+    </Card>
+  );
+  return (
+    <SkeletonGroup className="gap-3">
+      {card}
+      {card}
+    </SkeletonGroup>
   );
 }

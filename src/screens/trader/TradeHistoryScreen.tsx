@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTradeHistoryInfiniteQuery } from '@/api/account';
-import { TradeHistoryCard } from '@/components/account/TradeHistoryCard';
+import { TradeHistoryCard, TradeHistorySkeleton } from '@/components/account/TradeHistoryCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -21,6 +21,7 @@ export function TradeHistoryScreen({ navigation }: RootScreenProps<'TradeHistory
     <Screen header={<ScreenHeader title={t('profile.history.title')} />}>
       <PagedList
         query={query}
+        skeleton={<TradeHistorySkeleton />}
         keyExtractor={(match) => match.id}
         header={
           <SegmentedControl
