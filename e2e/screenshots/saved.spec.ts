@@ -52,6 +52,16 @@ test('saved searches', async ({ createTrader, moderator, openApp }) => {
 
   await pressButton(page, t('saved.searches.deleteNamed', { name: 'kaykay' }));
   await captureScreen(page, 'saved-search-delete');
+
+  await page.goto('/profile');
+  await page.getByRole('button', { name: new RegExp(`${t('profile.saved')} \\d`) }).waitFor();
+  await captureScreen(page, 'saved-profile-row');
+
+  await page.goto('/');
+  await page.getByPlaceholder(t('home.search')).fill('ahşap');
+  await pressButton(page, t('saved.searches.save'));
+  await page.getByRole('button', { name: t('saved.searches.saved'), exact: true }).waitFor();
+  await captureScreen(page, 'saved-search-chip');
 });
 
 test('saved states', async ({ createTrader, openApp }) => {

@@ -9,7 +9,10 @@ export const savedSearchesApi = generatedApi.enhanceEndpoints({
   endpoints: {
     listSavedSearches: { providesTags: ['SavedSearches'] },
     saveSearch: searchListMutation,
-    markSearchOpened: searchListMutation,
+    markSearchOpened: {
+      // The cached results of the search may be older than the items that it counted.
+      invalidatesTags: (_result, error) => (error ? [] : ['SavedSearches', 'Feed']),
+    },
     deleteSavedSearch: searchListMutation,
   },
 });
