@@ -84,7 +84,7 @@ test('meeting day', async ({ createTrader, moderator, openApp }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'meeting-day');
 
-  await page.getByRole('button', { name: t('meeting.cancel.action') }).scrollIntoViewIfNeeded();
+  await page.getByText(t('safety.emergency.title')).evaluate((title) => title.scrollIntoView());
   await captureScreen(page, 'meeting-day-end');
 
   await deniz.api.post(`/matches/${match.id}/completion`);

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ComplaintReason, NewComplaint } from '@/api/generated';
 import { useFileComplaintMutation } from '@/api/safety';
-import { IconText } from '@/components/ui/IconText';
 import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
@@ -35,18 +34,12 @@ export function ComplaintSheet({ subject, initialReason, ...sheetProps }: Compla
     <ReasonSheet
       {...sheetProps}
       title={t('complaints.title')}
-      subtitle={t('complaints.anonymous')}
+      subtitle={t(isAboutMatch ? 'complaints.chatAccess' : 'complaints.anonymous')}
       options={options}
       initialReason={initialReason}
       note={{ maxCodePoints: MAX_TEXT_LENGTH, placeholder: t('complaints.placeholder') }}
       submitLabel={t('complaints.send')}
       onSubmit={submitComplaint}
-    >
-      {isAboutMatch && (
-        <IconText icon="eye-outline" variant="secondary">
-          {t('complaints.chatAccess')}
-        </IconText>
-      )}
-    </ReasonSheet>
+    />
   );
 }

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
+import { useConnectionGuard } from '@/hooks/useConnectionGuard';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/store/hooks';
@@ -51,6 +52,7 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
   const language = useLanguage();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const requireConnection = useConnectionGuard();
   const [acceptMeeting] = useAcceptMeetingMutation();
   const [isCancelling, setIsCancelling] = useState(false);
   const status = getStatus({ match, meeting }, useNow());
@@ -69,6 +71,7 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
         </IconText>
       </View>
       <View className="gap-2.5 px-3.5 pt-3">
+        {status === 'received' && <MeetingMap meeting={meeting} />}
         <View className="gap-1">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
             <Text variant="subtitle">{formatWeekdayDate(meeting.startsAt, language)}</Text>
@@ -80,7 +83,6 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
             {meeting.placeName}
           </IconText>
         </View>
-        {status === 'received' && <MeetingMap meeting={meeting} />}
         {status === 'received' && meeting.isPrivatePlace && <PrivatePlaceWarning />}
         {status === 'received' && <NighttimeWarning startsAt={meeting.startsAt} />}
         <View className="flex-row gap-2.5">
@@ -96,7 +98,7 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
               label={t('meeting.card.accept')}
               size="medium"
               className="flex-1"
-              onPress={acceptProposal}
+              onPress={requireConnection(acceptProposal)}
             />
           )}
           {status === 'accepted' && (

@@ -14,6 +14,9 @@ import { getTraderName } from '@/utils/traderName';
 
 import { formatMeetingDay } from './meetingTime';
 
+/** A longer place name is set in smaller type. */
+const MAX_TITLE_LENGTH = 32;
+
 interface MeetingSummaryProps {
   match: MatchResponse;
   meeting: MeetingResponse;
@@ -31,7 +34,7 @@ export function MeetingSummary({ match, meeting, now }: MeetingSummaryProps) {
         <Text variant="secondary" weight="medium" color="onGradientMuted">
           {formatMeetingDay(meeting.startsAt, language, now)}
         </Text>
-        <Text variant="title" color="onPrimary">
+        <Text variant={meeting.placeName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} color="onPrimary">
           {joinDetails(formatClockTime(meeting.startsAt), meeting.placeName)}
         </Text>
         <Text variant="secondary" weight="medium" color="onGradientMuted">

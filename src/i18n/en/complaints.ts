@@ -9,7 +9,7 @@ export const complaints = {
     no_show: 'Didn’t come to the meeting',
     other: 'Something else',
   },
-  chatAccess: 'A moderator will be able to read this chat.',
+  chatAccess: 'A moderator will read this chat. We never say who complained.',
   placeholder: 'Tell us what happened',
   send: 'Send complaint',
   sent: 'We have your complaint',

@@ -4,7 +4,7 @@ export const meeting = {
   warnings: {
     privatePlace: 'That sounds like a home or a quiet spot. A busy public place is much safer.',
     nighttime:
-      'That’s outside daytime hours. Daylight is safer, and makes it easier to check the item.',
+      'It may be dark at that hour. Daylight is safer, and makes it easier to check the item.',
   },
   placeKinds: {
     shoppingCentre: {
@@ -44,7 +44,7 @@ export const meeting = {
     replacesAccepted:
       'This replaces the meeting you agreed on. {{name}} will need to accept again.',
     place: 'Place',
-    placeExample: 'Kadıköy ferry pier, main entrance',
+    placeExample: 'e.g. ferry pier, main entrance',
     placeLength: 'Name the place in {{min}} to {{max}} characters.',
     pin: 'Map pin',
     pinHint: 'Tap the map to drop a pin.',

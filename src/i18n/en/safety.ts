@@ -85,7 +85,7 @@ export const safety = {
       description: 'Your meeting screen has a checklist for the item you’re getting.',
       tell: {
         title: 'Tell someone first',
-        description: 'Share the place and time with a friend, and get there on your own transport.',
+        description: 'Share the place and time with a friend, and make your own way there.',
       },
       inspect: {
         title: 'Take your time',

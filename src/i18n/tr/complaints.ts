@@ -11,7 +11,7 @@ export const complaints: typeof english = {
     no_show: 'Buluşmaya gelmedi',
     other: 'Başka bir şey',
   },
-  chatAccess: 'Bir moderatör bu sohbeti okuyabilecek.',
+  chatAccess: 'Bir moderatör bu sohbeti okuyacak. Kimin şikâyet ettiğini asla söylemeyiz.',
   placeholder: 'Ne olduğunu anlat',
   send: 'Şikâyeti gönder',
   sent: 'Şikâyetini aldık',

@@ -6,7 +6,7 @@ export const meeting: typeof english = {
   warnings: {
     privatePlace: 'Burası ev ya da tenha bir yer gibi. Kalabalık bir yer çok daha güvenli.',
     nighttime:
-      'Bu saat gündüz sayılmaz. Gün ışığı hem daha güvenli hem de eşyayı incelemek daha kolay.',
+      'Bu saatte hava karanlık olabilir. Gündüz buluşmak daha güvenli, eşyayı incelemek de daha kolay.',
   },
   placeKinds: {
     shoppingCentre: {
@@ -46,7 +46,7 @@ export const meeting: typeof english = {
     replacesAccepted:
       'Bu öneri, anlaştığınız buluşmanın yerine geçer. {{name}} yeniden kabul etmeli.',
     place: 'Yer',
-    placeExample: 'Kadıköy İskelesi, ana giriş',
+    placeExample: 'Örn. iskele, ana giriş',
     placeLength: 'Yerin adını {{min}}–{{max}} karakterle yaz.',
     pin: 'Haritada konum',
     pinHint: 'Konumu işaretlemek için haritaya dokun.',

@@ -139,7 +139,7 @@ export const safety: typeof english = {
     badge: {
       title: 'Rozet ne anlama gelir?',
       means:
-        'Bir moderatör verir; genellikle haklı bulunan şikâyeti olmadan beş takas tamamlayanlara.',
+        'Moderatörler, genellikle beş takas tamamlamış ve hakkında haklı bir şikâyet bulunmayan kişilere verir.',
       doesNotMean: 'Kimlik doğrulaması ya da garanti değildir. Aynı kurallar yine geçerli.',
     },
     help: {
