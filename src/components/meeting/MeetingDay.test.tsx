@@ -23,7 +23,9 @@ describe('MeetingDay', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Tell a friend' }));
 
     expect(share).toHaveBeenCalledWith({
-      message: expect.stringMatching(/Elif.*13 Mar · 14:30.*Kadıköy İskelesi \(40.99260, 29.02320\)/s),
+      message: expect.stringMatching(
+        /Elif.*13 Mar · 14:30.*Kadıköy İskelesi \(40.99260, 29.02320\)/s,
+      ),
     });
   });
 

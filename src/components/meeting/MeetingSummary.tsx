@@ -34,7 +34,10 @@ export function MeetingSummary({ match, meeting, now }: MeetingSummaryProps) {
         <Text variant="secondary" weight="medium" color="onGradientMuted">
           {formatMeetingDay(meeting.startsAt, language, now)}
         </Text>
-        <Text variant={meeting.placeName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} color="onPrimary">
+        <Text
+          variant={meeting.placeName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          color="onPrimary"
+        >
           {joinDetails(formatClockTime(meeting.startsAt), meeting.placeName)}
         </Text>
         <Text variant="secondary" weight="medium" color="onGradientMuted">

@@ -25,7 +25,10 @@ async function renderFilledForm() {
   await testStore.store.dispatch(signIn(TOKENS));
   const onSent = jest.fn();
   const match = createMatch({ state: 'locked' });
-  await renderWithProviders(<ProposalForm match={match} header={null} onSent={onSent} />, testStore);
+  await renderWithProviders(
+    <ProposalForm match={match} header={null} onSent={onSent} />,
+    testStore,
+  );
   fireEvent.changeText(screen.getByLabelText('Place'), 'Akasya AVM');
   const listProposals = () =>
     testStore.server.history.post.filter(({ url }) => url === MEETINGS_PATH);
