@@ -8,11 +8,11 @@ import { MeetingDay } from './MeetingDay';
 
 jest.mock('expo-linking');
 
-async function renderMeetingDay() {
-  const match = createMatchWithMeeting({ lat: 40.9926, lng: 29.0232 });
-  const result = await renderWithProviders(<MeetingDay match={match} meeting={match.meeting} />);
-  await screen.findByText(/Turn on notifications/);
-  return result;
+const STARTS_AT = '2021-03-13T11:30:00Z';
+
+function renderMeetingDay() {
+  const match = createMatchWithMeeting({ lat: 40.9926, lng: 29.0232, startsAt: STARTS_AT });
+  return renderWithProviders(<MeetingDay match={match} meeting={match.meeting} />);
 }
 
 describe('MeetingDay', () => {
@@ -38,7 +38,7 @@ describe('MeetingDay', () => {
       expect.objectContaining({
         title: 'Denkas trade with Elif',
         location: 'Kadıköy İskelesi',
-        startDate: new Date('2099-03-13T11:30:00Z'),
+        startDate: new Date(STARTS_AT),
       }),
     );
   });
