@@ -8,6 +8,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { joinClassNames } from '@/utils/classNames';
 import { getErrorMessage } from '@/utils/errorMessage';
 
+import { ListCell } from './ListCell';
 import { Notice } from './Notice';
 import { type QueryResult, QueryState } from './QueryState';
 import { ListSkeleton } from './Skeleton';
@@ -80,6 +81,7 @@ export function PagedList<Item>({
       data={items}
       numColumns={layout === 'grid' ? 2 : 1}
       keyExtractor={keyExtractor}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View className={getCellClassName(layout, index, items.length)}>{renderItem(item)}</View>
       )}
