@@ -88,10 +88,10 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   });
   await requestTrade(deniz, await publishItem(deniz, moderator), auction);
   const page = await openApp(elif, '/my-items');
-  await page.getByText(auction.title).waitFor();
+  await page.getByText(t('common.itemState.matched'), { exact: true }).waitFor();
   await captureScreen(page, 'my-items');
 
-  await page.getByText(rejectedItem.title).click();
+  await page.getByRole('button', { name: rejectedItem.title }).click();
   await page.getByText(t('item.rejection.unclear_photos')).waitFor();
   await captureScreen(page, 'item-own-rejected');
 

@@ -30,6 +30,7 @@ export function FittedPhoto({ url, label }: { url: string; label: string }) {
       <Image
         source={{ uri: resolveServerUrl(url) }}
         contentFit="contain"
+        draggable={false}
         allowDownscaling={false}
         accessible
         accessibilityLabel={label}

@@ -40,6 +40,9 @@ import { usePhotoPicker } from './usePhotoPicker';
 import { usePhotoUploads } from './usePhotoUploads';
 import { ValueStep } from './ValueStep';
 
+/** The fields whose errors are visible at the top of their step, also on a small phone. */
+const TOP_FIELDS = new Set<keyof ItemValues>(['photos', 'title', 'band', 'wantedCategoryIds']);
+
 interface ItemEditorProps {
   /** The item to edit. Undefined for a new item. */
   item?: ItemDetail;
@@ -90,7 +93,7 @@ export function ItemEditor({ item, onSaved, onDraftDiscarded }: ItemEditorProps)
   function showStep(index: number) {
     Keyboard.dismiss();
     setStepIndex(index);
-    scrollRef.current?.scrollTo({ y: 0, animated: index === stepIndex });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   async function handleContinue() {
@@ -101,6 +104,9 @@ export function ItemEditor({ item, onSaved, onDraftDiscarded }: ItemEditorProps)
     if (invalidStep) {
       invalidStep.fields.forEach((field) => void form.setFieldTouched(field, true, false));
       showStep(STEPS.indexOf(invalidStep));
+      if (!invalidStep.fields.some((field) => field in errors && TOP_FIELDS.has(field))) {
+        scrollRef.current?.scrollToEnd();
+      }
     } else if (isLastStep) {
       await form.submitForm();
     } else {
@@ -154,7 +160,9 @@ export function ItemEditor({ item, onSaved, onDraftDiscarded }: ItemEditorProps)
           labels={STEPS.map(({ name }) => t(`editor.steps.${name}`))}
           currentIndex={stepIndex}
         />
-        {hasDraft && restoredDraft && <RestoredDraftNotice onDiscard={handleDiscard} />}
+        {hasDraft && stepIndex === restoredDraft?.stepIndex && (
+          <RestoredDraftNotice onDiscard={handleDiscard} />
+        )}
         {stepIndex === 0 && (
           <>
             {item?.state === 'rejected' && <OwnItemStatus item={item} />}

@@ -6,14 +6,12 @@ import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 interface PhotoMenuProps extends SheetVisibilityProps {
   index: number;
   photoCount: number;
-  /** Set if the photo's upload has failed. */
-  onRetry: (() => void) | undefined;
   onMove: (targetIndex: number) => void;
   onRemove: () => void;
 }
 
 export function PhotoMenu(props: PhotoMenuProps) {
-  const { open, onClose, index, photoCount, onRetry, onMove, onRemove } = props;
+  const { open, onClose, index, photoCount, onMove, onRemove } = props;
   const { t } = useTranslation();
   return (
     <ActionSheet
@@ -21,11 +19,6 @@ export function PhotoMenu(props: PhotoMenuProps) {
       onClose={onClose}
       title={t('item.photos.label', { position: index + 1, total: photoCount })}
       actions={[
-        onRetry !== undefined && {
-          icon: 'refresh',
-          label: t('editor.photos.retryUpload'),
-          onPress: onRetry,
-        },
         index > 0 && {
           icon: 'star-outline',
           label: t('editor.photos.makeCover'),

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Photo } from '@/components/item/Photo';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 
@@ -14,46 +15,59 @@ interface PhotoTileProps {
   isCover: boolean;
   /** Undefined for a photo that is not being uploaded. */
   status: UploadStatus | undefined;
-  onPress: () => void;
+  onOpenMenu: () => void;
+  onRetry: () => void;
 }
 
-export function PhotoTile({ url, label, isCover, status, onPress }: PhotoTileProps) {
+/** A tap opens the photo's menu. After a failed upload it retries, and the menu has its own button. */
+export function PhotoTile({ url, label, isCover, status, onOpenMenu, onRetry }: PhotoTileProps) {
   const { t } = useTranslation();
   const hasFailed = status?.state === 'failed';
 
   return (
-    <Pressable
-      role="button"
-      aria-label={hasFailed ? `${label}: ${t('editor.photos.uploadFailed')}` : label}
-      aria-busy={status?.state === 'uploading'}
-      onPress={onPress}
-      className="flex-1 active:opacity-70"
-    >
-      <Photo url={url} className="flex-1 rounded-control">
-        {status?.state === 'uploading' && (
-          <View className="absolute inset-0 justify-center bg-scrim px-3">
-            <View className="h-1.5 overflow-hidden rounded-full bg-glass">
-              <View
-                className="h-full min-w-1.5 rounded-full bg-on-primary"
-                style={{ width: `${status.progress * 100}%` }}
-              />
+    <View className="flex-1">
+      <Pressable
+        role="button"
+        aria-label={hasFailed ? `${label}: ${t('editor.photos.uploadFailed')}` : label}
+        aria-busy={status?.state === 'uploading'}
+        onPress={hasFailed ? onRetry : onOpenMenu}
+        className="flex-1 active:opacity-70"
+      >
+        <Photo url={url} className="flex-1 rounded-control">
+          {status?.state === 'uploading' && (
+            <View className="absolute inset-0 justify-center bg-scrim px-3">
+              <View className="h-1.5 overflow-hidden rounded-full bg-glass">
+                <View
+                  className="h-full min-w-1.5 rounded-full bg-on-primary"
+                  style={{ width: `${status.progress * 100}%` }}
+                />
+              </View>
             </View>
-          </View>
-        )}
-        {hasFailed && (
-          <View className="absolute inset-0 items-center justify-center gap-0.5 bg-scrim">
-            <Icon name="refresh" size={22} color="onPrimary" />
-            <Text variant="micro" weight="semibold" color="onPrimary" className="text-center">
-              {t('common.retry')}
-            </Text>
-          </View>
-        )}
-        {isCover && (
-          <View className="absolute bottom-2 left-2">
-            <Pill tone="card" label={t('editor.photos.cover')} />
-          </View>
-        )}
-      </Photo>
-    </Pressable>
+          )}
+          {hasFailed && (
+            <View className="absolute inset-0 items-center justify-center gap-0.5 bg-scrim">
+              <Icon name="refresh" size={22} color="onPrimary" />
+              <Text variant="micro" weight="semibold" color="onPrimary" className="text-center">
+                {t('common.retry')}
+              </Text>
+            </View>
+          )}
+          {isCover && (
+            <View className="absolute bottom-2 left-2">
+              <Pill tone="card" label={t('editor.photos.cover')} />
+            </View>
+          )}
+        </Photo>
+      </Pressable>
+      {hasFailed && (
+        <IconButton
+          variant="floatingSmall"
+          icon="ellipsis-horizontal"
+          label={t('common.moreOptions')}
+          onPress={onOpenMenu}
+          className="absolute -right-2.5 -top-2.5"
+        />
+      )}
+    </View>
   );
 }

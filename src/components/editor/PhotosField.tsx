@@ -63,7 +63,8 @@ export function PhotosField({ picker, uploads, getPhotoUrl }: PhotosFieldProps) 
       label={t('item.photos.label', { position: index + 1, total: photos.length })}
       isCover={index === 0}
       status={statuses[index]}
-      onPress={() => setMenu({ isOpen: true, index })}
+      onOpenMenu={() => setMenu({ isOpen: true, index })}
+      onRetry={() => uploads.retryUpload(photo.id)}
     />
   ));
   const pendingTiles = Array.from({ length: picker.pendingCount }, (_, index) => (
@@ -110,11 +111,6 @@ export function PhotosField({ picker, uploads, getPhotoUrl }: PhotosFieldProps) 
         onClose={() => setMenu({ ...menu, isOpen: false })}
         index={menu.index}
         photoCount={photos.length}
-        onRetry={
-          statuses[menu.index]?.state === 'failed'
-            ? () => listFileNames(selectedPhotos).forEach(uploads.retryUpload)
-            : undefined
-        }
         onMove={movePhoto}
         onRemove={removePhoto}
       />

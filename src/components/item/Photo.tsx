@@ -50,6 +50,7 @@ export function Photo({
           source={{ uri: resolveServerUrl(url) }}
           placeholder={placeholderUrl ? { uri: resolveServerUrl(placeholderUrl) } : null}
           placeholderContentFit={contentFit}
+          draggable={false}
           recyclingKey={url}
           contentFit={contentFit}
           transition={isMotionReduced ? 0 : 180}

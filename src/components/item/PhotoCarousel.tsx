@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ImageContentFit } from 'expo-image';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
@@ -13,6 +13,7 @@ import type { PhotoUrls } from '@/api/generated';
 import { Pill } from '@/components/ui/Pill';
 
 import { Photo } from './Photo';
+import { TapTarget } from './TapTarget';
 
 interface PhotoCarouselProps {
   photos: Pick<PhotoUrls, 'thumbnailUrl' | 'fullUrl'>[];
@@ -57,11 +58,9 @@ export function PhotoCarousel({
           onIndexChange?.(index);
         }}
         renderItem={({ item, index }) => (
-          <Pressable
-            role="button"
-            aria-label={t('item.photos.open', { position: index + 1, total: photos.length })}
+          <TapTarget
+            label={t('item.photos.open', { position: index + 1, total: photos.length })}
             onPress={() => navigation.navigate('PhotoViewer', { urls, index })}
-            className="flex-1"
           >
             <Photo
               url={item.fullUrl}
@@ -69,7 +68,7 @@ export function PhotoCarousel({
               placeholderUrl={item.thumbnailUrl}
               className="flex-1"
             />
-          </Pressable>
+          </TapTarget>
         )}
       />
       {photos.length > 1 && (

@@ -26,7 +26,6 @@ export const editor = {
     required: 'Add at least one photo.',
     limitReached: 'An item takes up to 6 photos, so we left the rest out.',
     uploadFailed: 'Upload failed',
-    retryUpload: 'Upload again',
     makeCover: 'Make it the cover',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',

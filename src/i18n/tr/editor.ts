@@ -28,7 +28,6 @@ export const editor: typeof english = {
     required: 'En az bir fotoğraf ekle.',
     limitReached: 'Bir ilanda en fazla 6 fotoğraf olabilir, kalanları eklemedik.',
     uploadFailed: 'Yüklenemedi',
-    retryUpload: 'Yeniden yükle',
     makeCover: 'Kapak yap',
     moveEarlier: 'Öne taşı',
     moveLater: 'Arkaya taşı',
