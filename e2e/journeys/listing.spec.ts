@@ -180,9 +180,11 @@ test('a swipe shows the next photo, and a tap opens it in the viewer', async ({
   const elif = await createTrader();
   const item = await submitItem(elif, { photos: ['camera', 'lens'] });
   const page = await openApp(elif, `/items/${item.id}`);
-  await page.getByText('1 / 2').waitFor();
 
-  await page.mouse.move(350, 220);
+  const firstPhoto = page.getByRole('button', {
+    name: t('item.photos.open', { position: 1, total: 2 }),
+  });
+  await firstPhoto.hover({ position: { x: 350, y: 220 } });
   await page.mouse.down();
   await page.mouse.move(20, 220, { steps: 10 });
   await page.mouse.up();

@@ -25,6 +25,8 @@ interface PhotoCarouselProps {
   onIndexChange?: (index: number) => void;
 }
 
+const FLING_PROJECTION_SECONDS = 0.15;
+
 /** Leaves vertical drags to the enclosing scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-10, 10]).failOffsetY([-12, 12]);
@@ -50,6 +52,10 @@ export function PhotoCarousel({
         ref={carouselRef}
         data={photos}
         loop={false}
+        overscrollEnabled={false}
+        // The default mode returns to the same photo if the finger rests before it lifts.
+        snapMode="nearest"
+        snapMomentum={FLING_PROJECTION_SECONDS}
         scrollEnabled={photos.length > 1}
         style={{ width: '100%', height }}
         onConfigurePanGesture={configurePanGesture}
