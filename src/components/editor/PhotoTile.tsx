@@ -45,11 +45,15 @@ export function PhotoTile({ url, label, isCover, status, onOpenMenu, onRetry }: 
             </View>
           )}
           {hasFailed && (
-            <View className="absolute inset-0 items-center justify-center gap-0.5 bg-scrim">
-              <Icon name="refresh" size={22} color="onPrimary" />
-              <Text variant="micro" weight="semibold" color="onPrimary" className="text-center">
-                {t('common.retry')}
-              </Text>
+            <View
+              className={`absolute inset-0 gap-0.5 bg-scrim p-2 ${isCover ? 'items-center justify-center' : 'items-start justify-end'}`}
+            >
+              <Icon name="refresh" size={26} color="onPrimary" />
+              {isCover && (
+                <Text variant="caption" weight="semibold" color="onPrimary">
+                  {t('common.retry')}
+                </Text>
+              )}
             </View>
           )}
           {isCover && (

@@ -15,7 +15,7 @@ export const item: typeof english = {
   rejectLive: 'Bu ilanı reddet',
   condition: {
     new: 'Sıfır',
-    like_new: 'Yeni gibi',
+    like_new: 'Sıfır gibi',
     good: 'İyi durumda',
     worn: 'Yıpranmış',
   },
