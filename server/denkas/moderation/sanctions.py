@@ -87,6 +87,6 @@ def _add_sanction(
             user_id=user.id,
             kind=kind,
             reason=body.reason,
-            note=body.note or None,
+            note=None if user.status == UserStatus.DELETED else body.note or None,
         )
     )

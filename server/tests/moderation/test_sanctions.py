@@ -145,6 +145,16 @@ def test_suspend_racing_accept_cancels_new_match(server, ada, bora, moderator, p
     assert read_match(bora, get_body(accept_response))["state"] == "cancelled"
 
 
+def test_suspend_deleted_user_stores_no_note(ada, bora, moderator):
+    complaint = open_complaint(ada, bora)
+    get_body(bora.delete("/me"))
+
+    get_body(resolve_complaint(moderator, complaint, "suspend", note="Bora asked for money."))
+
+    [entry] = moderator.read_results("/moderation/suspended-users")
+    assert entry["suspension"]["note"] is None
+
+
 def test_lift_suspension_restores_account(ada, bora, moderator):
     suspend_user(moderator, ada, bora)
 

@@ -1,0 +1,190 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ItemDetail, ListCategoriesApiResponse, Me } from '@/api/generated';
+
+import { pressButton } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { confirmSheet, fileComplaint, openQueue, submitReason } from '../support/moderation';
+import { forceLoading } from '../support/networkStates';
+import { approveItem, createMatch, publishItem, sendMessage, submitItem } from '../support/trades';
+import { t } from '../support/translations';
+
+test('a moderator approves one item and rejects the next, and the owner sees why', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader();
+  const camera = await submitItem(owner, { title: 'Film camera' });
+  const tent = await submitItem(owner, { title: 'Blurred tent', photos: ['tent'] });
+  const page = await openApp(moderator);
+  await openQueue(page, owner);
+
+  await expect(page.getByRole('heading', { name: 'Film camera' })).toBeVisible();
+  await pressButton(page, t('moderation.queue.approve'));
+  await expect(page.getByRole('heading', { name: 'Blurred tent' })).toBeVisible();
+  await pressButton(page, t('moderation.queue.reject'));
+  await page.getByLabel(t('common.note')).fill('Take it in daylight.');
+  await submitReason(
+    page,
+    t('moderation.rejection.reasons.unclear_photos'),
+    t('moderation.rejection.action'),
+  );
+
+  await expect(page.getByText(t('moderation.queue.emptyTitle'))).toBeVisible();
+  expect((await owner.api.get<ItemDetail>(`/items/${camera.id}`)).state).toBe('active');
+  const ownerPage = await openApp(owner, `/items/${tent.id}`);
+  await expect(ownerPage.getByText(t('item.rejection.unclear_photos'))).toBeVisible();
+  await expect(ownerPage.getByText('Take it in daylight.')).toBeVisible();
+});
+
+test('the next item and its photo are ready before the decision', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader();
+  await submitItem(owner);
+  const nextItem = await submitItem(owner, { title: 'Next tent', photos: ['tent'] });
+  const page = await openApp(moderator);
+  const photoRequest = page.waitForRequest(new RegExp(`/photos/${nextItem.photoKeys[0]}/full`));
+  await openQueue(page, owner);
+  await photoRequest;
+  await forceLoading(page, '/moderation/items');
+
+  await pressButton(page, t('moderation.queue.approve'));
+
+  await expect(page.getByRole('heading', { name: 'Next tent' })).toBeVisible();
+});
+
+test('the queue says when another moderator decided first', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader();
+  const item = await submitItem(owner, { title: 'Contested camera' });
+  const page = await openApp(moderator);
+  await openQueue(page, owner);
+  await page.getByRole('heading', { name: item.title }).waitFor();
+  await approveItem(moderator, item);
+
+  await pressButton(page, t('moderation.queue.approve'));
+
+  await expect(
+    page.getByText(t('moderation.queue.conflict.approved', { title: item.title })),
+  ).toBeVisible();
+});
+
+test('the queue shows the new version when the owner edited first', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader();
+  const item = await submitItem(owner, { title: 'First title' });
+  const page = await openApp(moderator);
+  await openQueue(page, owner);
+  await page.getByRole('heading', { name: item.title }).waitFor();
+  await owner.api.put(`/items/${item.id}`, { ...item, title: 'Second title' });
+
+  await pressButton(page, t('moderation.queue.approve'));
+
+  await expect(
+    page.getByText(t('moderation.queue.conflict.edited', { title: item.title })),
+  ).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Second title' })).toBeVisible();
+});
+
+test('a moderator reads a reported chat and warns the trader', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  // A minor's complaint is on the first page, whatever other tests have filed.
+  const [reporter, target] = [await createTrader({ isMinor: true }), await createTrader()];
+  const match = await createMatch(reporter, target, moderator);
+  await sendMessage(target, match.id, 'Send a deposit first');
+  const text = `Asked for money ${randomUUID()}`;
+  await fileComplaint(reporter, target, { matchId: match.id, text });
+  const page = await openApp(moderator, '/review');
+
+  await page.getByRole('tab', { name: t('moderation.sections.complaints') }).click();
+  await page.getByText(text).click();
+  await expect(page.getByText('Send a deposit first')).toBeVisible();
+  await pressButton(page, t('moderation.warn.action'));
+  await submitReason(page, t('moderation.reasons.scam'), t('moderation.warn.confirm'));
+
+  await expect(page.getByText(text)).toHaveCount(0);
+  expect((await target.api.get<Me>('/me')).warning?.reason).toBe('scam');
+});
+
+test('a moderator rejects a live item from its complaint', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [reporter, target] = [await createTrader(), await createTrader()];
+  const item = await publishItem(target, moderator);
+  const complaint = await fileComplaint(reporter, target, { itemId: item.id });
+  const page = await openApp(moderator, `/review/complaints/${complaint.id}`);
+
+  await page.getByRole('button', { name: t('moderation.rejection.action') }).click();
+  await submitReason(
+    page,
+    t('moderation.rejection.reasons.prohibited'),
+    t('moderation.rejection.action'),
+  );
+
+  await expect(page.getByText(t('common.itemState.rejected'), { exact: true })).toBeVisible();
+});
+
+test('a new category reaches a trader without an update', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const traderPage = await openApp(await createTrader());
+  await traderPage.getByText('Electronics', { exact: true }).waitFor();
+  const page = await openApp(moderator, '/review/categories');
+
+  await pressButton(page, t('moderation.categories.add'));
+  await page.getByLabel(t('moderation.categories.nameTr')).fill('Kamp');
+  await page.getByLabel(t('moderation.categories.nameEn')).fill('Camping');
+  await pressButton(page, t('common.save'));
+  await page.getByText(t('moderation.categories.saved')).waitFor();
+  await traderPage.reload();
+
+  await expect(traderPage.getByText('Camping', { exact: true })).toBeAttached();
+});
+
+test('a moderator grants the badge and dismisses the complaint', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [reporter, target] = [await createTrader(), await createTrader()];
+  const complaint = await fileComplaint(reporter, target);
+  const page = await openApp(moderator, `/review/complaints/${complaint.id}`);
+
+  await page.getByRole('button', { name: t('moderation.badge.grant.action') }).click();
+  await confirmSheet(page, t('moderation.badge.grant.action'));
+  await pressButton(page, t('moderation.dismiss.action'));
+  await confirmSheet(page, t('moderation.dismiss.confirm'));
+
+  await expect(page.getByText(t('moderation.dismiss.done'))).toBeVisible();
+  expect((await target.api.get<Me>('/me')).secureTrader).toBe(true);
+});
+
+test('a moderator moves a category up', async ({ moderator, openApp }) => {
+  const page = await openApp(moderator, '/review/categories');
+
+  await pressButton(page, t('moderation.categories.reorder'));
+  await pressButton(page, t('moderation.categories.moveUp', { name: 'Garden & Tools' }));
+  await pressButton(page, t('moderation.categories.saveOrder'));
+  await page.getByText(t('moderation.categories.orderSaved')).waitFor();
+
+  const { results } = await moderator.api.get<ListCategoriesApiResponse>('/categories');
+  const ids = results.map(({ id }) => id);
+  expect(ids.indexOf('garden')).toBeLessThan(ids.indexOf('hobbies'));
+});

@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import type {
+  ComplaintReceipt,
+  ListReviewItemsApiResponse,
+  NewComplaint,
+  NewSanction,
+} from '@/api/generated';
+
+import type { TestUser } from './fixtures';
+
+export function fileComplaint(
+  reporter: TestUser,
+  target: TestUser,
+  fields: Partial<NewComplaint> = {},
+) {
+  const complaint = { targetUserId: target.id, reason: 'scam', ...fields } satisfies NewComplaint;
+  return reporter.api.post<ComplaintReceipt>('/complaints', complaint);
+}
+
+export function upholdComplaint(
+  moderator: TestUser,
+  complaint: ComplaintReceipt,
+  decision: 'warn' | 'suspend',
+  sanction: NewSanction = { reason: 'scam' },
+) {
+  return moderator.api.post(`/moderation/complaints/${complaint.id}/${decision}`, sanction);
+}
+
+/** Hides other users' items from the page's review queue, which all tests share. */
+function restrictQueue(page: Page, owner: TestUser) {
+  return page.route(/\/moderation\/items\?/, async (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '50');
+    const response = await route.fetch({ url: url.href });
+    const { results } = (await response.json()) as ListReviewItemsApiResponse;
+    const ownerItems = results.filter((item) => item.owner.user.id === owner.id);
+    await route.fulfill({ response, json: { results: ownerItems, nextCursor: null } });
+  });
+}
+
+/** Chooses `reason` in the open reason sheet and submits it. */
+export async function submitReason(page: Page, reason: string, submitLabel: string) {
+  await page.getByRole('radio', { name: reason }).click();
+  await confirmSheet(page, submitLabel);
+}
+
+export async function confirmSheet(page: Page, buttonName: string) {
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: buttonName, exact: true }).click();
+  await sheet.waitFor({ state: 'detached' });
+}
+
+export async function openQueue(page: Page, owner: TestUser) {
+  await restrictQueue(page, owner);
+  await page.goto('/review');
+}
