@@ -188,3 +188,23 @@ test('a moderator moves a category up', async ({ moderator, openApp }) => {
   const ids = results.map(({ id }) => id);
   expect(ids.indexOf('garden')).toBeLessThan(ids.indexOf('hobbies'));
 });
+
+test('a moderator removes a badge from the trader’s profile', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const trader = await createTrader();
+  await moderator.api.put(`/moderation/users/${trader.id}/badge`);
+  const page = await openApp(moderator, `/traders/${trader.id}`);
+
+  await pressButton(page, t('common.moreOptions'));
+  await page.getByRole('button', { name: t('moderation.badge.remove.action') }).click();
+  await page
+    .getByRole('dialog', { name: t('moderation.badge.remove.title') })
+    .getByRole('button', { name: t('moderation.badge.remove.action') })
+    .click();
+  await page.getByText(t('moderation.badge.remove.done')).waitFor();
+
+  expect((await trader.api.get<Me>('/me')).secureTrader).toBe(false);
+});

@@ -78,11 +78,6 @@ export function CategorySheet({ category, open, onClose }: CategorySheetProps) {
           autoCapitalize="words"
         />
       ))}
-      <CategoryIconPicker
-        savedIcon={category ? getCategoryIcon(category.id) : CATEGORY_ICONS[0]}
-        value={form.values.icon}
-        onChange={(icon) => void form.setFieldValue('icon', icon)}
-      />
       {category && (
         <SwitchRow
           label={t('moderation.categories.active')}
@@ -92,6 +87,11 @@ export function CategorySheet({ category, open, onClose }: CategorySheetProps) {
           className="px-0"
         />
       )}
+      <CategoryIconPicker
+        savedIcon={category ? getCategoryIcon(category.id) : CATEGORY_ICONS[0]}
+        value={form.values.icon}
+        onChange={(icon) => void form.setFieldValue('icon', icon)}
+      />
     </Sheet>
   );
 }

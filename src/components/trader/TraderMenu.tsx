@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { TraderProfile } from '@/api/generated';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
 import { ComplaintSheet } from '@/components/complaints/ComplaintSheet';
+import { BadgeSheet } from '@/components/moderation/BadgeSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useSheetSubject } from '@/hooks/useSheetSubject';
 import { getTraderName } from '@/utils/traderName';
 
 interface TraderMenuProps {
@@ -17,6 +20,8 @@ export function TraderMenu({ trader, onBlocked }: TraderMenuProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'menu' | 'complaint' | 'block' | null>(null);
   const closeSheet = () => setSheet(null);
+  const isModerator = useCurrentUser()?.role === 'moderator';
+  const badgeSheet = useSheetSubject<TraderProfile>();
 
   return (
     <>
@@ -30,6 +35,11 @@ export function TraderMenu({ trader, onBlocked }: TraderMenuProps) {
         onClose={closeSheet}
         title={getTraderName(trader, t)}
         actions={[
+          isModerator && {
+            icon: 'shield-checkmark-outline',
+            label: t(`moderation.badge.${trader.secureTrader ? 'remove' : 'grant'}.action`),
+            onPress: () => badgeSheet.openSheet(trader),
+          },
           {
             icon: 'flag-outline',
             label: t('ratings.profile.complain'),
@@ -54,6 +64,7 @@ export function TraderMenu({ trader, onBlocked }: TraderMenuProps) {
         user={trader}
         onBlocked={onBlocked}
       />
+      {badgeSheet.subject && <BadgeSheet {...badgeSheet.visibility} user={badgeSheet.subject} />}
     </>
   );
 }

@@ -9,6 +9,8 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   onGradient?: boolean;
+  /** Gives a longer label a wider segment. Otherwise all segments are equally wide. */
+  proportional?: boolean;
   className?: string;
 }
 
@@ -17,6 +19,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   value,
   onChange,
   onGradient = false,
+  proportional = false,
   className,
 }: SegmentedControlProps<Value>) {
   const unselectedColor = onGradient ? 'onPrimary' : 'muted';
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 py-[3px] active:opacity-70"
+            className={`min-h-11 py-[3px] active:opacity-70 ${proportional ? 'shrink grow' : 'flex-1'}`}
           >
             <View
               className={joinClassNames(

@@ -52,6 +52,7 @@ export function ReviewScreen() {
       >
         <SegmentedControl
           onGradient
+          proportional
           options={SECTIONS.map((value) => ({ value, label: getLabel(value) }))}
           value={section}
           onChange={setSection}
