@@ -68,7 +68,7 @@ def _create_http_app() -> FastAPI:
 @asynccontextmanager
 async def _run_listener(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    listener = asyncio.create_task(forward_notifications(runtime.settings, app.state.socket_server))
+    listener = asyncio.create_task(forward_notifications(runtime, app.state.socket_server))
     yield
     listener.cancel()
     await runtime.engine.dispose()

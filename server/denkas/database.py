@@ -83,7 +83,7 @@ def create_pooled_engine(database_url: PostgresDsn) -> AsyncEngine:
         pool_size=15,
         max_overflow=0,
         pool_timeout=10,
-        pool_pre_ping=True,
+        pool_recycle=300,
     )
 
 

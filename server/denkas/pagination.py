@@ -22,7 +22,7 @@ DEFAULT_PAGE_SIZE = 20
 
 
 class Page(Schema, Generic[ResultT]):
-    results: Sequence[ResultT]
+    results: list[ResultT]
     next_cursor: str | None
 
 

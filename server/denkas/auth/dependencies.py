@@ -23,15 +23,16 @@ async def _get_claims(transaction: CurrentTransaction, credentials: _Credentials
 CurrentClaims = Annotated[AccessClaims, Depends(_get_claims)]
 
 
-async def _get_signed_in_user(transaction: CurrentTransaction, claims: CurrentClaims) -> User:
-    return await authenticate_user(transaction, claims)
+async def _get_signed_in_user(transaction: CurrentTransaction, credentials: _Credentials) -> User:
+    return await authenticate_user(transaction, await _get_claims(transaction, credentials))
 
 
 # Any account, even one that is suspended or not yet onboarded.
 SignedInUser = Annotated[User, Depends(_get_signed_in_user)]
 
 
-async def _get_trader(user: SignedInUser) -> User:
+async def _get_trader(transaction: CurrentTransaction, credentials: _Credentials) -> User:
+    user = await _get_signed_in_user(transaction, credentials)
     check_can_trade(user)
     return user
 

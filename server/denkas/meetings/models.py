@@ -34,7 +34,7 @@ class MeetingProposal(Record):
     )
 
     match_id: Mapped[UUID] = mapped_column(ForeignKey("matches.id"), index=True)
-    proposer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    proposer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     place_name: Mapped[str]
     lat: Mapped[float | None]
     lng: Mapped[float | None]

@@ -23,7 +23,7 @@ class Message(Record):
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("match_id", "sequence"),
-        UniqueConstraint("match_id", "sender_id", "client_message_id"),
+        UniqueConstraint("sender_id", "match_id", "client_message_id"),
     )
 
     match_id: Mapped[UUID] = mapped_column(ForeignKey("matches.id"))

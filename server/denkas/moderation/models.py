@@ -72,7 +72,7 @@ class AuditEntry(Record):
         Index("ix_audit_entries_target", "target_user_id", "action"),
     )
 
-    moderator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    moderator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     action: Mapped[AuditAction]
     target_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     item_id: Mapped[UUID | None] = mapped_column(ForeignKey("items.id"))

@@ -11,7 +11,7 @@ from denkas.items.models import ItemCondition
 class SavedItem(Record):
     __tablename__ = "saved_items"
     __table_args__ = (
-        UniqueConstraint("user_id", "item_id"),
+        UniqueConstraint("item_id", "user_id"),
         Index("ix_saved_items_user", "user_id", "created_at", "id"),
     )
 

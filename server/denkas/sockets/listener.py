@@ -6,6 +6,7 @@ import psycopg
 import structlog
 
 from denkas.realtime.events import NOTIFY_CHANNEL, RoomCommand
+from denkas.runtime import Runtime
 from denkas.settings import Settings
 from denkas.sockets.server import SocketServer
 
@@ -15,13 +16,15 @@ LISTENER_APPLICATION_NAME = "denkas-listener"
 _RECONNECT_DELAY_SECONDS = 1
 
 
-async def forward_notifications(settings: Settings, socket_server: SocketServer) -> None:
+async def forward_notifications(runtime: Runtime, socket_server: SocketServer) -> None:
     """Run until cancelled, and reconnect whenever the database connection is lost."""
     while True:
         try:
-            await _listen(settings, socket_server)
+            await _listen(runtime.settings, socket_server)
         except Exception:
             logger.exception("listener_disconnected")
+            # Whatever dropped this connection has probably dropped the pooled ones too.
+            await runtime.engine.dispose()
             await asyncio.sleep(_RECONNECT_DELAY_SECONDS)
 
 

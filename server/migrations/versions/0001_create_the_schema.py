@@ -524,7 +524,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_saved_items_item_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_items_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_items")),
-        sa.UniqueConstraint("user_id", "item_id", name=op.f("uq_saved_items_user_id_item_id")),
+        sa.UniqueConstraint("item_id", "user_id", name=op.f("uq_saved_items_item_id_user_id")),
     )
     op.create_index(
         "ix_saved_items_user", "saved_items", ["user_id", "created_at", "id"], unique=False
@@ -565,6 +565,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_meeting_proposals_match_id"), "meeting_proposals", ["match_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_meeting_proposals_proposer_id"), "meeting_proposals", ["proposer_id"], unique=False
     )
     op.create_index(
         "uq_meeting_proposals_current",
@@ -618,13 +621,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_messages_match_id")),
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint(
-            "match_id",
-            "sender_id",
-            "client_message_id",
-            name=op.f("uq_messages_match_id_sender_id_client_message_id"),
-        ),
         sa.UniqueConstraint("match_id", "sequence", name=op.f("uq_messages_match_id_sequence")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "match_id",
+            "client_message_id",
+            name=op.f("uq_messages_sender_id_match_id_client_message_id"),
+        ),
     )
     op.create_table(
         "pending_pushes",
@@ -919,6 +922,9 @@ def upgrade() -> None:
             ["target_user_id"], ["users.id"], name=op.f("fk_audit_entries_target_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False
     )
     op.create_index(
         "ix_audit_entries_target", "audit_entries", ["target_user_id", "action"], unique=False
