@@ -39,7 +39,7 @@ function WarningPage({ warning }: { warning: SanctionResponse }) {
   const [acknowledgeWarning] = useAcknowledgeWarningMutation();
 
   useEffect(() => Keyboard.dismiss(), []);
-  useHardwareBack(true, BackHandler.exitApp);
+  useHardwareBack(true, () => BackHandler.exitApp());
 
   return (
     <View
