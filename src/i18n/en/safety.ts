@@ -8,7 +8,7 @@ export const safety = {
   },
   emergency: {
     title: 'Something feels wrong?',
-    message: 'You can walk away at any time.',
+    message: 'You can always walk away.',
     call: 'Call 112',
   },
   signals: {
