@@ -1,8 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 
 import { PHONE_VIEWPORT, REPOSITORY_ROOT, SMALL_PHONE_VIEWPORT } from './environment';
 import { findLayoutDefects } from './findLayoutDefects';
+import { TEXT_SCALE } from './textScale';
 import { getLanguage } from './translations';
 import { isVariantSelected } from './variants';
 
@@ -13,24 +14,50 @@ function haveImagesLoaded(): boolean {
   return Array.from(document.images).every((image) => image.complete || image.loading === 'lazy');
 }
 
+async function resizeViewport(page: Page, viewport: ViewportSize): Promise<void> {
+  if (page.viewportSize()?.width === viewport.width) {
+    return;
+  }
+  if (await page.getByRole('dialog').last().isVisible()) {
+    // A sheet whose content and container resize together stops at a stale position. A second
+    // resize after its animation makes it evaluate the position again.
+    await page.setViewportSize({ ...viewport, height: viewport.height - 1 });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
+  await page.setViewportSize(viewport);
+}
+
+function getOutputPath(variant: string, name: string): string {
+  const suffix = TEXT_SCALE === 1 ? '' : `-text-${Math.round(TEXT_SCALE * 100)}`;
+  return path.join(REPOSITORY_ROOT, 'screenshots', `${variant}${suffix}`, `${name}.png`);
+}
+
+interface CaptureOptions {
+  /** An element to scroll to the middle of its container before each capture. */
+  scrollTo?: Locator;
+}
+
 /** Writes `screenshots/<variant>/<name>.png` in both colour schemes and widths, and checks each. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { scrollTo }: CaptureOptions = {},
+): Promise<void> {
   for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
     for (const colorScheme of ['light', 'dark'] as const) {
       const variant = `${getLanguage()}-${colorScheme}-${viewport.width}`;
       if (!isVariantSelected(variant)) {
         continue;
       }
-      await page.setViewportSize(viewport);
+      await resizeViewport(page, viewport);
       await page.emulateMedia({ colorScheme });
+      await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
       await page.waitForFunction(haveImagesLoaded);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({
-        path: path.join(REPOSITORY_ROOT, 'screenshots', variant, `${name}.png`),
-      });
+      await page.screenshot({ path: getOutputPath(variant, name) });
       expect.soft(await page.evaluate(findLayoutDefects), `${variant}/${name}`).toEqual([]);
     }
   }
-  await page.setViewportSize(PHONE_VIEWPORT);
+  await resizeViewport(page, PHONE_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
 }

@@ -7,6 +7,7 @@ import { HAS_SIGNED_IN_KEY } from '@/store/storageKeys';
 import { previewStorageKeys } from '../../dev/storageKeys';
 import { ApiClient } from './ApiClient';
 import { API_URL, PREVIEW_URL } from './environment';
+import { emulateTextScale } from './textScale';
 import { getLanguage } from './translations';
 
 const MODERATOR_EMAIL = 'moderator@example.com';
@@ -93,6 +94,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({ storageState: createStorageState(user?.tokens) });
       contexts.push(context);
       collectErrors(context, errors);
+      await emulateTextScale(context);
       const page = await context.newPage();
       await page.goto(path);
       return page;

@@ -44,6 +44,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View
       role="tablist"
+      testID="tab-bar"
       className="flex-row border-t border-border bg-card px-0.5"
       style={{ paddingBottom: insets.bottom }}
     >
