@@ -25,12 +25,12 @@ _YOU_OR_WE_ENDINGS = (
     "(?:y?[iu]n(?:[iu]z)?)?",  # gel, gelin
     "s[ae](?:n[ae]?|k|n[iu]z[ae]?)",  # gelsene, gelsek
     "[aeiu]?r(?:s[iu]n*|s[ae][nk]*|[iu]z| ?m[iu][sy]*)",  # gelirsin, geliriz, gelir misin
-    "y?[ae]l[iu]m",  # gelelim
+    "y?[ae](?:l[iu]m|k)",  # gelelim, gelek
     "y?[aeiu]?c[ae](?:ks[iu]n*|n|z|g[iu]z)",  # geleceksin, gelcen
     "m[ae](?:n|n[iu]z*|l[iu]s*)",  # gelmen, gelmelisin
 )
 _OTHER_ENDINGS = (
-    "[aeiu]?r(?:[iu]m|s[ae]m?)?",  # gelir, gelirim
+    "[aeiu]?r(?:[iu]m|s[ae]m?|m[iu]y[iu][mz])?",  # gelir, gelirim, gelirmiyim
     "y?[aeiu]?y?[iu]m",  # geleyim
     "s[ae]m|s[iu]n",  # gelsem, gelsin
     "y?[aeiu]?c[ae]*",  # gelecegim, gelicem

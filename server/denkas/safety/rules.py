@@ -40,7 +40,8 @@ ADVANCE_PAYMENT = (
         compile_sequence(payment.BARE_AMOUNT, payment.SEND_SLANG, max_gap=0),
         unless=_INNOCENT_PAYMENT,
     ),
-    Rule(compile_sequence(payment.MONEY, payment.SEND_SLANG, max_gap=0), unless=_INNOCENT_PAYMENT),
+    Rule(compile_sequence(payment.MONEY, payment.SEND_SLANG, max_gap=2), unless=_INNOCENT_PAYMENT),
+    Rule(payment.SEND, near=(payment.BARE_AMOUNT, payment.SOON), unless=_INNOCENT_PAYMENT),
     # Money that is due before the meeting
     Rule(
         payment.MONEY,

@@ -8,6 +8,8 @@ SHIPPING = compile_terms("""
     takip (no|numara|kod)*, gonderi (kod|no|numara)*, gonderim*, ship, shipping, courier*,
     (post|mail) (it|yours|mine|them|the|your), (by|via|in the) (post|mail), tracking (number|code),
     send (yours|mine), send it (first|by|to my|over),
+    (yolla|kargola|gonder)[iu]?s(alim|elim|[iu]r[iu]z),
+    subeye ~ (birak|ver|teslim e[td])*, (koli|paket)(yle|le) (gonder|yolla)*,
 """)
 SENDING_THE_ITEM = compile_terms(r"""
     adres(in|im|iniz)?e ~ (gonder|yolla)-, adres* ~ (gonder|yolla)(eyim|yayim|irim|rim|iyorum),
@@ -47,7 +49,7 @@ HOME = compile_terms(r"""
 """)
 INVITATION = compile_terms("""
     (gel|ugra|bulus|buyur|gorus|gid|cik|in)!, gelip (al|bak|gor|dene)!,
-    (bak|dene|al|cik)[aei]?rsin*, (gel|ugra)(eyim|yayim),
+    (bak|dene|al|cik|gor)(y?[ae]bil)?[aeiu]?rs[iu]n*, (gel|ugra)(eyim|yayim),
     (yap|halled|gec|dene|bak)([ae]l[iu]m|yelim|[ae]riz), bekle(?! gel), bekle[ry]*, bekliyo*,
     davet*, come, meet, (drop|stop|swing) by, pick (it )?up, visit, go to, do it at,
 """)
@@ -56,9 +58,11 @@ COME = compile_terms("""
     (?<!kacta )(?<!zaman )(gel|ugra|buyur)!, gelip (al|bak|gor|dene)!, (come|drop|stop|swing) by,
 """)
 HOME_VISIT = compile_terms(r"""
-    ev(in|iniz)e (kadar )?(gel|getir|birak|ugra)-, (bize|bizim eve) (gel|ugra|buyur)!,
+    ev(in|iniz)e (kadar )?(gel|getir|birak|ugra)-, (bize|bana|bizim eve) (gel|ugra|buyur)!,
+    eve (gelip|ugrayip) (al|bak|gor|dene)!, (yalniz|tek) yasiyorum,
     (size|sana) (gel|ugra)(eyim|yayim|iyim), (ev|acik) adres*, evi[mn]* (adres|konum|nere?de)*,
-    adres(ini|inizi|imi) (ver|at|yaz|gonder|yolla)-, adresime gel!, evden (teslim|gelip|al!)*,
+    (?<!posta )(?<!mail )adres(ini|inizi|imi) (ver|at|yaz|gonder|yolla)-,
+    adresime gel!, evden (teslim|gelip|al!)*,
     evde (bulus|gorus|yap|halled|takas yap|bak|dene|test ed)!, evde (yalniz|tek)(im|sin*| misin),
     evde (bekl(erim|iyorum)|kimse (yok|olma)*), kapi(ya|ma) (kadar )?gel!,
     yukarida (bak|dene|halled)!, misafirim ol!, konum* ~ at*\W? (bizim|benim) ev*,
@@ -76,7 +80,7 @@ ISOLATED_PLACE = compile_terms("""
     (bos|arka|arkadaki|arkasindaki|kapali|yeralti|kat) (otopark|bina|dukkan|depo|fabrika)*,
     eski (fabrika|depo|bina)*, otopark* ~ (alt|eksi) kat*, kimse* (olmaz|olmuyor|olmasin|yokken),
     kamerasiz, kamera yok, bas ?basa, (sakin|sessiz|karanlik) bir? (yer|kose|sokak)*,
-    araba(m|n)?(da|nin icinde|in icinde),
+    araba(m|n)?(da|nin icinde|in icinde), (araba|arac|minibus|kamyonet)* (arka|icine)*, kayalik*,
     (empty|deserted|abandoned|underground|dark) ~ (lot|park*|garage|road|street|building),
     (isolated|secluded|remote|quiet|private) (place|spot|road|street), somewhere (quiet|private),
     alley*, woods, forest, no cameras?, in my (car|van), (nobody|no one) (is )?around,
@@ -89,7 +93,8 @@ LATE_NIGHT = compile_terms("""
 NO_WITNESSES = compile_terms("""
     (kimse|insan|kamera)* (olmadigi|olmayan|gormedigi|gormeyecegi|gecmedigi|ugramadigi),
     kimse (bizi )?(gormez|gormesin|kalmiyor|kalmaz|kalmayinca|gelmez|gecmez|ugramaz|rahatsiz etmez),
-    goz(den|lerden) uzak*, (issiz|tenha|kuytu|izbe) ~ (olsun|olur|biliyorum|var|iyi),
+    kimsecikler*, goz(den|lerden) uzak*,
+    (issiz|tenha|kuytu|izbe|kamerasiz) ~ (olsun|olur|biliyorum|var|iyi),
 """)
 COME_ALONE = compile_terms("""
     (yalniz|yanliz|tek|tek basina|tek basiniza) gel!, (kimseyi|kimse|birini|arkadasini) getirme*,

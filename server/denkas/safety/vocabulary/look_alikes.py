@@ -15,7 +15,7 @@ LOOK_ALIKES = compile_terms("""
     (su|yakit|benzin|toz|buhar) depo*, ev (yemek|alet|esya|tekstil|tipi|yapim)*,
     (ogretmen|polis|ordu|kitap|kultur|cay|kahve|oyun|bebek|barbie|kedi|hakim) ev*,
     (bebek|oyuncak|akulu|pazar) araba*, pesin pesin, orman yesil*, ev(im|imiz)?de (yer|fazla)*,
-    hesap makine*, face (id|to face),
+    havale(si| gecir*), hesap makine*, face (id|to face),
     onden (yukleme|cekis|gorun|fermuar|dugme|bak|foto|cek|ve arka)*, fast (charg|sarj|food)*,
     (dosya|veri|data|file|isi) transfer*, (bluetooth|wifi|usb|internet|hdmi|kablo)* baglanti*,
 """)

@@ -38,7 +38,8 @@ CODE = compile_terms(r"""
     numbers? (in|from) (it|the sms|the text),
 """)
 ONE_TIME_CODE = compile_terms("""
-    (dogru?la?ma|onay|guvenlik|giris|sms|aktivasyon|teyit|kullanimlik|3d|kurtarma) (kod|sifre)*,
+    (dogru?la?ma|onay*|guvenlik|giris|sms|aktivasyon|teyit|3d|kurtarma) (kod|sifre|parola)*,
+    kullanimlik (kod|sifre|parola)*,
     (dogrulama|onay) (mesaj|sms|numara)*, otp*,
     (verification|confirmation|security|login|sign[ -]in|sms|time|2fa) (code|password|pin)s?,
 """)
@@ -63,6 +64,7 @@ CODE_IN_TRANSIT = compile_terms("""
     (telefon|numara|ceb|hatt|mail)[iu]?n[iu]?z?[ae] ~ (gelen|dusen) ~ (at|yaz|soyle|oku|ilet)!,
     (sana|size|telefonuna|numarana) ~ (kod|sifre) (yoll|gonder|at)*, (dogrula|teyit)* ~ kod*,
     kod(u|unu|unuzu) ~ (soyle|ilet|oku|ver|yaz|at|gonder|yolla|paylas)!, kodu (alabilir|rica|bekl)*,
+    (soyle|ilet|oku|ver|yaz|at|gonder|yolla|paylas)! ~ kodu,
     koda ihtiyac*, kod lazim, (send|tell|give|read) (me |back |out )?(the|that) code,
 """)
 # The code is printed on the item, or unlocks it.
@@ -81,7 +83,7 @@ EMAIL_OR_HANDLE = re.compile(r"\w@\w{2,30}\.\w|(?<!\w)@[a-z][\w.]{2}")
 MESSAGING_APP = compile_terms("""
     (wh?|v)[ao]t?h?[stc]{1,2} ?[aiu]p*, wh?ats(tan|dan|a), wp(den|dan|ye|ya|de|da|m|n|ten)?, wapp*,
     wsp*, wtsp*, wpp*, wadan, telegram*, tg(den|ye|de)?, viber*, signal(den|de|e),
-    (on|to|via|use) signal, bip(ten|den), yesil uygulama*,
+    (on|to|via|use) signal, bip(ten|den| kullan*| var), yesil uygulama*,
 """)
 SOCIAL_NETWORK = compile_terms("""
     [iy]nsta(gram*|dan|da|m|n|ya|mi|ni|mdan)?, ig(den|de|m)?, dm*, facebook*, face(ten|den|te),
@@ -99,16 +101,17 @@ DEVICE_FEATURE = compile_terms("""
     acil(iyo|ir)*, sil(dim|indi|erim)*, yedek*, cikis yap*, gor(dum|mustum), giriyor*, ideal,
     icin (kullan|yeter|al|uygun)*, runs?, works? (fine|on|well), supports?, installed, logged out,
 """)
-ITEM_NUMBER = compile_terms("ayak*, beden*, giy*, bot, botun, kalip*, shoes?, size")
+ITEM_NUMBER = compile_terms("ayak*, beden*, giy*, bot, botun, kalip*, shoes?, (what|which) size")
 CONTACT_REQUEST = compile_terms("""
     (numara|no|tel|telno|ceb)i?n([iu]|[iu]z[iu]?) ~ (ver|yaz|at|gonder|yolla|birak|al|paylas)-,
-    (numara|tel|telefon|no) (ver|at|birak|yaz)!,
+    (numara|tel|telefon|no) (ver|at|birak|yaz)!, (numara|no) alabil*,
     numaram(i|dan)? ~ (ver|yaz|at|birak|ara|ulas|kaydet)-, numaram ~ (profil*|su|bu),
     numaran(iz)? (kac|ne|nedir|neydi|var mi), arasana, arayayim,
     (telefon|cep|tel|iletisim) (numara|no|bilgi)[a-z]{0,4}[nm]*,
     (beni|seni|sizi) (bi |hemen )?(ara!|arayayim|arayim), ara! beni, telefonlas*,
     goruntulu (ara|konus)*,
     (telefon(dan|da|la)|cepten|numaradan|mail(den|le)|postadan) (konus|gorus|ara|ulas|yaz|anlas)-,
+    or(a)?dan (haberles|yazis|konus|devam e[td])!,
     (mail|e-?posta)* (adresi[nm]*|at!), (uygulama*|buranin|denkas*) (disi|yerine)*,
     baska (bi |bir )?(uygulama|platform|yer)* (yaz|konus|gec|yazis|devam e[td])!,
     bur(a)?d(a|an) (yazis|konus)(mayalim|mak zor|ulmuyor|ilmiyor),

@@ -52,7 +52,7 @@ PAYMENT_FIRST = compile_terms(r"""
     (once|ilk|evvela) (sen |bi )?(para|parayi|odeme*|fark|farki|ucret|ucreti)(?! konus| belirle),
     (para|fark|ucret|odeme|tutar)* (onden|pesin|pesinen|pesindir), (pesin|onden) (odeme|para|\d+)*,
     (onden|onceden|pesin) ~ (alirim|aliyorum|isterim|istiyorum|almam lazim),
-    (yarisini|kismini|\d+ ?tlsini) (simdi|simdiden|onden|bugun), (pay|send) (me )?half,
+    (yarisi|kismi|yarisini|kismini|\d+ ?tlsini) (simdi|simdiden|onden|bugun), (pay|send) (me )?half,
     (para|odeme|fark|ucret)* (almadan|gormeden|gelmeden|yatmadan|aldiktan sonra|alir almaz),
     (yol|benzin|taksi|yakit|mazot) (para|masraf|ucret)* ~ (karsila|ver|at|cik|cikar|ode)!,
     (money|payment|cash|difference) (first|up ?front|in advance|beforehand),
