@@ -12,6 +12,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// An icon whose font is not loaded yet updates its state outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 

@@ -6,6 +6,7 @@ import type { Adapters, Tokens } from '@/adapters/types';
 import { baseApi } from '@/api/baseApi';
 import { createHttpClient } from '@/api/session';
 import { createStore } from '@/store/createStore';
+import { signIn } from '@/store/sessionThunks';
 
 export const TOKENS: Tokens = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 
@@ -70,6 +71,13 @@ export function createTestStore(adapters = createFakeAdapters()) {
     store.dispatch(baseApi.util.resetApiState());
   });
   return { store, server, adapters, persistor, rehydration };
+}
+
+export async function createSignedInStore() {
+  const testStore = createTestStore();
+  await testStore.rehydration;
+  await testStore.store.dispatch(signIn(TOKENS));
+  return testStore;
 }
 
 export type TestStore = ReturnType<typeof createTestStore>;

@@ -74,13 +74,16 @@ test('a message whose response is lost gives one row and one bubble', async ({
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.reload();
   await getComposer(page).waitFor();
+  let postCount = 0;
   await page.route(
     ({ pathname }) => pathname.endsWith('/messages'),
     async (route) => {
+      if (route.request().method() !== 'POST' || ++postCount > 1) {
+        return route.fallback();
+      }
       await route.fetch();
       await route.abort();
     },
-    { times: 1 },
   );
 
   const retryResponse = page.waitForResponse((response) => response.request().method() === 'POST');

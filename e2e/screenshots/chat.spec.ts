@@ -3,7 +3,7 @@ import type { MeetingResponse } from '@/api/generated';
 import { captureScreen } from '../support/captureScreen';
 import { getComposer, getPriceField, getSheetButton, test, typeAndSend } from '../support/chat';
 import { pressButton } from '../support/controls';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { agreeToPrices, lockPrices, sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -117,13 +117,13 @@ test('closed chats', async ({ createTrade, openApp }) => {
 
 test('loading and error', async ({ createTrade, openApp }) => {
   const { deniz, chatPath } = await createTrade();
-  const page = await openApp(deniz, '/safety-guide');
-  await forceLoading(page, /^\/matches/);
+  const page = await openApp(deniz, BLANK_PAGE);
+  await forceLoading(page, /^\/(chats|matches)/);
   await page.goto(chatPath);
   await page.getByRole('progressbar').first().waitFor();
   await captureScreen(page, 'chat-loading');
 
-  await forceError(page, /^\/matches/);
+  await forceError(page, /^\/(chats|matches)/);
   await page.reload();
   await page.getByText(t('errors.service_unavailable')).waitFor();
   await captureScreen(page, 'chat-error');

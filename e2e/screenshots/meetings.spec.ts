@@ -9,7 +9,7 @@ import {
   pickDateTime,
   proposeMeeting,
 } from '../support/meetings';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { t } from '../support/translations';
 
 const PIN = { lat: 40.9926, lng: 29.0232 };
@@ -19,8 +19,8 @@ const LONGEST_PLACE_NAME =
 test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
   const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
   const match = await createLockedMatch(deniz, elif, moderator);
-  const page = await openApp(deniz);
-  const finishLoading = await forceLoading(page, `/matches/${match.id}`);
+  const page = await openApp(deniz, BLANK_PAGE);
+  const finishLoading = await forceLoading(page, /^\/(chats|matches)/);
   await page.goto(`/chats/${match.id}/meeting-proposal`);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'meeting-proposal-loading');
@@ -68,8 +68,8 @@ test('meeting card', async ({ createTrader, moderator, openApp }) => {
 test('meeting day', async ({ createTrader, moderator, openApp }) => {
   const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
   const match = await createLockedMatch(deniz, elif, moderator);
-  const page = await openApp(deniz);
-  const restoreRequests = await forceError(page, `/matches/${match.id}`);
+  const page = await openApp(deniz, BLANK_PAGE);
+  const restoreRequests = await forceError(page, /^\/(chats|matches)/);
   await page.goto(`/chats/${match.id}/meeting`);
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await captureScreen(page, 'meeting-error');

@@ -2,6 +2,9 @@ import type { Page, Route } from '@playwright/test';
 
 import { API_URL } from './environment';
 
+/** Pass to `openApp` to force a state before the app's first request. */
+export const BLANK_PAGE = 'about:blank';
+
 /** An exact API path without its query, such as `/items`, or a pattern for one. */
 type PathMatcher = string | RegExp;
 type Restore = () => Promise<void>;

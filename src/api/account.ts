@@ -1,3 +1,6 @@
+import type { AppThunk } from '@/store/types';
+
+import { cacheResponse } from './cacheResponse';
 import {
   generatedApi,
   type ListTradeHistoryApiArg,
@@ -5,11 +8,18 @@ import {
   type Me,
 } from './generated';
 import { definePagedQuery } from './pagination';
-import type { Services } from './services';
 
 /** Replaces the cached `GET /me` result, on which the root navigator switches. */
 export function cacheCurrentUser(user: Me) {
   return generatedApi.util.updateQueryData('getMe', undefined, () => user);
+}
+
+function finishOnboarding(user: Me): AppThunk {
+  return (dispatch, _getState, { socketConnection }) => {
+    // The server refuses the socket of a user who is not onboarded.
+    socketConnection.open();
+    dispatch(cacheCurrentUser(user));
+  };
 }
 
 export const accountApi = generatedApi.enhanceEndpoints({
@@ -21,24 +31,9 @@ export const accountApi = generatedApi.enhanceEndpoints({
         user && (profileUpdate.cityCode ?? profileUpdate.displayName)
           ? ['Feed', 'OwnItems', 'Item', 'Trader']
           : [],
-      async onQueryStarted(_arg, { dispatch, queryFulfilled }) {
-        const response = await queryFulfilled.catch(() => null);
-        if (response) {
-          dispatch(cacheCurrentUser(response.data));
-        }
-      },
+      onQueryStarted: cacheResponse(cacheCurrentUser),
     },
-    completeOnboarding: {
-      async onQueryStarted(_arg, { dispatch, extra, queryFulfilled }) {
-        // The caller handles a failure, through the mutation's result.
-        const response = await queryFulfilled.catch(() => null);
-        if (response) {
-          // The server refuses the socket of a user who is not onboarded.
-          (extra as Services).socketConnection.open();
-          dispatch(cacheCurrentUser(response.data));
-        }
-      },
-    },
+    completeOnboarding: { onQueryStarted: cacheResponse(finishOnboarding) },
   },
 });
 

@@ -4,6 +4,8 @@ import { generatedApi } from './generated';
 export const catalogApi = generatedApi.enhanceEndpoints({
   endpoints: {
     listCategories: { providesTags: ['Categories'] },
+    // The list is constant, so a `resync` repeats only a failed request.
+    listCities: { providesTags: (cities) => (cities ? [] : ['Cities']) },
   },
 });
 

@@ -8,24 +8,16 @@ import {
   serveMessages,
 } from '@test/chatFixtures';
 import { getLatestSocket } from '@test/fakeSocket';
-import { createTestStore, type TestStore, TOKENS } from '@test/testStore';
+import { createSignedInStore, type TestStore, TOKENS } from '@test/testStore';
 import { waitFor } from '@testing-library/react-native';
 
 import { selectPersistedQueries } from '@/store/persistedCache';
-import { signIn } from '@/store/sessionThunks';
 
 import { chatHistoryApi } from './chatHistory';
 import type { MessageResponse } from './generated';
 import { cacheMatch, CHAT_QUERY_OPTIONS, matchesApi } from './matches';
 
 const { getChatHistory } = chatHistoryApi.endpoints;
-
-async function startApp() {
-  const testStore = createTestStore();
-  await testStore.rehydration;
-  await testStore.store.dispatch(signIn(TOKENS));
-  return testStore;
-}
 
 function subscribeToHistory({ store }: TestStore) {
   return store.dispatch(
@@ -34,7 +26,7 @@ function subscribeToHistory({ store }: TestStore) {
 }
 
 async function openChat(storedMessages: MessageResponse[]) {
-  const app = await startApp();
+  const app = await createSignedInStore();
   serveMessages(app, storedMessages);
   const subscription = subscribeToHistory(app);
   await subscription;
@@ -96,7 +88,7 @@ test('two messages that arrive while the token is expired are cached in order', 
 });
 
 test('a message that arrives during the first fetch is kept', async () => {
-  const app = await startApp();
+  const app = await createSignedInStore();
   app.server.onGet(MESSAGES_PATH).reply(() => {
     getLatestSocket().receiveEvent('message:new', createMessage(2));
     return [200, { results: [createMessage(1)], nextCursor: null }];
@@ -108,7 +100,7 @@ test('a message that arrives during the first fetch is kept', async () => {
 });
 
 test('a message in a chat that was never opened caches that chat', async () => {
-  const app = await startApp();
+  const app = await createSignedInStore();
   serveMessages(app, createMessages(1, 2));
   app.server.onGet(MATCH_PATH).reply(200, createMatch());
 
@@ -139,7 +131,7 @@ test('only the newest 50 messages of a chat are persisted', async () => {
 });
 
 test('an older revision of a match does not replace a newer one', async () => {
-  const app = await startApp();
+  const app = await createSignedInStore();
 
   getLatestSocket().receiveEvent('match:update', createMatch({ revision: 5, priceVersion: 2 }));
   getLatestSocket().receiveEvent('match:update', createMatch({ revision: 4, priceVersion: 1 }));

@@ -5,6 +5,7 @@ import type { AppThunk, RootState } from '@/store/types';
 import { getSyncedSequence, mergeMessages } from '@/utils/messageHistory';
 
 import type { ApiRequest } from './baseApi';
+import { cacheResponse } from './cacheResponse';
 import {
   generatedApi,
   type ListMessagesApiArg,
@@ -46,22 +47,17 @@ export const chatHistoryApi = generatedApi.injectEndpoints({
         return { data: messages };
       },
       merge: (cachedMessages, messages) => mergeMessages(current(cachedMessages), messages),
+      keepUnusedDataFor: Infinity,
     }),
 
     loadOlderMessages: build.mutation<PageMessageResponse, ListMessagesApiArg>({
       query: createPageRequest,
-      async onQueryStarted({ matchId }, { dispatch, queryFulfilled }): Promise<void> {
-        // The caller handles a failure, through the mutation's result.
-        const response = await queryFulfilled.catch(() => null);
-        if (response) {
-          dispatch(cacheMessages(matchId, response.data.results));
-        }
-      },
+      onQueryStarted: cacheResponse(({ results }, { matchId }) => cacheMessages(matchId, results)),
     }),
   }),
 });
 
-function cacheMessages(matchId: string, messages: MessageResponse[]) {
+function cacheMessages(matchId: string, messages: MessageResponse[]): AppThunk<unknown> {
   return chatHistoryApi.util.updateQueryData('getChatHistory', matchId, (cachedMessages) =>
     mergeMessages(current(cachedMessages), messages),
   );

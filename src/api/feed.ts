@@ -1,7 +1,9 @@
+import type { AppThunk } from '@/store/types';
+
 import { generatedApi, type ListItemsApiArg, type ListItemsApiResponse } from './generated';
 import { definePagedQuery } from './pagination';
 
-// Each typed search is a cache entry. Keeping them all would crowd chats out of the offline cache.
+// Each typed search is a cache entry. Keeping them all would fill the offline cache.
 const KEEP_UNUSED_RESULTS_SECONDS = 15 * 60;
 
 export type FeedArguments = Omit<ListItemsApiArg, 'cursor' | 'limit'>;
@@ -21,5 +23,22 @@ export const feedApi = generatedApi.injectEndpoints({
     }),
   }),
 });
+
+/** Removes an item's card from every cached feed, which keeps its order and scroll position. */
+export function removeFeedCard(itemId: string): AppThunk {
+  return (dispatch, getState) => {
+    for (const arg of feedApi.util.selectCachedArgsForQuery(getState(), 'feed')) {
+      dispatch(
+        feedApi.util.updateQueryData('feed', arg, ({ pages }) => {
+          for (const page of pages.filter(({ results }) =>
+            results.some(({ id }) => id === itemId),
+          )) {
+            page.results = page.results.filter(({ id }) => id !== itemId);
+          }
+        }),
+      );
+    }
+  };
+}
 
 export const { useFeedInfiniteQuery } = feedApi;

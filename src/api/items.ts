@@ -1,5 +1,4 @@
-import type { AppThunk } from '@/store/types';
-
+import { cacheResponse } from './cacheResponse';
 import { generatedApi, type ItemDetail, type UploadedPhotos } from './generated';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
@@ -11,20 +10,16 @@ interface PhotoUploadArg {
   onProgress: (progress: number) => void;
 }
 
-interface ItemMutationLifecycle {
-  dispatch: (thunk: AppThunk) => void;
-  queryFulfilled: Promise<{ data: ItemDetail }>;
+function cacheItem(item: ItemDetail) {
+  return generatedApi.util.upsertQueryEntries([
+    { endpointName: 'getItem', arg: { itemId: item.id }, value: item },
+  ]);
 }
 
 /** The options of a mutation that responds with the user's own changed item. */
 const ownItemMutation = {
   invalidatesTags: ['OwnItems', 'Feed', 'TradeRequests'] as const,
-  onQueryStarted: (_arg: unknown, { dispatch, queryFulfilled }: ItemMutationLifecycle) =>
-    queryFulfilled.then(
-      ({ data }) => dispatch(cacheItem(data)),
-      // The caller receives the same error from `unwrap`.
-      () => undefined,
-    ),
+  onQueryStarted: cacheResponse(cacheItem),
 };
 
 export const itemsApi = generatedApi
@@ -51,16 +46,6 @@ export const itemsApi = generatedApi
       }),
     }),
   });
-
-export function cacheItem(item: ItemDetail): AppThunk {
-  return (dispatch) => {
-    dispatch(
-      generatedApi.util.upsertQueryEntries([
-        { endpointName: 'getItem', arg: { itemId: item.id }, value: item },
-      ]),
-    );
-  };
-}
 
 export const {
   useAssessItemEditMutation,

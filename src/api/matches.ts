@@ -1,6 +1,7 @@
-import { current, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { current } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing, type TagDescription } from '@reduxjs/toolkit/query';
 
+import { cacheResponse } from './cacheResponse';
 import type { ApiError } from './errors';
 import { generatedApi, type GetMatchApiArg, type MatchResponse } from './generated';
 import type { TagType } from './tags';
@@ -12,21 +13,10 @@ export function cacheMatch(match: MatchResponse) {
   ]);
 }
 
-interface MutationLifecycle {
-  dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
-  queryFulfilled: Promise<{ data: MatchResponse }>;
-}
-
 /** Returns the cache behaviour of a mutation that responds with the match. */
 function defineMatchMutation(changedTags: TagType[] = []) {
   return {
-    async onQueryStarted(_arg: GetMatchApiArg, { dispatch, queryFulfilled }: MutationLifecycle) {
-      // The caller handles a failure, through the mutation's result.
-      const response = await queryFulfilled.catch(() => null);
-      if (response) {
-        dispatch(cacheMatch(response.data));
-      }
-    },
+    onQueryStarted: cacheResponse(cacheMatch),
     invalidatesTags(
       match: MatchResponse | undefined,
       error: ApiError | undefined,
@@ -45,6 +35,8 @@ export const matchesApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getMatch: {
       providesTags: (_match, _error, { matchId }) => [{ type: 'Match', id: matchId }],
+      // An app that stays in memory for days must still open a meeting offline.
+      keepUnusedDataFor: Infinity,
       // A response and a socket event can arrive in either order.
       merge: (cachedMatch, match) =>
         match.revision < cachedMatch.revision

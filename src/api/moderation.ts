@@ -1,6 +1,7 @@
 import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
+import { cacheResponse } from './cacheResponse';
 import {
   generatedApi,
   type ListAuditEntriesApiResponse,
@@ -13,7 +14,14 @@ import { definePagedQuery } from './pagination';
 
 const itemDecision = {
   invalidatesTags: (_item: unknown, _error: unknown, { itemId }: { itemId: string }) =>
-    ['ReviewQueue', 'Complaint', 'AuditLog', 'Feed', { type: 'Item', id: itemId }] as const,
+    [
+      'ReviewQueue',
+      'Complaint',
+      'AuditLog',
+      'Feed',
+      'Trader',
+      { type: 'Item', id: itemId },
+    ] as const,
 };
 const userDecision = {
   invalidatesTags: ['Complaints', 'Complaint', 'ModeratedUsers', 'Trader', 'AuditLog'] as const,
@@ -34,7 +42,10 @@ export const moderationApi = generatedApi
       },
       dismissComplaint: userDecision,
       warnUser: userDecision,
-      suspendUser: userDecision,
+      // A suspension also withdraws the user's items.
+      suspendUser: {
+        invalidatesTags: [...userDecision.invalidatesTags, 'ReviewQueue', 'Feed', 'Item'],
+      },
       liftSuspension: userDecision,
       grantBadge: userDecision,
       removeBadge: userDecision,
@@ -42,14 +53,7 @@ export const moderationApi = generatedApi
       addCategory: categoryChange,
       updateCategory: categoryChange,
       reorderCategories: categoryChange,
-      acknowledgeWarning: {
-        onQueryStarted: (_arg, { dispatch, queryFulfilled }) =>
-          queryFulfilled.then(
-            ({ data }) => void dispatch(cacheCurrentUser(data)),
-            // The caller receives the same error from `unwrap`.
-            () => undefined,
-          ),
-      },
+      acknowledgeWarning: { onQueryStarted: cacheResponse(cacheCurrentUser) },
     },
   })
   .injectEndpoints({

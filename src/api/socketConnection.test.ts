@@ -6,13 +6,18 @@ import { SocketConnection } from './socketConnection';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function openConnection() {
+function createConnection() {
   let tokens = TOKENS;
   const refreshTokens = jest.fn(async () => {
     tokens = { accessToken: 'access-2', refreshToken: 'refresh-2' };
   });
   const onEvent = jest.fn();
   const connection = new SocketConnection({ getTokens: () => tokens, refreshTokens }, onEvent);
+  return { connection, refreshTokens, onEvent };
+}
+
+async function openConnection() {
+  const { connection, refreshTokens, onEvent } = createConnection();
   connection.open();
   await connection.waitForFirstAttempt();
   return { connection, socket: getLatestSocket(), refreshTokens, onEvent };
@@ -27,6 +32,20 @@ async function expireToken(socket: ReturnType<typeof getLatestSocket>) {
 test('the first connection causes no resync', async () => {
   const { onEvent } = await openConnection();
 
+  expect(onEvent).not.toHaveBeenCalled();
+});
+
+test('a launch with an expired token connects before the first query, without a resync', async () => {
+  const { connection, onEvent } = createConnection();
+  connection.open();
+  getLatestSocket().refusedTokens.add(TOKENS.accessToken);
+  const connectedAfterAttempt = connection
+    .waitForFirstAttempt()
+    .then(() => !getLatestSocket().disconnected);
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await connectedAfterAttempt).toBe(true);
   expect(onEvent).not.toHaveBeenCalled();
 });
 

@@ -7,6 +7,11 @@ const FIRST_ATTEMPT_TIMEOUT_MS = 1_500;
 const RETRY_BASE_DELAY_MS = 1_000;
 const RETRY_MAX_DELAY_MS = 60_000;
 
+/** Socket.IO retries transport failures itself, and stays `active` while it does. */
+function isTokenRefused(socket: Socket, { message: errorCode }: Error): boolean {
+  return !socket.active && errorCode !== 'account_suspended' && errorCode !== 'onboarding_required';
+}
+
 /**
  * The signed-in user's Socket.IO connection. It passes each server event to `onEvent`, and adds a
  * `resync` event whenever it connects after a period in which events may have been missed.
@@ -38,12 +43,11 @@ export class SocketConnection {
         this.onEvent('resync', {});
       }
     });
-    // Socket.IO retries transport failures itself, and stays `active` while it does.
-    socket.on('connect_error', ({ message: errorCode }) => {
-      if (errorCode === 'account_suspended') {
-        this.onEvent('resync', {});
-      } else if (!socket.active && errorCode !== 'onboarding_required') {
+    socket.on('connect_error', (error) => {
+      if (isTokenRefused(socket, error)) {
         this.retryWithNewToken(socket);
+      } else if (error.message === 'account_suspended') {
+        this.onEvent('resync', {});
       }
     });
     socket.on('disconnect', (reason) => {
@@ -91,7 +95,12 @@ export class SocketConnection {
       };
       const timeoutTimer = setTimeout(finishAttempt, FIRST_ATTEMPT_TIMEOUT_MS);
       socket.once('connect', finishAttempt);
-      socket.once('connect_error', finishAttempt);
+      socket.on('connect_error', (error) => {
+        // The access token has expired at most launches, so the attempt includes its refresh.
+        if (!isTokenRefused(socket, error)) {
+          finishAttempt();
+        }
+      });
     });
   }
 

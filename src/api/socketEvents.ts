@@ -1,10 +1,11 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import { matchReported } from '@/store/celebrationSlice';
-import { announceReviewResult } from '@/components/item/announceReviewResult';
 import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
 import { receiveMessage } from './chatHistory';
-import { generatedApi, type SocketEvents } from './generated';
+import { generatedApi, type ItemUpdate, type SocketEvents } from './generated';
 import { cacheMatch } from './matches';
 import { getRatingTags } from './ratings';
 import { TAG_TYPES } from './tags';
@@ -14,6 +15,9 @@ type EventPayloads = SocketEvents & { resync: unknown };
 type EventName = keyof EventPayloads;
 
 const { invalidateTags } = generatedApi.util;
+
+/** Tells the interface that one of the user's own items has changed. */
+export const itemUpdated = createAction<ItemUpdate>('socket/itemUpdated');
 
 /** Maps each socket event to the thunk that brings the cache up to date. */
 const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => AppThunk } = {
@@ -26,10 +30,7 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
     dispatch(cacheMatch(match));
     if (match.state === 'completed') {
       // The server also sends this event when either user rates the trade.
-      dispatch(invalidateTags(getRatingTags(match.id)));
-    }
-    if (match.state === 'completed') {
-      dispatch(invalidateTags(['Meeting']));
+      dispatch(invalidateTags(['Meeting', ...getRatingTags(match.id)]));
     }
     dispatch(invalidateTags(['Matches']));
   },
@@ -54,7 +55,7 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
   'item:update': (item) => (dispatch) => {
     // The feed depends on the bands of the user's active items.
     dispatch(invalidateTags(['OwnItems', 'Feed', { type: 'Item', id: item.id }]));
-    announceReviewResult(item);
+    dispatch(itemUpdated(item));
   },
 
   'user:update': (user) => (dispatch) => {

@@ -2,12 +2,12 @@
 export const TAG_TYPES = [
   'Me',
   'Categories',
+  'Cities',
   'Feed',
   'Item',
   'OwnItems',
   'SavedItems',
   'SavedSearches',
-  'TradeRequest',
   'TradeRequests',
   'Match',
   'Matches',

@@ -1,21 +1,22 @@
 import type { TagDescription } from '@reduxjs/toolkit/query';
 
+import { cacheResponse } from './cacheResponse';
 import {
   generatedApi,
   type ListTradeRequestsApiArg,
   type ListTradeRequestsApiResponse,
   type TradeRequestResponse,
 } from './generated';
+import { cacheMatch } from './matches';
 import { definePagedQuery } from './pagination';
 import type { TagType } from './tags';
 
 type Tags = TagDescription<TagType>[];
 
 /** Lists the cache tags that a new or closed `request` makes stale. */
-export function getRequestTags({ id, offeredItem, targetItem }: TradeRequestResponse): Tags {
+export function getRequestTags({ offeredItem, targetItem }: TradeRequestResponse): Tags {
   return [
     'TradeRequests',
-    { type: 'TradeRequest', id },
     { type: 'Item', id: offeredItem.id },
     { type: 'Item', id: targetItem.id },
   ];
@@ -37,7 +38,10 @@ export const tradeRequestsApi = generatedApi
       sendTradeRequest: { invalidatesTags: getMutationTags },
       declineTradeRequest: { invalidatesTags: getMutationTags },
       withdrawTradeRequest: { invalidatesTags: getMutationTags },
-      acceptTradeRequest: { invalidatesTags: ['TradeRequests', 'Matches', 'OwnItems'] },
+      acceptTradeRequest: {
+        invalidatesTags: ['TradeRequests', 'Matches', 'OwnItems'],
+        onQueryStarted: cacheResponse(cacheMatch),
+      },
     },
   })
   .injectEndpoints({

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
-import { registerPushToken } from '@/store/pushSlice';
+import { registerPushToken } from '@/store/pushThunks';
 
 import { useIsOnline } from './useIsOnline';
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useReviewResultToast } from '@/components/item/useReviewResultToast';
 import { TabBar } from '@/components/ui/TabBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
@@ -23,6 +24,7 @@ export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
   usePushRegistration();
   useLanguageSync();
   useNotificationTaps();
+  useReviewResultToast();
   useUpcomingMeetingsSync();
 
   return (

@@ -10,7 +10,9 @@ export const authSlice = createSlice({
   reducers: {
     signedIn: (): AuthState => ({ status: 'signedIn' }),
     signedOut: (): AuthState => ({ status: 'signedOut' }),
+    /** The session ended without the user's action. */
+    sessionExpired: (): AuthState => ({ status: 'signedOut' }),
   },
 });
 
-export const { signedIn, signedOut } = authSlice.actions;
+export const { signedIn, signedOut, sessionExpired } = authSlice.actions;

@@ -8,13 +8,13 @@ import { Session } from '@/api/session';
 import { SocketConnection } from '@/api/socketConnection';
 import { handleSocketEvent } from '@/api/socketEvents';
 
-import { createQueueSender } from './queueSender';
+import { createListeners } from './listeners';
 import { rootReducer } from './rootReducer';
-import { clearSession } from './sessionThunks';
+import { expireSession } from './sessionThunks';
 
 export function createStore(adapters: Adapters, httpClient: AxiosInstance) {
   const session = new Session(httpClient, adapters.tokenStorage, (): void => {
-    store.dispatch(clearSession()).catch(adapters.reportError);
+    store.dispatch(expireSession()).catch(adapters.reportError);
   });
   const socketConnection = new SocketConnection(session, (name, payload): void => {
     store.dispatch(handleSocketEvent(name, payload));
@@ -29,7 +29,7 @@ export function createStore(adapters: Adapters, httpClient: AxiosInstance) {
         // Both development checks traverse the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, createQueueSender()),
+      }).concat(baseApi.middleware, createListeners()),
   });
   return store;
 }

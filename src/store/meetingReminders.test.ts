@@ -1,6 +1,7 @@
+import { accountApi } from '@/api/account';
 import { MATCH_ID } from '@test/chatFixtures';
 import { createMatchWithMeeting } from '@test/meetingFixtures';
-import { createTestStore } from '@test/testStore';
+import { createSignedInStore, createTestStore } from '@test/testStore';
 
 import { syncMeetingReminders } from './meetingReminders';
 
@@ -49,4 +50,14 @@ describe('syncMeetingReminders', () => {
 
     expect(adapters.notifications.cancelReminder).toHaveBeenCalledWith('meeting-1');
   });
+});
+
+test('a suspension cancels the reminders', async () => {
+  const { store, server, adapters } = await createSignedInStore();
+  await store.dispatch(syncMeetingReminders([createMatchWithMeeting()], 'en'));
+  server.onGet('/me').reply(200, { status: 'suspended' });
+
+  await store.dispatch(accountApi.endpoints.getMe.initiate());
+
+  expect(adapters.notifications.cancelReminder).toHaveBeenCalledWith('meeting-1');
 });

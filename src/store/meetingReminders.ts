@@ -1,13 +1,13 @@
 import type { Reminder } from '@/adapters/types';
-import type { MatchResponse } from '@/api/generated';
+import { generatedApi, type MatchResponse } from '@/api/generated';
 import { meetingsApi } from '@/api/meetings';
 import { i18n, type Language } from '@/i18n';
 import { formatClockTime } from '@/utils/dates';
 import { getTraderName } from '@/utils/traderName';
 
 import { remindersScheduled } from './meetingsSlice';
-import { enablePushOnce } from './pushSlice';
-import type { AppThunk } from './types';
+import { enablePushOnce } from './pushThunks';
+import type { AppThunk, StartListening } from './types';
 
 export const REMINDER_LEAD_TIME_MS = 2 * 60 * 60 * 1000;
 
@@ -47,6 +47,18 @@ export function syncMeetingReminders(
       ...reminders.map((reminder) => notifications.scheduleReminder(reminder)),
     ]).catch(reportError);
   };
+}
+
+/** A suspension cancels every meeting, and the server then refuses to list the upcoming ones. */
+export function startReminderCleanup(startListening: StartListening): void {
+  const selectCurrentUser = generatedApi.endpoints.getMe.select();
+  startListening({
+    predicate: (_action, state) =>
+      state.meetings.reminderIds.length > 0 &&
+      selectCurrentUser(state).data?.status === 'suspended',
+    effect: (_action, listenerApi) =>
+      listenerApi.dispatch(syncMeetingReminders([], listenerApi.getState().settings.language)),
+  });
 }
 
 /** Refetches the upcoming meetings, after which `useUpcomingMeetingsSync` schedules them again. */

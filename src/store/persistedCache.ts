@@ -1,15 +1,36 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryStatus } from '@reduxjs/toolkit/query';
-import { createTransform, persistReducer } from 'redux-persist';
+import { createTransform, persistReducer, type PersistedState } from 'redux-persist';
 
 import { baseApi, CACHE_PERSIST_KEY, type CacheState } from '@/api/baseApi';
 
 type Queries = CacheState['queries'];
 
+/** Increment this when a release cannot render the responses that an earlier one stored. */
+const CACHE_VERSION = 1;
 const WRITE_INTERVAL_MS = 500;
 // Android cannot read a stored value over 2 MB, and escaping and UTF-8 enlarge the JSON.
 const MAX_PERSISTED_CHARACTERS = 1_000_000;
 const MAX_PERSISTED_MESSAGES = 50;
+
+/** What offline use needs, from lowest to highest priority. Any other endpoint ranks below. */
+const ENDPOINT_NAMES_BY_PRIORITY = [
+  ['getChatHistory'],
+  ['getMatch', 'feed', 'ownItems', 'tradeRequests'],
+  ['listCategories', 'listCities', 'countOwnItems', 'chats', 'getInbox'],
+  ['getMe'],
+];
+
+function getPriority(entry: Queries[string]): number {
+  return ENDPOINT_NAMES_BY_PRIORITY.findIndex((names) => names.includes(entry?.endpointName ?? ''));
+}
+
+function compareEntries(first: Queries[string], second: Queries[string]): number {
+  return (
+    getPriority(second) - getPriority(first) ||
+    (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0)
+  );
+}
 
 /** Keeps the newest messages of a chat, and the first page of a paged list. */
 function truncateData(endpointName: string | undefined, data: unknown): unknown {
@@ -22,11 +43,9 @@ function truncateData(endpointName: string | undefined, data: unknown): unknown 
   return data;
 }
 
-/** Selects the entries to persist: those with data, most recently fetched first, up to the limit. */
+/** Selects the entries to persist, up to the limit: by priority, then most recently fetched first. */
 export function selectPersistedQueries(queries: Queries): Queries {
-  const getPriority = (entry: Queries[string]) =>
-    entry?.endpointName === 'getMe' ? Number.MAX_SAFE_INTEGER : (entry?.fulfilledTimeStamp ?? 0);
-  const entries = Object.entries(queries).sort(([, a], [, b]) => getPriority(b) - getPriority(a));
+  const entries = Object.entries(queries).sort(([, a], [, b]) => compareEntries(a, b));
 
   const persistedQueries: Queries = {};
   let remainingCharacters = MAX_PERSISTED_CHARACTERS;
@@ -51,10 +70,16 @@ export function selectPersistedQueries(queries: Queries): Queries {
   return persistedQueries;
 }
 
+function discardOtherVersion(state: PersistedState): Promise<PersistedState> {
+  return Promise.resolve(state?._persist.version === CACHE_VERSION ? state : undefined);
+}
+
 export const persistedCacheReducer = persistReducer(
   {
     key: CACHE_PERSIST_KEY,
     storage: AsyncStorage,
+    version: CACHE_VERSION,
+    migrate: discardOtherVersion,
     whitelist: ['queries', 'provided'],
     transforms: [createTransform(selectPersistedQueries, null, { whitelist: ['queries'] })],
     throttle: WRITE_INTERVAL_MS,

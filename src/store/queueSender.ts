@@ -1,13 +1,13 @@
-import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 
 import { receiveMessage } from '@/api/chatHistory';
 import { isApiError, type ApiError } from '@/api/errors';
 import { generatedApi } from '@/api/generated';
 
-import { signedOut } from './authSlice';
+import { signedIn } from './authSlice';
 import { connectivityChanged } from './networkSlice';
 import { messageQueued, messageRefused, type QueuedMessage } from './sendQueueSlice';
-import type { AppDispatch, AppThunk, RootState } from './types';
+import type { AppThunk, RootState, StartListening } from './types';
 
 const RETRY_BASE_DELAY_MS = 1_000;
 const RETRY_MAX_DELAY_MS = 30_000;
@@ -16,7 +16,7 @@ const endsRetryDelay = isAnyOf(
   connectivityChanged,
   generatedApi.internalActions.onOnline,
   messageQueued,
-  signedOut,
+  signedIn,
 );
 
 function selectNextMessage({ auth, network, sendQueue }: RootState): QueuedMessage | undefined {
@@ -50,10 +50,9 @@ function sendQueuedMessage(message: QueuedMessage): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Creates the middleware that sends the queue, one message at a time, whenever it can. */
-export function createQueueSender(): Middleware {
-  const listener = createListenerMiddleware<RootState, AppDispatch>();
-  listener.startListening({
+/** Sends the queue, one message at a time, whenever it can. */
+export function startQueueSender(startListening: StartListening): void {
+  startListening({
     predicate: (_action, state) => selectNextMessage(state) !== undefined,
     async effect(_action, listenerApi) {
       // A second loop would break the order.
@@ -71,5 +70,4 @@ export function createQueueSender(): Middleware {
       listenerApi.subscribe();
     },
   });
-  return listener.middleware;
 }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { createMigrate, persistReducer } from 'redux-persist';
 
-import { authSlice, signedOut } from './authSlice';
+import { authSlice, sessionExpired, signedOut } from './authSlice';
 import { celebrationSlice } from './celebrationSlice';
 import { chatDraftsSlice } from './chatDraftsSlice';
+import { draftOwnerSlice } from './draftOwnerSlice';
 import { homeFiltersSlice } from './homeFiltersSlice';
 import { itemDraftsSlice } from './itemDraftsSlice';
 import { meetingsSlice } from './meetingsSlice';
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   authSlice,
   celebrationSlice,
   chatDraftsSlice,
+  draftOwnerSlice,
   homeFiltersSlice,
   itemDraftsSlice,
   meetingsSlice,
@@ -33,17 +35,34 @@ export type RootState = ReturnType<typeof combinedReducer>;
 /** Every other slice survives a restart. The API cache has its own storage key. */
 const UNPERSISTED_SLICES: (keyof RootState)[] = ['api', 'auth', 'homeFilters', 'network'];
 
-/** Resets every slice on sign-out, except the device's state. `clearSession` resets the API cache. */
+/** To change the shape of a persisted slice, increment this and add its step to `createMigrate`. */
+const STORAGE_VERSION = 1;
+
+/** Resets the user's slices when a session ends. The session's thunks reset the API cache. */
 const resettingReducer: Reducer<RootState> = (state, action) => {
   if (state && signedOut.match(action)) {
     const { api, network, settings } = state;
     return combinedReducer({ api, network, settings }, action);
   }
+  if (state && sessionExpired.match(action)) {
+    const { api, network, settings, draftOwner, chatDrafts, itemDrafts, sendQueue } = state;
+    return combinedReducer(
+      { api, network, settings, draftOwner, chatDrafts, itemDrafts, sendQueue },
+      action,
+    );
+  }
   return combinedReducer(state, action);
 };
 
 export const rootReducer = persistReducer(
-  // After a read timeout, redux-persist would overwrite the stored slices with initial state.
-  { key: 'root', storage: AsyncStorage, blacklist: UNPERSISTED_SLICES, timeout: 0 },
+  {
+    key: 'root',
+    storage: AsyncStorage,
+    blacklist: UNPERSISTED_SLICES,
+    version: STORAGE_VERSION,
+    migrate: createMigrate({}),
+    // After a read timeout, redux-persist would overwrite the stored slices with initial state.
+    timeout: 0,
+  },
   resettingReducer,
 );

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { accountApi } from '@/api/account';
+import { matchesApi } from '@/api/matches';
+import { createMatch, MATCH_ID, MATCH_PATH } from '@test/chatFixtures';
 import { getLatestSocket } from '@test/fakeSocket';
 import { createFakeAdapters, createTestStore, TOKENS, type TestStore } from '@test/testStore';
 
+import { chatDraftChanged } from './chatDraftsSlice';
 import { restoreSession, signIn, signOut } from './sessionThunks';
 import { themeChanged } from './settingsSlice';
 
@@ -37,6 +40,15 @@ async function readAllStoredValues({ persistor }: TestStore) {
 
 function getCachedUser({ store }: TestStore) {
   return getMe.select()(store.getState()).data;
+}
+
+async function expireSessionWithDraft() {
+  const app = await launchSignedInApp();
+  app.store.dispatch(chatDraftChanged({ matchId: 'match-1', text: 'Merhaba' }));
+  app.server.reset();
+  app.server.onAny().reply(401);
+  await app.store.dispatch(getMe.initiate(undefined, { forceRefetch: true }));
+  return restartApp(app);
 }
 
 test('an offline launch stays signed in and keeps the cached data', async () => {
@@ -108,6 +120,78 @@ test('a refused refresh token signs the user out', async () => {
   await store.dispatch(getMe.initiate(undefined, { forceRefetch: true }));
 
   expect(store.getState().auth.status).toBe('signedOut');
+});
+
+test('the drafts of an expired session return to the same user', async () => {
+  const { store, server, adapters } = await expireSessionWithDraft();
+  server.onGet('/me').reply(200, USER);
+
+  await store.dispatch(signIn(TOKENS));
+
+  expect(store.getState().chatDrafts).toEqual({ 'match-1': 'Merhaba' });
+  expect(adapters.draftPhotos.deleteAllPhotos).not.toHaveBeenCalled();
+});
+
+test('the drafts of an expired session are deleted when another user signs in', async () => {
+  const { store, server, adapters } = await expireSessionWithDraft();
+  server.onGet('/me').reply(200, { id: 'user-2' });
+
+  await store.dispatch(signIn(TOKENS));
+
+  expect(store.getState().chatDrafts).toEqual({});
+  expect(adapters.draftPhotos.deleteAllPhotos).toHaveBeenCalled();
+});
+
+test('sign-out deletes the drafts and their photos', async () => {
+  const app = await launchSignedInApp();
+  app.store.dispatch(chatDraftChanged({ matchId: 'match-1', text: 'Merhaba' }));
+
+  await app.store.dispatch(signOut());
+
+  expect(await readAllStoredValues(app)).not.toContain('Merhaba');
+  expect(app.adapters.draftPhotos.deleteAllPhotos).toHaveBeenCalled();
+});
+
+test('sign-out reaches the server although clearing the notifications fails', async () => {
+  const { store, server, adapters } = await launchSignedInApp();
+  jest.mocked(adapters.notifications.clearNotifications).mockRejectedValue(new Error('Failed'));
+
+  await store.dispatch(signOut());
+
+  expect(server.history.post).toMatchObject([{ url: '/auth/logout' }]);
+});
+
+test('tokens that sign-out failed to delete do not resume the session', async () => {
+  const app = await launchSignedInApp();
+  jest.spyOn(app.adapters.tokenStorage, 'deleteTokens').mockRejectedValue(new Error('Failed'));
+
+  await app.store.dispatch(signOut());
+
+  expect((await restartApp(app)).store.getState().auth.status).toBe('signedOut');
+});
+
+test('a response that arrives after sign-out is not cached', async () => {
+  const app = await launchSignedInApp();
+  app.server.onPut(`${MATCH_PATH}/price`).reply(async () => {
+    await app.store.dispatch(signOut());
+    return [200, createMatch()];
+  });
+
+  await app.store.dispatch(
+    matchesApi.endpoints.setPrice.initiate({ matchId: MATCH_ID, priceChange: { price: 100 } }),
+  );
+
+  expect(await readAllStoredValues(app)).not.toContain('Elif');
+});
+
+test('a cache of another version is discarded at launch', async () => {
+  const { persistor, adapters } = await launchSignedInApp();
+  await persistor.flush();
+  const storedCache = JSON.parse(String(await AsyncStorage.getItem('persist:apiCache')));
+  const outdatedCache = { ...storedCache, _persist: JSON.stringify({ version: 0 }) };
+  await AsyncStorage.setItem('persist:apiCache', JSON.stringify(outdatedCache));
+
+  expect(getCachedUser(await launchApp(adapters))).toBeUndefined();
 });
 
 test('a user:update event replaces the cached user', async () => {

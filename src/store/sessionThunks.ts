@@ -4,7 +4,7 @@ import type { Tokens } from '@/adapters/types';
 import { baseApi } from '@/api/baseApi';
 import { generatedApi } from '@/api/generated';
 
-import { signedIn, signedOut } from './authSlice';
+import { sessionExpired, signedIn, signedOut } from './authSlice';
 import { HAS_SIGNED_IN_KEY } from './storageKeys';
 import type { AppThunk } from './types';
 
@@ -15,14 +15,52 @@ function startSession(): AppThunk {
   };
 }
 
-/** Removes the user's tokens, cache, slices and notifications from this phone. Sends no request. */
-export function clearSession(): AppThunk<Promise<void>> {
+/** Deletes the tokens, the API cache and the notifications. No failing step prevents another. */
+function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { adapters, session, socketConnection }) => {
     socketConnection.close();
-    dispatch(signedOut());
     dispatch(baseApi.util.resetApiState());
-    await Promise.all([session.deleteTokens(), adapters.notifications.clearNotifications()]);
+    const steps = [
+      session.deleteTokens(),
+      AsyncStorage.removeItem(HAS_SIGNED_IN_KEY),
+      adapters.notifications.clearNotifications(),
+    ];
+    await Promise.all(steps.map((step) => step.catch(adapters.reportError)));
+  };
+}
+
+/** Removes everything of the user from this phone. Sends no request. */
+export function clearSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { adapters }) => {
+    dispatch(signedOut());
+    await dispatch(endSession());
     adapters.draftPhotos.deleteAllPhotos();
+  };
+}
+
+/** Shows sign-in, and keeps the drafts and the send queue for the same user's next session. */
+export function expireSession(): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    dispatch(sessionExpired());
+    return dispatch(endSession());
+  };
+}
+
+/** Deletes what an expired session left, unless the current tokens belong to the same user. */
+function deleteOtherUsersDrafts(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { adapters }) => {
+    const { userId } = getState().draftOwner;
+    if (userId === null) {
+      return;
+    }
+    const { data: user } = await dispatch(
+      generatedApi.endpoints.getMe.initiate(undefined, { subscribe: false }),
+    );
+    if (user?.id !== userId) {
+      dispatch(signedOut());
+      dispatch(baseApi.util.resetApiState());
+      adapters.draftPhotos.deleteAllPhotos();
+    }
   };
 }
 
@@ -36,7 +74,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (session.getTokens()) {
       dispatch(startSession());
     } else {
-      await dispatch(clearSession());
+      await dispatch(expireSession());
     }
   };
 }
@@ -44,10 +82,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
 /** Starts a session with the result of `POST /auth/verify`. */
 export function signIn(tokens: Tokens): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { session }) => {
-    await Promise.all([
-      session.saveTokens(tokens),
-      AsyncStorage.setItem(HAS_SIGNED_IN_KEY, 'true'),
-    ]);
+    await session.saveTokens(tokens);
+    await dispatch(deleteOtherUsersDrafts());
+    // Written last, so that a launch never resumes this session with another user's drafts.
+    await AsyncStorage.setItem(HAS_SIGNED_IN_KEY, 'true');
     dispatch(startSession());
   };
 }

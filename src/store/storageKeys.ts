@@ -1,2 +1,2 @@
-/** Present in AsyncStorage once a user has signed in on this installation. */
+/** Present in AsyncStorage while a user is signed in on this installation. */
 export const HAS_SIGNED_IN_KEY = 'hasSignedIn';

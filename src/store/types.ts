@@ -1,4 +1,9 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type { Services } from '@/api/services';
 
@@ -7,3 +12,4 @@ import type { RootState } from './rootReducer';
 export type { RootState };
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch>;

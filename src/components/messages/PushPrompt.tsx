@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { enablePush, pushPromptAnswered } from '@/store/pushSlice';
+import { pushPromptAnswered } from '@/store/pushSlice';
+import { enablePush } from '@/store/pushThunks';
 
 /** Explains notifications before the system asks for permission. It is shown until answered. */
 export function PushPrompt() {

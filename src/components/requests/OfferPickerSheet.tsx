@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toast';
 import { useAppDispatch } from '@/store/hooks';
-import { enablePushOnce } from '@/store/pushSlice';
+import { enablePushOnce } from '@/store/pushThunks';
 import { countCodePoints } from '@/utils/text';
 
 import { NoOfferOptions } from './NoOfferOptions';

@@ -1,7 +1,7 @@
 import type { NotificationPermission } from '@/adapters/types';
 import { createTestStore, TOKENS } from '@test/testStore';
 
-import { enablePushOnce, registerPushToken } from './pushSlice';
+import { enablePushOnce, registerPushToken } from './pushThunks';
 import { signIn } from './sessionThunks';
 
 const PUSH_TOKEN = { token: 'device-1', platform: 'android' } as const;

@@ -1,0 +1,16 @@
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+
+import { startOfflineChatSync } from '@/api/offlineChats';
+
+import { startReminderCleanup } from './meetingReminders';
+import { startQueueSender } from './queueSender';
+import type { AppDispatch, RootState } from './types';
+
+/** Creates the middleware for the work that runs whichever screen is open. */
+export function createListeners(): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+  startQueueSender(startListening);
+  startOfflineChatSync(startListening);
+  startReminderCleanup(startListening);
+  return middleware;
+}
