@@ -2,8 +2,9 @@ import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
-import { completeTrade, createMatch, publishItem, submitItem } from '../support/trades';
+import { acceptRequest, agreeToPrices, completeTrade, createMatch, requestTrade, setPrice, publishItem, submitItem } from '../support/trades';
 import { getLanguage, t } from '../support/translations';
 
 test('profile and trade history', async ({ createTrader, moderator, openApp }) => {
@@ -50,14 +51,50 @@ test('profile and trade history', async ({ createTrader, moderator, openApp }) =
   await page.getByText(t('common.user.deleted')).waitFor();
   await captureScreen(page, 'trade-history-cancelled');
 
-  await pressButton(page, t('common.back'));
   await forceOffline(page);
+  await captureScreen(page, 'trade-history-offline');
+  await pressButton(page, t('common.back'));
   await captureScreen(page, 'profile-offline');
+});
+
+test('profile while its items load and fail', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/metadata.json');
+  await forceError(page, /^\/me\/item/);
+  const finishLoading = await forceLoading(page, /^\/me\/item/);
+  await page.goto('/profile');
+  await page.getByRole('heading', { name: 'Deniz' }).waitFor();
+  await captureScreen(page, 'profile-loading');
+
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'profile-error');
+});
+
+test('trade history with the longest text', async ({ createTrader, moderator, openApp }) => {
+  const [trader, partner] = [await createTrader(), await createTrader({ displayName: LONGEST_NAME })];
+  await moderator.api.put(`/moderation/users/${partner.id}/badge`);
+  const options = { title: LONGEST_TITLE, band: 5 };
+  const item = await publishItem(trader, moderator, { ...options, photos: ['tent'] });
+  const offeredItem = await publishItem(partner, moderator, { ...options, photos: ['sofa'] });
+  const { id } = await acceptRequest(trader, await requestTrade(partner, offeredItem, item));
+  await setPrice(trader, id, 10_000_000);
+  await setPrice(partner, id, 50_001);
+  for (const user of [trader, partner]) {
+    await agreeToPrices(user, id);
+  }
+  for (const user of [trader, partner]) {
+    await user.api.post(`/matches/${id}/completion`);
+  }
+
+  const page = await openApp(trader, '/profile');
+  await page.getByRole('button', { name: t('profile.history.title') }).click();
+  await page.getByText(LONGEST_NAME).waitFor();
+  await captureScreen(page, 'trade-history-longest');
 });
 
 test('a new profile with the longest name', async ({ createTrader, moderator, openApp }) => {
   const trader = await createTrader({
-    displayName: 'Muhammed Abdurrahman Karaosman',
+    displayName: LONGEST_NAME,
     cityCode: 46,
     district: 'Dulkadiroğlu',
   });
@@ -75,6 +112,8 @@ test('settings', async ({ createTrader, openApp }) => {
   const page = await openApp(await createTrader({ district: 'Kadıköy' }), '/settings');
   await page.getByText('destek@example.com').waitFor();
   await captureScreen(page, 'settings');
+  await page.getByText(/^Denkas \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-scrolled');
 
   for (const name of ['language', 'theme'] as const) {
     await page.getByRole('button', { name: t(`settings.${name}.title`) }).click();
@@ -99,6 +138,12 @@ test('settings', async ({ createTrader, openApp }) => {
   await captureScreen(page, 'edit-profile-error');
   await pressButton(page, t('common.back'));
   await captureScreen(page, 'edit-profile-discard');
+
+  await pressButton(page, t('profile.edit.discard'));
+  await forceOffline(page);
+  await page.getByRole('button', { name: t('settings.download.action') }).click();
+  await page.getByText(t('errors.network_error')).waitFor();
+  await captureScreen(page, 'settings-offline');
 });
 
 test('web pages', async ({ api, createTrader, page }) => {

@@ -5,6 +5,7 @@ import type { MatchRatings } from '@/api/generated';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { createLongText, LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
 import { fileComplaint, openQueue, upholdComplaint } from '../support/moderation';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import {
@@ -51,7 +52,7 @@ test('item queue', async ({ createTrader, moderator, openApp }) => {
     photos: ['instantCamera', 'lens'],
   });
   const contestedItem = await submitItem(owner, {
-    title: 'Üç kişilik, su geçirmez, çift katmanlı dört mevsim çadırı',
+    title: LONGEST_TITLE,
     description: 'Detaylar için WhatsApp’tan yazabilirsin.',
     band: 4,
     photos: ['tent', 'bicycle', 'chairs', 'sofa', 'tablet', 'laptop'],
@@ -100,7 +101,7 @@ test('complaints', async ({ createTrader, moderator, openApp }) => {
   await sendMessage(target, match.id, 'Önce 500 TL kapora gönder, sonra konuşuruz.');
   await upholdComplaint(moderator, await fileComplaint(reporter, target), 'warn');
   const text = 'Buluşmadan önce kapora istedi.';
-  await fileComplaint(reporter, target, { matchId: match.id, text });
+  const chatComplaint = await fileComplaint(reporter, target, { matchId: match.id, text });
   const item = await publishItem(target, moderator, {
     title: 'Spor ayakkabı',
     photos: ['sneakers'],
@@ -109,11 +110,13 @@ test('complaints', async ({ createTrader, moderator, openApp }) => {
 
   const page = await openApp(moderator, '/review');
   await page.getByRole('tab', { name: t('moderation.sections.complaints') }).click();
-  await page.getByText(text).first().waitFor();
+  await page.getByText(t('moderation.complaint.priority')).first().waitFor();
   await captureScreen(page, 'review-complaints');
-  await page.getByText(text).first().click();
+  await page.goto(`/review/complaints/${chatComplaint.id}`);
   await page.getByText('kapora gönder').waitFor();
   await captureScreen(page, 'complaint-chat');
+  await page.getByRole('button', { name: t('moderation.badge.grant.action') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'complaint-chat-scrolled');
   await captureSheet(page, t('moderation.suspend.action'), 'complaint-suspend-sheet');
   await captureSheet(page, t('moderation.warn.action'), 'complaint-warn-sheet');
   await captureSheet(page, t('moderation.dismiss.action'), 'complaint-dismiss-sheet');
@@ -121,12 +124,45 @@ test('complaints', async ({ createTrader, moderator, openApp }) => {
   await page.getByText(t('moderation.complaint.evidence')).waitFor();
   await captureScreen(page, 'complaint-item');
   await captureSheet(page, t('moderation.badge.grant.action'), 'complaint-badge-sheet');
+});
 
-  await forceEmptyList(page, '/moderation/complaints');
-  await page.goto('/review');
+test('complaint queue states', async ({ moderator, openApp }) => {
+  const page = await openApp(moderator, '/review');
+  await forceError(page, '/moderation/complaints');
+  const finishLoading = await forceLoading(page, '/moderation/complaints');
   await page.getByRole('tab', { name: t('moderation.sections.complaints') }).click();
+  await captureScreen(page, 'review-complaints-loading');
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'review-complaints-error');
+  await forceEmptyList(page, '/moderation/complaints');
+  await pressButton(page, t('common.retry'));
   await page.getByText(t('moderation.complaint.emptyTitle')).waitFor();
   await captureScreen(page, 'review-complaints-empty');
+});
+
+test('complaint states with the longest text', async ({ createTrader, moderator, openApp }) => {
+  const target = await createTrader({ displayName: LONGEST_NAME });
+  const complaint = await fileComplaint(await createTrader(), target, { text: createLongText(500) });
+  const page = await openApp(moderator);
+  const restoreServer = await forceError(page, `/moderation/complaints/${complaint.id}`);
+  const finishLoading = await forceLoading(page, `/moderation/complaints/${complaint.id}`);
+  await page.goto(`/review/complaints/${complaint.id}`);
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'complaint-loading');
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'complaint-error');
+  await restoreServer();
+  await pressButton(page, t('common.retry'));
+  await page.getByText(LONGEST_NAME).first().waitFor();
+  await captureScreen(page, 'complaint-longest');
+
+  await upholdComplaint(moderator, complaint, 'suspend', { reason: 'fake', note: createLongText(300) });
+  await page.reload();
+  await page.getByText(t('moderation.complaint.outcomes.suspended')).first().waitFor();
+  await forceOffline(page);
+  await captureScreen(page, 'complaint-resolved-offline');
 });
 
 test('badge candidates and a reported rating', async ({ createTrader, moderator, openApp }) => {
@@ -147,7 +183,7 @@ test('badge candidates and a reported rating', async ({ createTrader, moderator,
     }
   }
   const page = await openApp(moderator, '/review/badge-candidates');
-  await page.getByText('Zeynep').first().waitFor();
+  await page.getByText(t('moderation.badge.grant.action')).first().waitFor();
   await captureScreen(page, 'manage-badge-candidates');
   await page.goto(`/review/complaints/${complaintIds[0]}`);
   await page.getByText(t('moderation.complaint.evidence')).waitFor();
@@ -171,7 +207,7 @@ test('warning, suspension and audit log', async ({ createTrader, moderator, open
   await captureScreen(page, 'manage-suspended-users');
   await captureSheet(page, t('moderation.suspendedUsers.lift'), 'manage-lift-sheet');
   await page.goto('/review/audit-log');
-  await page.getByText('Kerem').first().waitFor();
+  await page.getByText(t('moderation.audit.moderator', { name: '' })).first().waitFor();
   await captureScreen(page, 'manage-audit-log');
 });
 
@@ -180,15 +216,32 @@ test('categories', async ({ moderator, openApp }) => {
   await page.getByText('Elektronik').last().waitFor();
   await captureScreen(page, 'manage-categories');
   await captureSheet(page, 'Elektronik', 'manage-category-sheet');
+  await captureSheet(page, t('moderation.categories.add'), 'manage-category-add-sheet');
   await pressButton(page, t('moderation.categories.reorder'));
   await captureScreen(page, 'manage-category-order');
 });
 
-test('empty and failed lists', async ({ moderator, openApp }) => {
+test('category states', async ({ moderator, openApp }) => {
+  const page = await openApp(moderator, '/metadata.json');
+  await forceError(page, '/categories');
+  const finishLoading = await forceLoading(page, '/categories');
+  await page.goto('/review/categories');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'manage-categories-loading');
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).last().waitFor();
+  await captureScreen(page, 'manage-categories-error');
+});
+
+test('loading, failed and empty lists', async ({ moderator, openApp }) => {
   const page = await openApp(moderator);
   for (const { name, emptyKey } of LISTS) {
     await forceError(page, `/moderation/${name}`);
+    const finishLoading = await forceLoading(page, `/moderation/${name}`);
     await page.goto(`/review/${name}`);
+    await page.getByRole('progressbar').waitFor();
+    await captureScreen(page, `manage-${name}-loading`);
+    await finishLoading();
     await page.getByText(t('common.loadFailed')).waitFor();
     await captureScreen(page, `manage-${name}-error`);
     await forceEmptyList(page, `/moderation/${name}`);

@@ -1,9 +1,63 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
+import { API_URL } from '../support/environment';
 import { createEmail, test } from '../support/fixtures';
-import { forceError } from '../support/networkStates';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { enterWrongCodesUntilLocked, fillProfile, requestEmailCode } from '../support/onboarding';
 import { t } from '../support/translations';
+
+test('launch', async ({ api, openApp }) => {
+  const tokens = await api.signIn(createEmail());
+  const page = await openApp({ tokens }, '/metadata.json');
+  await forceError(page, '/me');
+  const finishLoading = await forceLoading(page, '/me');
+  await page.goto('/');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'launch-loading');
+
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'launch-error');
+
+  await forceOffline(page);
+  await pressButton(page, t('common.retry'));
+  await page.getByText(t('errors.network_error')).waitFor();
+  await captureScreen(page, 'launch-offline');
+});
+
+test('crash', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/profile');
+  // React logs the error that this test causes, and a console error would fail the test.
+  await page.evaluate(() => {
+    console.error = () => undefined;
+  });
+  await page.route(`${API_URL}/me/trades?*`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { results: [{}], nextCursor: null } }),
+  );
+  await page.getByRole('button', { name: t('profile.history.title') }).click();
+  await page.getByText(t('onboarding.crash.message')).waitFor();
+  await captureScreen(page, 'crash');
+});
+
+test('sign-in states', async ({ openApp }) => {
+  const page = await openApp(null, '/metadata.json');
+  const finishLoading = await forceLoading(page, '/auth/methods');
+  await page.goto('/');
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'onboarding-sign-in-loading');
+
+  await finishLoading();
+  await page.getByLabel(t('onboarding.signIn.phone.label')).fill('212 234 56 78');
+  await pressButton(page, t('onboarding.signIn.sendCode'));
+  await page.getByText(t('errors.phone_not_mobile')).waitFor();
+  await captureScreen(page, 'onboarding-sign-in-error');
+
+  await forceOffline(page);
+  await page.getByLabel(t('onboarding.signIn.phone.label')).fill('501 234 56 78');
+  await pressButton(page, t('onboarding.signIn.sendCode'));
+  await page.getByText(t('errors.network_error')).waitFor();
+  await captureScreen(page, 'onboarding-sign-in-offline');
+});
 
 test('sign-in and code', async ({ openApp }) => {
   const page = await openApp(null);
@@ -41,10 +95,24 @@ test('profile and safety rules', async ({ api, openApp }) => {
   await pressButton(page, t('common.continue'));
   await captureScreen(page, 'onboarding-profile-errors');
 
+  await page.getByRole('button', { name: t('common.location.chooseCity') }).click();
+  await page.getByRole('radio', { name: 'Ankara' }).first().waitFor();
+  await captureScreen(page, 'onboarding-city-sheet');
+  await page.getByPlaceholder(t('common.location.searchCities')).fill('Berlin');
+  await page.getByText(t('common.noResults')).waitFor();
+  await captureScreen(page, 'onboarding-city-sheet-empty');
+  await page.reload();
+
   await fillProfile(page, 'İrem');
   await captureScreen(page, 'onboarding-profile');
 
   await pressButton(page, t('common.continue'));
   await page.getByRole('checkbox').waitFor();
   await captureScreen(page, 'onboarding-safety-rules');
+
+  await pressButton(page, t('common.back'));
+  await page.getByRole('tab', { name: t('onboarding.profile.minor') }).click();
+  await pressButton(page, t('common.continue'));
+  await page.getByRole('checkbox').click({ position: { x: 10, y: 20 } });
+  await captureScreen(page, 'onboarding-safety-rules-minor');
 });

@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { createLongText, LONGEST_NAME } from '../support/longestTexts';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { createCompletedMatch, publishRating, rateTrade } from '../support/ratings';
 import { publishItem } from '../support/trades';
 import { t } from '../support/translations';
-
-const LONGEST_NAME = 'Abdurrahman Karamustafaoğlular';
 
 test('rating a trade', async ({ createTrader, moderator, openApp }) => {
   const [elif, deniz] = [await createTrader({ displayName: 'Elif' }), await createTrader()];
@@ -35,7 +34,7 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   const [elif, viewer] = [await createTrader({ displayName: 'Elif' }), await createTrader()];
   const ratings = [
     { displayName: 'Burak', score: 4, comment: '' },
-    { displayName: LONGEST_NAME, score: 5, comment: 'Çok kibar. Lens tertemiz çıktı.' },
+    { displayName: LONGEST_NAME, score: 5, comment: createLongText(300) },
     { displayName: 'Selin', score: 5, comment: 'Tam saatinde geldi, her şeyi birlikte denedik.' },
   ];
   for (const { displayName, ...rating } of ratings) {
@@ -53,6 +52,8 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   await page.getByRole('tab', { name: t('ratings.profile.ratingsTab') }).click();
   await page.getByText('Selin').waitFor();
   await captureScreen(page, 'trader-ratings');
+  await page.getByText('Burak').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trader-ratings-scrolled');
 
   const restore = await forceOffline(page);
   await page.getByText(t('common.offline')).last().waitFor();
@@ -64,6 +65,13 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
     .first()
     .click();
   await captureScreen(page, 'trader-rating-menu');
+
+  const moderatorPage = await openApp(moderator, `/traders/${elif.id}`);
+  await pressButton(moderatorPage, t('common.moreOptions'));
+  await captureScreen(moderatorPage, 'trader-menu-moderator');
+  await pressButton(moderatorPage, t('moderation.badge.remove.action'));
+  await moderatorPage.getByText(t('moderation.badge.remove.title')).waitFor();
+  await captureScreen(moderatorPage, 'trader-remove-badge-sheet');
 });
 
 test('trader profile states', async ({ createTrader, openApp }) => {

@@ -1,7 +1,8 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ContextType, type PropsWithChildren } from 'react';
 
 import { AdaptersContext } from '@/adapters/AdaptersContext';
-import { LaunchScreen } from '@/screens/onboarding/LaunchScreen';
+import { CrashScreen } from '@/screens/onboarding/CrashScreen';
 
 interface CrashBoundaryState {
   error: unknown;
@@ -17,6 +18,8 @@ export class CrashBoundary extends Component<PropsWithChildren, CrashBoundarySta
   }
 
   override componentDidCatch(error: unknown): void {
+    // After an error in the first render, the navigator has not hidden the splash screen.
+    SplashScreen.hide();
     (this.context as ContextType<typeof AdaptersContext>)?.reportError(error);
   }
 
@@ -25,6 +28,6 @@ export class CrashBoundary extends Component<PropsWithChildren, CrashBoundarySta
     if (error === undefined) {
       return this.props.children;
     }
-    return <LaunchScreen error={error} onRetry={() => this.setState({ error: undefined })} />;
+    return <CrashScreen onRestart={() => this.setState({ error: undefined })} />;
   }
 }

@@ -47,7 +47,7 @@ export function ItemQueue() {
               })}
               actions={[
                 {
-                  label: t('moderation.queue.compare'),
+                  label: t('moderation.queue.viewItem'),
                   onPress: () => navigation.navigate('ItemDetail', { itemId: lastResult.itemId }),
                 },
               ]}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 const STEPS = [1, 2, 3] as const;
 

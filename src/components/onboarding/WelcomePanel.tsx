@@ -12,7 +12,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { useAppDispatch } from '@/store/hooks';
 import { languageChanged } from '@/store/settingsSlice';
 
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 interface ItemPictureProps {
   icon: IconName;

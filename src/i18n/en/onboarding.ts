@@ -1,5 +1,10 @@
 export const onboarding = {
   otherLanguage: 'Türkçe',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Denkas couldn’t show this screen. Your items and chats are safe.',
+    restart: 'Restart Denkas',
+  },
   signIn: {
     title: 'Trade what you don’t use for what you will',
     phone: {

@@ -23,7 +23,7 @@ export const common: typeof english = {
   select: 'Seç',
   clearSearch: 'Aramayı temizle',
   offline: 'Çevrimdışısın',
-  loadFailed: 'Bunu yükleyemedik',
+  loadFailed: 'Şu an yüklenemiyor',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar dene.',
   retryInMinutes_one: '{{count}} dakika sonra tekrar dene.',
   retryInMinutes_other: '{{count}} dakika sonra tekrar dene.',
@@ -70,7 +70,7 @@ export const common: typeof english = {
   },
   item: {
     openToAll: 'Tüm tekliflere açık',
-    wants: 'İstiyor: {{categories}}',
+    wants: 'Aradığı: {{categories}}',
     mutualFit: 'Karşılıklı uyum',
     category: 'Kategori',
     noOffers: 'Henüz teklif yok',
@@ -97,5 +97,5 @@ export const common: typeof english = {
     allDistricts: 'Tüm ilçeler',
   },
   noResults: 'Sonuç bulunamadı',
-  noResultsHint: 'Yazımı kontrol et ya da daha az harf yaz.',
+  noResultsHint: 'Yazımı kontrol et ya da daha kısa bir arama dene.',
 };

@@ -2,6 +2,11 @@ import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
   otherLanguage: 'English',
+  crash: {
+    title: 'Bir şeyler ters gitti',
+    message: 'Bu ekranı açamadık. İlanların ve sohbetlerin güvende.',
+    restart: 'Yeniden başlat',
+  },
   signIn: {
     title: 'Kullanmadığını ver, işine yarayanı al',
     phone: {
@@ -19,20 +24,20 @@ export const onboarding: typeof english = {
   },
   code: {
     title: 'Kodunu gir',
-    sentTo: '10 dakika geçerli, 6 haneli kodunu şuraya gönderdik: <b>{{identifier}}</b>',
+    sentTo: '<b>{{identifier}}</b> için 6 haneli bir kod gönderdik. Kod 10 dakika geçerli.',
     label: 'Giriş kodu',
     resend: 'Yeni kod gönder',
-    resendIn: 'Yeni kod için {{time}}',
+    resendIn: 'Yeni kod gönder ({{time}})',
     lockoutHint: 'Süre dolunca yeni bir kod isteyebilirsin.',
     resent: 'Yeni kodunu gönderdik',
   },
   profile: {
     title: 'Seni tanıyalım',
     name: 'Görünen ad',
-    nameHint: 'Diğer takasçılar bunu görür. Sadece adın yeterli.',
+    nameHint: 'Diğer takasçılar seni bu adla görür. Soyadına gerek yok.',
     nameLength: 'En az {{min}}, en çok {{max}} karakter kullan.',
     nameWithoutLetter: 'En az bir harf ya da rakam kullan.',
-    cityRequired: 'Buluşacağın şehri seç.',
+    cityRequired: 'Takas yapacağın şehri seç.',
     age: 'Yaş',
     ageHint: 'Sadece güvenlik önerileri için. Başka kimse görmez.',
     ageRequired: 'Yaş grubunu seç.',
@@ -43,7 +48,7 @@ export const onboarding: typeof english = {
     title: 'Güvenli takasın dört kuralı',
     publicPlace: {
       title: 'Kalabalık bir yerde buluş',
-      description: 'AVM, metro girişi ya da kafe; gündüz saatlerinde.',
+      description: 'Gündüz saatlerinde bir AVM’yi, metro girişini ya da kafeyi seç.',
     },
     noAdvancePayment: {
       title: 'Teslim almadan para gönderme',

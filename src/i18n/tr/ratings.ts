@@ -21,7 +21,7 @@ export const ratings: typeof english = {
   sent: 'Değerlendirmen için teşekkürler',
   given: 'Verdiğin puan',
   received: 'Aldığın puan',
-  hiddenUntil: 'O da değerlendirince ya da {{date}} tarihinde görünür.',
+  hiddenUntil: 'Karşı taraf da puan verince, en geç {{date}} tarihinde görünür.',
   count_one: '{{count}} değerlendirme',
   count_other: '{{count}} değerlendirme',
   hiddenRater: 'Denkas kullanıcısı',

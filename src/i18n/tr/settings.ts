@@ -12,7 +12,7 @@ export const settings: typeof english = {
   privacy: 'Aydınlatma metni',
   version: 'Denkas {{version}}',
   support: { action: 'Destek ekibine yaz', noEmailApp: 'Bize bu adresten yazabilirsin' },
-  download: { action: 'Verilerimi indir', description: 'Verilerinin JSON dosyası olarak kopyası' },
+  download: { action: 'Verilerimi indir', description: 'Tüm verilerin tek bir JSON dosyasında' },
   signOut: {
     action: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
@@ -41,14 +41,14 @@ export const settings: typeof english = {
   },
   notifications: {
     title: 'Bildirimler',
-    description: 'Ne seçersen seç, her şeyi Mesajlar ve Profil sekmelerinde görmeye devam edersin.',
+    description: 'Bildirimleri kapatsan da gelişmeleri Mesajlar ve Profil sekmelerinde görürsün.',
     disabled: 'Bu telefonda bildirimler kapalı.',
     allow: 'Bildirimleri aç',
     openSystemSettings: 'Telefon ayarlarını aç',
-    requests: { label: 'Teklifler', description: 'Biri eşyalarından birini istediğinde' },
+    requests: { label: 'Teklifler', description: 'Eşyalarına teklif geldiğinde' },
     messages: { label: 'Mesajlar', description: 'Sohbetlerine yeni mesaj geldiğinde' },
     trades: { label: 'Takas gelişmeleri', description: 'Eşleşmeler, fiyatlar ve buluşmalar' },
-    items: { label: 'İlanların', description: 'İnceleme sonuçları ve ilanlarınla ilgili haberler' },
+    items: { label: 'İlanların', description: 'İnceleme sonuçları ve diğer gelişmeler' },
     saved_searches: {
       label: 'Kayıtlı aramalar',
       description: 'Aramana uyan yeni bir ilan geldiğinde',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AccountCard } from '@/components/account/AccountCard';
 import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
 import { DownloadDataRow } from '@/components/account/DownloadDataRow';
 import { PreferenceRows } from '@/components/account/PreferenceRows';
@@ -18,7 +19,6 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { RootScreenProps } from '@/navigation/types';
-import { formatIdentifier } from '@/utils/identifier';
 
 const LEGAL_PAGES = [
   { page: 'terms', icon: 'document-text-outline' },
@@ -46,13 +46,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       header={<ScreenHeader title={t('settings.title')} />}
       contentClassName="gap-4 p-4"
     >
+      {user && <AccountCard user={user} onPress={() => navigation.navigate('EditProfile')} />}
       <SettingsGroup title={t('settings.preferences')}>
-        <MenuRow
-          icon="person-outline"
-          label={t('profile.edit.title')}
-          description={user && formatIdentifier(user.identifier)}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
         <MenuRow
           icon="notifications-outline"
           label={t('settings.notifications.title')}

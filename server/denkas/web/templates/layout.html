@@ -19,6 +19,7 @@
       <a href="{% block path %}/delete-account{% endblock %}?language={{ other_language }}" lang="{{ other_language }}">{{ texts.other_language }}</a>
     </header>
     <main>
+      {% block icon %}{% endblock %}
       <h1>{{ self.title() }}</h1>
       {% block content %}{% endblock %}
     </main>

@@ -7,6 +7,8 @@
   --muted: #6b6164;
   --primary: #b13239;
   --accent: #b13239;
+  --success: #0b7550;
+  --success-tint: #e1f4eb;
   --on-primary: #ffffff;
   --gold: #e6c078;
   --glass: rgb(255 255 255 / 14%);
@@ -22,6 +24,8 @@
     --muted: #b0a4a7;
     --primary: #c23b43;
     --accent: #f2949a;
+    --success: #6bd6a8;
+    --success-tint: #14322a;
     --gradient: linear-gradient(100deg, #6e1a21, #2a060b);
   }
 }
@@ -34,7 +38,7 @@ body {
   margin: 0;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.55 Inter, system-ui, sans-serif;
+  font: 0.9375rem/1.55 Inter, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -121,8 +125,22 @@ li + li {
   background: var(--fill);
 }
 
+.success {
+  display: block;
+  width: 64px;
+  margin-bottom: 16px;
+  border-radius: 50%;
+  background: var(--success-tint);
+  fill: none;
+  stroke: var(--success);
+  stroke-width: 4;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
 .error {
   color: var(--accent);
+  font-size: 0.875rem;
   font-weight: 600;
 }
 
@@ -140,12 +158,19 @@ button {
   padding: 0 14px;
   border-radius: 14px;
   font: inherit;
+  /* iOS Safari zooms into a field whose text is smaller than 16px. */
+  font-size: 1rem;
 }
 
 input {
   border: 1px solid var(--muted);
   background: var(--background);
   color: inherit;
+}
+
+input:focus {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
 }
 
 button {
