@@ -4,7 +4,16 @@ import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
-import { acceptRequest, agreeToPrices, completeTrade, createMatch, requestTrade, setPrice, publishItem, submitItem } from '../support/trades';
+import {
+  acceptRequest,
+  agreeToPrices,
+  completeTrade,
+  createMatch,
+  requestTrade,
+  setPrice,
+  publishItem,
+  submitItem,
+} from '../support/trades';
 import { getLanguage, t } from '../support/translations';
 
 test('profile and trade history', async ({ createTrader, moderator, openApp }) => {
@@ -71,7 +80,10 @@ test('profile while its items load and fail', async ({ createTrader, openApp }) 
 });
 
 test('trade history with the longest text', async ({ createTrader, moderator, openApp }) => {
-  const [trader, partner] = [await createTrader(), await createTrader({ displayName: LONGEST_NAME })];
+  const [trader, partner] = [
+    await createTrader(),
+    await createTrader({ displayName: LONGEST_NAME }),
+  ];
   await moderator.api.put(`/moderation/users/${partner.id}/badge`);
   const options = { title: LONGEST_TITLE, band: 5 };
   const item = await publishItem(trader, moderator, { ...options, photos: ['tent'] });
@@ -112,8 +124,7 @@ test('settings', async ({ createTrader, openApp }) => {
   const page = await openApp(await createTrader({ district: 'Kadıköy' }), '/settings');
   await page.getByText('destek@example.com').waitFor();
   await captureScreen(page, 'settings');
-  await page.getByText(/^Denkas \d/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-scrolled');
+  await captureScreen(page, 'settings-scrolled', { scrollTo: page.getByText(/^Denkas \d/) });
 
   for (const name of ['language', 'theme'] as const) {
     await page.getByRole('button', { name: t(`settings.${name}.title`) }).click();

@@ -66,6 +66,7 @@ test('item queue', async ({ createTrader, moderator, openApp }) => {
   await pressButton(page, t('moderation.queue.approve'));
   await page.getByRole('tab', { name: t('moderation.queue.showPhoto', { position: 3 }) }).click();
   await captureScreen(page, 'review-item-flagged');
+  await captureScreen(page, 'review-item-scrolled', { scrollTo: page.getByText('WhatsApp') });
   await approveItem(moderator, contestedItem);
   await pressButton(page, t('moderation.queue.approve'));
   await page.getByText(t('moderation.queue.emptyTitle')).waitFor();
@@ -115,8 +116,9 @@ test('complaints', async ({ createTrader, moderator, openApp }) => {
   await page.goto(`/review/complaints/${chatComplaint.id}`);
   await page.getByText('kapora gönder').waitFor();
   await captureScreen(page, 'complaint-chat');
-  await page.getByRole('button', { name: t('moderation.badge.grant.action') }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'complaint-chat-scrolled');
+  await captureScreen(page, 'complaint-chat-scrolled', {
+    scrollTo: page.getByRole('button', { name: t('moderation.badge.grant.action') }),
+  });
   await captureSheet(page, t('moderation.suspend.action'), 'complaint-suspend-sheet');
   await captureSheet(page, t('moderation.warn.action'), 'complaint-warn-sheet');
   await captureSheet(page, t('moderation.dismiss.action'), 'complaint-dismiss-sheet');
@@ -143,7 +145,9 @@ test('complaint queue states', async ({ moderator, openApp }) => {
 
 test('complaint states with the longest text', async ({ createTrader, moderator, openApp }) => {
   const target = await createTrader({ displayName: LONGEST_NAME });
-  const complaint = await fileComplaint(await createTrader(), target, { text: createLongText(500) });
+  const complaint = await fileComplaint(await createTrader(), target, {
+    text: createLongText(500),
+  });
   const page = await openApp(moderator);
   const restoreServer = await forceError(page, `/moderation/complaints/${complaint.id}`);
   const finishLoading = await forceLoading(page, `/moderation/complaints/${complaint.id}`);
@@ -158,7 +162,10 @@ test('complaint states with the longest text', async ({ createTrader, moderator,
   await page.getByText(LONGEST_NAME).first().waitFor();
   await captureScreen(page, 'complaint-longest');
 
-  await upholdComplaint(moderator, complaint, 'suspend', { reason: 'fake', note: createLongText(300) });
+  await upholdComplaint(moderator, complaint, 'suspend', {
+    reason: 'fake',
+    note: createLongText(300),
+  });
   await page.reload();
   await page.getByText(t('moderation.complaint.outcomes.suspended')).first().waitFor();
   await forceOffline(page);
@@ -207,7 +214,10 @@ test('warning, suspension and audit log', async ({ createTrader, moderator, open
   await captureScreen(page, 'manage-suspended-users');
   await captureSheet(page, t('moderation.suspendedUsers.lift'), 'manage-lift-sheet');
   await page.goto('/review/audit-log');
-  await page.getByText(t('moderation.audit.moderator', { name: '' })).first().waitFor();
+  await page
+    .getByText(t('moderation.audit.moderator', { name: '' }))
+    .first()
+    .waitFor();
   await captureScreen(page, 'manage-audit-log');
 });
 

@@ -52,8 +52,7 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   await page.getByRole('tab', { name: t('ratings.profile.ratingsTab') }).click();
   await page.getByText('Selin').waitFor();
   await captureScreen(page, 'trader-ratings');
-  await page.getByText('Burak').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'trader-ratings-scrolled');
+  await captureScreen(page, 'trader-ratings-scrolled', { scrollTo: page.getByText('Burak') });
 
   const restore = await forceOffline(page);
   await page.getByText(t('common.offline')).last().waitFor();

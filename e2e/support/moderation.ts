@@ -32,10 +32,16 @@ function restrictQueue(page: Page, owner: TestUser) {
   return page.route(/\/moderation\/items\?/, async (route) => {
     const url = new URL(route.request().url());
     url.searchParams.set('limit', '50');
-    const response = await route.fetch({ url: url.href });
-    const { results } = (await response.json()) as ListReviewItemsApiResponse;
-    const ownerItems = results.filter((item) => item.owner.user.id === owner.id);
-    await route.fulfill({ response, json: { results: ownerItems, nextCursor: null } });
+    const ownerItems: ListReviewItemsApiResponse['results'] = [];
+    for (;;) {
+      const response = await route.fetch({ url: url.href });
+      const { results, nextCursor } = (await response.json()) as ListReviewItemsApiResponse;
+      ownerItems.push(...results.filter((item) => item.owner.user.id === owner.id));
+      if (!nextCursor) {
+        return route.fulfill({ response, json: { results: ownerItems, nextCursor: null } });
+      }
+      url.searchParams.set('cursor', nextCursor);
+    }
   });
 }
 

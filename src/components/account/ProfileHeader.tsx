@@ -23,7 +23,12 @@ export function ProfileHeader({ user }: { user: Me }) {
       <Avatar name={user.displayName} size={isShortScreen ? 48 : 60} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View className="max-w-full">
-          <Text variant={isShortScreen ? 'heading' : 'subtitle'} role="heading" color="onPrimary" numberOfLines={2}>
+          <Text
+            variant={isShortScreen ? 'heading' : 'subtitle'}
+            role="heading"
+            color="onPrimary"
+            numberOfLines={2}
+          >
             {user.displayName}
           </Text>
           <Text variant="secondary" color="onGradientMuted">

@@ -69,7 +69,7 @@ export const common: typeof english = {
     withdrawn: 'Yayında değil',
   },
   item: {
-    openToAll: 'Tüm tekliflere açık',
+    openToAll: 'Her teklife açık',
     wants: 'Aradığı: {{categories}}',
     mutualFit: 'Karşılıklı uyum',
     category: 'Kategori',

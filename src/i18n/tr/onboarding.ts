@@ -39,13 +39,13 @@ export const onboarding: typeof english = {
     nameWithoutLetter: 'En az bir harf ya da rakam kullan.',
     cityRequired: 'Takas yapacağın şehri seç.',
     age: 'Yaş',
-    ageHint: 'Sadece güvenlik önerileri için. Başka kimse görmez.',
+    ageHint: 'Güvenlik önerileri için soruyoruz. Kimse görmez.',
     ageRequired: 'Yaş grubunu seç.',
     adult: '18 ve üzeri',
     minor: '18 yaş altı',
   },
   rules: {
-    title: 'Güvenli takasın dört kuralı',
+    title: 'Güvenli takasın 4 kuralı',
     publicPlace: {
       title: 'Kalabalık bir yerde buluş',
       description: 'Gündüz saatlerinde bir AVM’yi, metro girişini ya da kafeyi seç.',
