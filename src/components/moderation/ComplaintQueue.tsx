@@ -11,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { TraderName } from '@/components/user/TraderName';
 
 import { ComplaintOverview } from './ComplaintOverview';
+import { ComplaintQueueSkeleton } from './skeletons';
 
 export function ComplaintQueue({ onRefresh }: { onRefresh: () => unknown }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function ComplaintQueue({ onRefresh }: { onRefresh: () => unknown }) {
           </View>
         </Card>
       )}
+      skeleton={<ComplaintQueueSkeleton />}
       empty={
         <EmptyState
           icon="flag-outline"

@@ -4,6 +4,7 @@ import type { UserSummary } from '@/api/generated';
 import { useBadgeCandidatesInfiniteQuery } from '@/api/moderation';
 import { BadgeSheet } from '@/components/moderation/BadgeSheet';
 import { UserHistoryLines } from '@/components/moderation/UserHistoryLines';
+import { TraderListSkeleton } from '@/components/moderation/skeletons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -40,6 +41,7 @@ export function BadgeCandidatesScreen({ navigation }: RootScreenProps<'BadgeCand
             />
           </Card>
         )}
+        skeleton={<TraderListSkeleton />}
         empty={
           <EmptyState
             icon="shield-checkmark-outline"

@@ -11,12 +11,12 @@ import { ComplaintEvidence } from '@/components/moderation/ComplaintEvidence';
 import { ComplaintOverview } from '@/components/moderation/ComplaintOverview';
 import { ReportedChat } from '@/components/moderation/ReportedChat';
 import { ReportedTrader } from '@/components/moderation/ReportedTrader';
+import { ComplaintDetailSkeleton } from '@/components/moderation/skeletons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { RootScreenProps } from '@/navigation/types';
 
 const DECISION_BUTTONS = [
@@ -51,15 +51,7 @@ export function ComplaintReviewScreen({ navigation, route }: RootScreenProps<'Co
         )
       }
     >
-      <QueryState
-        query={query}
-        skeleton={
-          <>
-            <ListSkeleton rowCount={1} thumbnailSize={72} />
-            <ListSkeleton rowCount={3} thumbnailSize={40} />
-          </>
-        }
-      >
+      <QueryState query={query} skeleton={<ComplaintDetailSkeleton />}>
         {(complaint) => (
           <>
             <Card className="p-3.5">

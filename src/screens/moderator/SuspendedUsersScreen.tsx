@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { UserSummary } from '@/api/generated';
 import { useLiftSuspensionMutation, useSuspendedUsersInfiniteQuery } from '@/api/moderation';
 import { SanctionDetails } from '@/components/moderation/SanctionDetails';
+import { TraderListSkeleton } from '@/components/moderation/skeletons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -42,6 +43,7 @@ export function SuspendedUsersScreen() {
             />
           </Card>
         )}
+        skeleton={<TraderListSkeleton />}
         empty={
           <EmptyState
             icon="people-outline"
