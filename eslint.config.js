@@ -60,6 +60,23 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/{api,store,utils}/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            {
+              target: './src',
+              from: ['./src/components', './src/hooks', './src/navigation', './src/screens'],
+              message: 'The data layer must not import the user interface.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: TEST_FILES, extends: [typescriptEslint.configs.disableTypeChecked] },
   // Playwright's fixtures call a function named `use` and need a destructured first parameter.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },

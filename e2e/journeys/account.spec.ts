@@ -3,10 +3,11 @@ import { readFile } from 'node:fs/promises';
 
 import type { DataExport, Me } from '@/api/generated';
 
-import { pressButton } from '../support/controls';
+import { getSheetButton, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { forceError, forceOffline } from '../support/networkStates';
+import { waitForStoredSlice } from '../support/storage';
 import { completeTrade, createMatch, publishItem, sendMessage } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -148,7 +149,7 @@ test('the dark theme survives a restart', async ({ createTrader, openApp }) => {
   await page.getByRole('button', { name: t('settings.theme.title') }).click();
 
   await page.getByRole('radio', { name: t('settings.theme.dark') }).click();
-  await expect.poll(() => readStorage(page)).toContain('dark');
+  await waitForStoredSlice(page, 'settings', 'dark');
   await page.reload();
 
   await expect(page.getByRole('heading', { name: t('settings.title') })).toHaveCSS(
@@ -185,10 +186,7 @@ test('signing out ends the session on the server', async ({ createTrader, openAp
   const page = await openApp(trader, '/settings');
 
   await pressButton(page, t('settings.signOut.action'));
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('settings.signOut.action') })
-    .click();
+  await getSheetButton(page, t('settings.signOut.action')).click();
 
   await expect(page.getByText(t('onboarding.signIn.title'))).toBeVisible();
   await expect.poll(() => trader.api.get('/me').catch(String)).toContain('returned 401');

@@ -1,5 +1,6 @@
-import { getAuctionFields, getItemCard, selectRadio } from '../support/feed';
+import { getItemCard, selectRadio } from '../support/feed';
 import { expect, test } from '../support/fixtures';
+import { getAuctionFields } from '../support/offers';
 import { publishItem, requestTrade } from '../support/trades';
 import { t } from '../support/translations';
 

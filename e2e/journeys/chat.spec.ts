@@ -3,6 +3,7 @@ import type { ItemDetail, MatchResponse } from '@/api/generated';
 import { getBubbles, getBubbleTexts, getComposer, test, typeAndSend } from '../support/chat';
 import { pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
+import { waitForStoredSlice } from '../support/storage';
 import { sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -37,7 +38,7 @@ test('a draft survives a restart', async ({ createTrade, openApp }) => {
   const { deniz, chatPath } = await createTrade();
   const page = await openApp(deniz, chatPath);
   await getComposer(page).fill('Cumartesi uygun mu');
-  await page.waitForFunction(() => localStorage.getItem('persist:root')?.includes('Cumartesi'));
+  await waitForStoredSlice(page, 'chatDrafts', 'Cumartesi');
 
   await page.reload();
 

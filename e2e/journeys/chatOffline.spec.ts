@@ -1,18 +1,14 @@
 import type { PageMessageResponse } from '@/api/generated';
 
-import {
-  getBubbles,
-  getBubbleTexts,
-  getComposer,
-  test,
-  typeAndSend,
-  waitUntilPersisted,
-} from '../support/chat';
+import { getBubbles, getBubbleTexts, getComposer, test, typeAndSend } from '../support/chat';
 import { pressButton } from '../support/controls';
 import { expect, type TestUser } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
+import { waitForStoredCache, waitForStoredSlice } from '../support/storage';
 import { sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
+
+const SOCKET_IO_CONNECT_PACKET = '40';
 
 async function getStoredBodies(user: TestUser, matchId: string): Promise<string[]> {
   const { results } = await user.api.get<PageMessageResponse>(`/matches/${matchId}/messages`);
@@ -26,14 +22,14 @@ test('three messages sent offline arrive once and in order after a restart', asy
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await sendMessage(elif, matchId, 'Merhaba');
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
-  await waitUntilPersisted(denizPage, 'Merhaba');
-  await waitUntilPersisted(denizPage, 'Kadife berjer');
+  await waitForStoredCache(denizPage, 'getMatch(', 'getChatHistory(');
 
   const reconnect = await forceOffline(denizPage);
   for (const text of ['Bir', 'İki', 'Üç']) {
     await typeAndSend(denizPage, text);
   }
   await sendMessage(elif, matchId, 'Orada mısın?');
+  await waitForStoredSlice(denizPage, 'sendQueue', 'Üç');
   await denizPage.reload();
   await expect(denizPage.getByText(t('chat.status.waiting'))).toBeVisible();
   await expect.poll(() => getBubbleTexts(denizPage)).toEqual(['Merhaba', 'Bir', 'İki', 'Üç']);
@@ -43,6 +39,23 @@ test('three messages sent offline arrive once and in order after a restart', asy
   await expect.poll(() => getBubbleTexts(elifPage)).toEqual(expectedTexts);
   await expect.poll(() => getBubbleTexts(denizPage)).toEqual(expectedTexts);
   expect(await getStoredBodies(deniz, matchId)).toEqual(expectedTexts);
+});
+
+test('a chat that was never opened is readable after an offline launch', async ({
+  createTrade,
+  openApp,
+}) => {
+  const { deniz, elif, matchId } = await createTrade();
+  await sendMessage(elif, matchId, 'Merhaba');
+  await sendMessage(elif, matchId, 'Orada mısın?');
+  const page = await openApp(deniz);
+  await waitForStoredCache(page, 'chats(', 'getInbox(', 'getChatHistory(');
+  await forceOffline(page);
+
+  await page.goto('/messages');
+  await page.getByRole('button', { name: /Elif/ }).click();
+
+  await expect.poll(() => getBubbleTexts(page)).toEqual(['Merhaba', 'Orada mısın?']);
 });
 
 test('offline, a price change and Agreed say that they need a connection', async ({
@@ -118,12 +131,18 @@ test('after three reconnects, one message gives an unread count of 1', async ({
   await getComposer(page).waitFor();
   await pressButton(page, t('common.back'));
   await page.getByRole('tab', { name: t('navigation.messages') }).click();
+  let connectionCount = 0;
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => {
+      connectionCount += Number(String(payload).startsWith(SOCKET_IO_CONNECT_PACKET));
+    }),
+  );
   for (let reconnectCount = 0; reconnectCount < 3; reconnectCount += 1) {
     const reconnect = await forceOffline(page);
     await page.getByRole('alert').waitFor();
-    const socket = page.waitForEvent('websocket');
+    const previousCount = connectionCount;
     await reconnect();
-    await (await socket).waitForEvent('framereceived');
+    await expect.poll(() => connectionCount).toBeGreaterThan(previousCount);
   }
 
   await sendMessage(elif, matchId, 'Merhaba');

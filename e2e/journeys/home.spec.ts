@@ -6,10 +6,10 @@ import {
   openFilterSheet,
   searchHome,
   selectRadio,
-  waitForStoredCache,
 } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { forceLoading, forceOffline } from '../support/networkStates';
+import { waitForStoredCache } from '../support/storage';
 import { approveItem, publishItem, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -162,6 +162,8 @@ test.describe('a second launch', () => {
   });
 
   launchTest('makes no request twice', async ({ page }) => {
+    // A socket that connects late causes a resync, which repeats the requests by design.
+    await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
     const paths: string[] = [];
     page.on('request', (request) => {
       if (request.resourceType() === 'xhr') {

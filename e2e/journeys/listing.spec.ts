@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { ItemDetail, ListOwnItemsApiResponse } from '@/api/generated';
+import { addDays } from '@/components/editor/auctionEnd';
 import { getDayOffset } from '@/utils/dates';
 
-import { pressButton } from '../support/controls';
+import { confirmSheet, pressButton } from '../support/controls';
 import {
   addPhotos,
   advanceToLastStep,
@@ -13,6 +14,7 @@ import {
 } from '../support/editor';
 import { expect, test, type TestUser } from '../support/fixtures';
 import { forceLoading } from '../support/networkStates';
+import { waitForStoredSlice } from '../support/storage';
 import { approveItem, publishItem, requestTrade, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -25,10 +27,6 @@ async function fillNewItem(page: Page, title: string): Promise<void> {
   await addPhotos(page, ['armchair', 'chairs']);
   await fillDetails(page, title);
   await advanceToLastStep(page);
-}
-
-function pressSheetButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 test('check 2: a saved item is in review on Profile and absent from other feeds', async ({
@@ -88,6 +86,7 @@ test('the draft and its photo files survive a restart', async ({ createTrader, o
   await page.getByRole('tab', { name: t('editor.trade.auction.label') }).click();
   await page.getByRole('radio', { name: t('editor.trade.dayCount', { count: 14 }) }).click();
 
+  await waitForStoredSlice(page, 'itemDrafts', addDays(Date.now(), 14).slice(0, 10));
   await page.unrouteAll();
   await page.reload();
   await expect(page.getByText(t('editor.draft.restored'))).toBeVisible();
@@ -111,11 +110,11 @@ test('changing the cover warns of the requests that it closes', async ({
 
   await pressButton(page, t('common.edit'));
   await getPhotoTile(page, 2, 2).click();
-  await pressSheetButton(page, t('editor.photos.makeCover'));
+  await page.getByRole('button', { name: t('editor.photos.makeCover') }).click();
   await advanceToLastStep(page);
   await pressButton(page, t('editor.saveChanges'));
   await expect(page.getByText(t('item.withdraw.closesRequests', { count: 1 }))).toBeVisible();
-  await pressSheetButton(page, t('editor.impact.confirm'));
+  await confirmSheet(page, t('editor.impact.confirm'));
 
   await expect(page.getByText(t('item.status.pending_review'))).toBeVisible();
   expect(await listOwnItems(elif)).toMatchObject([{ photoKeys: [...item.photoKeys].reverse() }]);
@@ -153,7 +152,7 @@ test('the owner withdraws an item and lists it again', async ({
   const page = await openApp(elif, `/items/${item.id}`);
 
   await pressButton(page, t('item.withdraw.action'));
-  await pressSheetButton(page, t('item.withdraw.action'));
+  await confirmSheet(page, t('item.withdraw.action'));
   await expect(page.getByText(t('item.status.withdrawn'))).toBeVisible();
 
   await pressButton(page, t('item.relist.action'));
@@ -161,9 +160,9 @@ test('the owner withdraws an item and lists it again', async ({
 });
 
 test('a card opens before its detail arrives', async ({ createTrader, moderator, openApp }) => {
-  const elif = await createTrader({ cityCode: 8, displayName: 'Elif' });
-  const item = await publishItem(elif, moderator, { title: 'Artvin kamerası' });
-  const page = await openApp(await createTrader({ cityCode: 8 }));
+  const elif = await createTrader({ cityCode: 9, displayName: 'Elif' });
+  const item = await publishItem(elif, moderator, { title: 'Aydın kamerası' });
+  const page = await openApp(await createTrader({ cityCode: 9 }));
   const releaseDetail = await forceLoading(page, `/items/${item.id}`);
 
   await page.getByRole('button', { name: item.title }).click();
@@ -171,6 +170,24 @@ test('a card opens before its detail arrives', async ({ createTrader, moderator,
 
   await releaseDetail();
   await expect(page.getByRole('button', { name: 'Elif' })).toBeVisible();
+});
+
+test('a card leaves Home once its detail shows that the item is gone', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const elif = await createTrader({ cityCode: 10 });
+  const item = await publishItem(elif, moderator, { title: 'Balıkesir kamerası' });
+  const page = await openApp(await createTrader({ cityCode: 10 }));
+  const card = page.getByRole('button', { name: item.title });
+  await card.waitFor();
+  await elif.api.post(`/items/${item.id}/withdraw`);
+
+  await card.click();
+  await pressButton(page, t('item.gone.action'));
+
+  await expect(page.getByText(t('home.empty.title'))).toBeVisible();
 });
 
 test('a swipe shows the next photo, and a tap opens it in the viewer', async ({

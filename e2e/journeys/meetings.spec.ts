@@ -4,7 +4,7 @@ import type { ItemDetail, MatchResponse, Me } from '@/api/generated';
 import { toIstanbulTime } from '@/utils/dates';
 
 import { previewStorageKeys } from '../../dev/storageKeys';
-import { pressButton } from '../support/controls';
+import { getSheetButton, pressButton } from '../support/controls';
 import { expect, test as base, type TestUser } from '../support/fixtures';
 import {
   acceptMeeting,
@@ -15,6 +15,7 @@ import {
   proposeMeeting,
 } from '../support/meetings';
 import { forceOffline } from '../support/networkStates';
+import { waitForStoredCache } from '../support/storage';
 import { agreeToPrices, createMatch, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -47,10 +48,7 @@ test('lock, proposal, counter, accept and both completions trade both items', as
   const denizPage = await openApp(deniz, `/chats/${matchId}`);
 
   await pressButton(elifPage, t('chat.steps.agreed'));
-  await elifPage
-    .getByRole('dialog')
-    .getByRole('button', { name: t('chat.steps.agreed') })
-    .click();
+  await getSheetButton(elifPage, t('chat.steps.agreed')).click();
   await pressButton(elifPage, t('chat.meeting.suggest'));
   await fillPlace(elifPage, 'Kadıköy İskelesi');
   await pressButton(elifPage, t('meeting.form.send'));
@@ -169,7 +167,7 @@ test('the meeting opens offline although its chat was never opened', async ({
 }) => {
   await acceptMeeting(deniz, await proposeMeeting(elif, match.id));
   const page = await openApp(elif);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('getMatch');
+  await waitForStoredCache(page, 'getMe(', 'getMatch(');
 
   await forceOffline(page);
   await page.goto(`/chats/${match.id}/meeting`);

@@ -1,7 +1,7 @@
 import type { MatchResponse } from '@/api/generated';
 
-import { confirmAgreement, enterPrice, getPriceField, getSheetButton, test } from '../support/chat';
-import { pressButton } from '../support/controls';
+import { confirmAgreement, enterPrice, getPriceField, test } from '../support/chat';
+import { getSheetButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { agreeToPrices, lockPrices, setPrice } from '../support/trades';
 import { t } from '../support/translations';

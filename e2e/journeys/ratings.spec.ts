@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../support/controls';
+import { getSheetButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { forceError } from '../support/networkStates';
 import { createCompletedMatch, publishRating } from '../support/ratings';
@@ -74,10 +74,11 @@ test('a trader complains about a rating, and a moderator removes its comment', a
   await openRatingsTab(page);
   await pressButton(page, t('ratings.options'));
   await pressButton(page, t('moderation.removeComment.action'));
-  await page
-    .getByRole('dialog', { name: t('moderation.removeComment.title') })
-    .getByRole('button', { name: t('moderation.removeComment.action') })
-    .click();
+  await getSheetButton(
+    page,
+    t('moderation.removeComment.action'),
+    t('moderation.removeComment.title'),
+  ).click();
 
   await expect(page.getByText('An insult.')).toBeHidden();
 });
@@ -88,10 +89,11 @@ test('a profile is unavailable after blocking from it', async ({ createTrader, o
 
   await pressButton(page, t('common.moreOptions'));
   await pressButton(page, t('ratings.profile.block'));
-  await page
-    .getByRole('dialog', { name: t('safety.block.title', { name: 'Elif' }) })
-    .getByRole('button', { name: t('safety.block.confirm') })
-    .click();
+  await getSheetButton(
+    page,
+    t('safety.block.confirm'),
+    t('safety.block.title', { name: 'Elif' }),
+  ).click();
   await page.getByText(t('safety.block.done', { name: 'Elif' })).waitFor();
   await page.goto(`/traders/${elif.id}`);
 

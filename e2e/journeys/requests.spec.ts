@@ -1,8 +1,9 @@
 import { NOTIFICATION_TAP_EVENT } from '../../dev/storageKeys';
-import { pressButton } from '../support/controls';
+import { getSheetButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
 import { offerNewItem, publishAuction } from '../support/offers';
+import { waitForStoredCache } from '../support/storage';
 import { createMatch, findCategoryId, publishItem, sendMessage } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -58,11 +59,12 @@ test('check 6: Accept in Messages opens a chat for both users', async ({
   await senderPage.getByLabel(t('requests.picker.note')).fill('Hafta sonu uygunum');
   await pressButton(senderPage, t('requests.mode.direct.send'));
   await expect(ownerPage.getByRole('tab', { name: 'Messages, 1 new' })).toBeVisible();
-  await pressButton(ownerPage, t('requests.accept'));
+  // The celebration closes by itself, so both pages watch for it before the tap.
+  await Promise.all([
+    ...[ownerPage, senderPage].map((page) => page.getByText(t('requests.matched')).waitFor()),
+    pressButton(ownerPage, t('requests.accept')),
+  ]);
 
-  await Promise.all(
-    [ownerPage, senderPage].map((page) => page.getByText(t('requests.matched')).waitFor()),
-  );
   await expect(ownerPage).toHaveURL(/\/chats\//);
   await senderPage.goto('/messages');
   await senderPage.getByRole('button', { name: /^Elif.*Hafta sonu uygunum/ }).click();
@@ -107,10 +109,7 @@ test('a bidder makes an offer and withdraws it', async ({ createTrader, moderato
 
   await pressButton(page, t('requests.mode.auction.sent'));
   await pressButton(page, t('requests.withdraw.action'));
-  await page
-    .getByRole('dialog', { name: t('requests.withdraw.title') })
-    .getByRole('button', { name: t('requests.withdraw.action') })
-    .click();
+  await getSheetButton(page, t('requests.withdraw.action'), t('requests.withdraw.title')).click();
   await expect(ownerPage.getByText(t('requests.auction.liveTitle'))).toBeVisible();
 });
 
@@ -127,10 +126,7 @@ test('the picker leads to the reverse request, and declining it tells its sender
   await pressButton(page, t('requests.action.seeTheirRequest'));
   await pressButton(page, t('requests.picker.answer'));
   await pressButton(page, t('requests.decline.action'));
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('requests.decline.action') })
-    .click();
+  await getSheetButton(page, t('requests.decline.action')).click();
 
   await expect(senderPage.getByText(t('requests.closeReason.declined_by_owner'))).toBeVisible();
 });
@@ -145,11 +141,7 @@ test('Messages opens offline after a restart, although it was never opened onlin
   await sendMessage(sender, match.id, 'Yarın uygun musun?');
   await offerNewItem(sender, moderator, await publishItem(owner, moderator));
   const page = await openApp(owner, '/profile');
-  await page.waitForFunction(() => {
-    const cache = localStorage.getItem('persist:apiCache') ?? '{}';
-    const { queries = '' } = JSON.parse(cache) as { queries?: string };
-    return ['getInbox(', 'chats(', 'tradeRequests('].every((name) => queries.includes(name));
-  });
+  await waitForStoredCache(page, 'getInbox(', 'chats(', 'tradeRequests(');
 
   await forceOffline(page);
   await page.goto('/messages');

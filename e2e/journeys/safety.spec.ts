@@ -1,6 +1,6 @@
 import type { MatchResponse } from '@/api/generated';
 
-import { pressButton } from '../support/controls';
+import { getSheetButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { acceptMeeting, createLockedMatch, proposeMeeting } from '../support/meetings';
 import { createMatch, publishItem, sendMessage } from '../support/trades';
@@ -26,10 +26,11 @@ test('check 11: after A blocks B, the items of A are hidden from B', async ({
   const elifPage = await openApp(elif, `/items/${denizItem.id}`);
   await pressButton(elifPage, t('common.moreOptions'));
   await elifPage.getByRole('button', { name: t('safety.block.confirm') }).click();
-  await elifPage
-    .getByRole('dialog', { name: t('safety.block.title', { name: 'Deniz' }) })
-    .getByRole('button', { name: t('safety.block.confirm') })
-    .click();
+  await getSheetButton(
+    elifPage,
+    t('safety.block.confirm'),
+    t('safety.block.title', { name: 'Deniz' }),
+  ).click();
   await elifPage.getByText(t('safety.block.done', { name: 'Deniz' })).waitFor();
   await denizPage.reload();
 

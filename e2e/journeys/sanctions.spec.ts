@@ -1,8 +1,8 @@
 import type { Me } from '@/api/generated';
 
-import { pressButton } from '../support/controls';
+import { confirmSheet, getSheetButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { confirmSheet, fileComplaint, submitReason, upholdComplaint } from '../support/moderation';
+import { fileComplaint, submitReason, upholdComplaint } from '../support/moderation';
 import { t } from '../support/translations';
 
 test('a warning appears at once and stays until it is acknowledged', async ({
@@ -81,10 +81,7 @@ test('a suspended trader downloads their data and deletes the account', async ({
   await page.getByRole('button', { name: t('settings.download.action') }).click();
   expect((await download).suggestedFilename()).toMatch(/\.json$/);
   await page.getByRole('button', { name: t('settings.deletion.action') }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('settings.deletion.confirm') })
-    .click();
+  await getSheetButton(page, t('settings.deletion.confirm')).click();
 
   await expect(page.getByLabel(t('onboarding.signIn.phone.label'))).toBeVisible();
 });

@@ -1,14 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
+import { waitForStoredCache } from '../support/storage';
 import { t } from '../support/translations';
 
 test('a launch without a connection stays signed in', async ({ createTrader, openApp }) => {
   const trader = await createTrader();
   const page = await openApp(trader);
-  await page.waitForFunction(
-    (id) => localStorage.getItem('persist:apiCache')?.includes(id),
-    trader.id,
-  );
+  await waitForStoredCache(page, trader.id);
 
   await forceOffline(page);
   await page.reload();

@@ -1,8 +1,8 @@
 import type { MeetingResponse } from '@/api/generated';
 
 import { captureScreen } from '../support/captureScreen';
-import { getComposer, getPriceField, getSheetButton, test, typeAndSend } from '../support/chat';
-import { pressButton } from '../support/controls';
+import { getComposer, getPriceField, test, typeAndSend } from '../support/chat';
+import { getSheetButton, pressButton } from '../support/controls';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { agreeToPrices, lockPrices, sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Onboarding } from '@/api/generated';
 
-import { pressButton } from './controls';
+import { confirmSheet, pressButton } from './controls';
 import { test as base, type TestUser } from './fixtures';
 import { createMatch } from './trades';
 import { t } from './translations';
@@ -63,20 +63,7 @@ export async function enterPrice(page: Page, text: string): Promise<void> {
   await getPriceField(page).waitFor({ state: 'detached' });
 }
 
-export function getSheetButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
 export async function confirmAgreement(page: Page): Promise<void> {
   await pressButton(page, t('prices.agreement.agree'));
-  await getSheetButton(page, t('prices.agreement.agree')).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
-
-/** Waits until the persisted API cache holds `text`, so that a reload can restore it. */
-export async function waitUntilPersisted(page: Page, text: string): Promise<void> {
-  await page.waitForFunction(
-    (expectedText) => localStorage.getItem('persist:apiCache')?.includes(expectedText),
-    text,
-  );
+  await confirmSheet(page, t('prices.agreement.agree'));
 }

@@ -1,5 +1,16 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** `sheetTitle` is needed while another sheet with such a button is still closing. */
+export function getSheetButton(page: Page, name: string, sheetTitle?: string): Locator {
+  return page.getByRole('dialog', { name: sheetTitle }).getByRole('button', { name, exact: true });
+}
+
+/** Presses the button `name` in the open sheet, and waits until the sheet has closed. */
+export async function confirmSheet(page: Page, name: string, sheetTitle?: string): Promise<void> {
+  await getSheetButton(page, name, sheetTitle).click();
+  await page.getByRole('dialog', { name: sheetTitle }).waitFor({ state: 'detached' });
 }

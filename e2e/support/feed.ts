@@ -25,17 +25,3 @@ export async function openFilterSheet(page: Page): Promise<Locator> {
 export function openCitySheet(page: Page): Promise<void> {
   return page.getByRole('button', { name: t('home.changeLocation', { location: '' }) }).click();
 }
-
-/** Resolves once the stored cache, which the next launch reads, contains each of `texts`. */
-export async function waitForStoredCache(page: Page, ...texts: string[]): Promise<void> {
-  await page.waitForFunction(
-    (expectedTexts) =>
-      expectedTexts.every((text) => localStorage.getItem('persist:apiCache')?.includes(text)),
-    texts,
-  );
-}
-
-export function getAuctionFields(hoursLeft: number) {
-  const auctionEndsAt = new Date(Date.now() + hoursLeft * 60 * 60 * 1000).toISOString();
-  return { mode: 'auction', auctionEndsAt } as const;
-}

@@ -7,6 +7,7 @@ import type {
   NewSanction,
 } from '@/api/generated';
 
+import { confirmSheet } from './controls';
 import type { TestUser } from './fixtures';
 
 export function fileComplaint(
@@ -49,12 +50,6 @@ function restrictQueue(page: Page, owner: TestUser) {
 export async function submitReason(page: Page, reason: string, submitLabel: string) {
   await page.getByRole('radio', { name: reason }).click();
   await confirmSheet(page, submitLabel);
-}
-
-export async function confirmSheet(page: Page, buttonName: string) {
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', { name: buttonName, exact: true }).click();
-  await sheet.waitFor({ state: 'detached' });
 }
 
 export async function openQueue(page: Page, owner: TestUser) {

@@ -3,15 +3,19 @@ import type { ItemDetail } from '@/api/generated';
 import type { TestUser } from './fixtures';
 import { publishItem, requestTrade, type ItemOptions } from './trades';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+
+export function getAuctionFields(hoursLeft: number) {
+  const auctionEndsAt = new Date(Date.now() + hoursLeft * HOUR_MS).toISOString();
+  return { mode: 'auction', auctionEndsAt } as const;
+}
 
 export function publishAuction(owner: TestUser, moderator: TestUser, options?: ItemOptions) {
   return publishItem(owner, moderator, {
     title: 'Deri kanepe',
     photos: ['sofa'],
     band: 3,
-    mode: 'auction',
-    auctionEndsAt: new Date(Date.now() + 2.5 * DAY_MS).toISOString(),
+    ...getAuctionFields(60),
     ...options,
   });
 }

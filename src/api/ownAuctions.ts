@@ -7,7 +7,7 @@ import { definePagedQuery } from './pagination';
 
 const AUCTION_TAGS = ['OwnItems', 'TradeRequests'] as const;
 
-export const ownAuctionsApi = generatedApi
+const ownAuctionsApi = generatedApi
   .enhanceEndpoints({ endpoints: { getOwnAuction: { providesTags: AUCTION_TAGS } } })
   .injectEndpoints({
     endpoints: (build) => ({

@@ -1,7 +1,7 @@
 import { generatedApi, type ListOwnItemsApiArg, type ListOwnItemsApiResponse } from './generated';
 import { definePagedQuery } from './pagination';
 
-export const ownItemsApi = generatedApi.injectEndpoints({
+const ownItemsApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     ownItems: definePagedQuery<ListOwnItemsApiResponse, ListOwnItemsApiArg>(build, {
       query: (params) => ({ url: '/me/items', params }),

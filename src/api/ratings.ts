@@ -8,7 +8,7 @@ export function getRatingTags(matchId: string): TagDescription<TagType>[] {
   return [{ type: 'Ratings', id: matchId }, 'Trader', 'Me'];
 }
 
-export const ratingsApi = generatedApi.enhanceEndpoints({
+const ratingsApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getMatchRatings: {
       providesTags: (_ratings, _error, { matchId }) => [{ type: 'Ratings', id: matchId }],

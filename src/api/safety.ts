@@ -20,7 +20,7 @@ const BLOCK_DEPENDENT_TAGS: TagType[] = [
 
 const getBlockTags = (_result: unknown, error: unknown) => (error ? [] : BLOCK_DEPENDENT_TAGS);
 
-export const safetyApi = generatedApi
+const safetyApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       blockUser: { invalidatesTags: getBlockTags },

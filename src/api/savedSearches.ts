@@ -5,7 +5,7 @@ const searchListMutation = {
     error ? [] : (['SavedSearches'] as const),
 };
 
-export const savedSearchesApi = generatedApi.enhanceEndpoints({
+const savedSearchesApi = generatedApi.enhanceEndpoints({
   endpoints: {
     listSavedSearches: { providesTags: ['SavedSearches'] },
     saveSearch: searchListMutation,

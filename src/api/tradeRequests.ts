@@ -31,7 +31,7 @@ function getMutationTags(request: TradeRequestResponse | undefined): Tags {
   return request.isAuctionOffer ? [...getRequestTags(request), 'Feed'] : getRequestTags(request);
 }
 
-export const tradeRequestsApi = generatedApi
+const tradeRequestsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       listOfferOptions: { providesTags: ['TradeRequests', 'OwnItems'] },

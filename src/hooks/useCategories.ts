@@ -7,7 +7,7 @@ import { useLanguage } from './useLanguage';
 
 const DEFAULT_CATEGORY_ICON: IconName = 'pricetag-outline';
 
-export interface LocalizedCategory {
+interface LocalizedCategory {
   id: string;
   name: string;
   icon: IconName;

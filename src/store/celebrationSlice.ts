@@ -4,7 +4,7 @@ import type { MatchResponse } from '@/api/generated';
 
 const MAX_CELEBRATED_MATCH_COUNT = 50;
 
-export interface NewMatch {
+interface NewMatch {
   matchId: string;
   itemTitles: string[];
 }

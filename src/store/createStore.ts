@@ -33,5 +33,3 @@ export function createStore(adapters: Adapters, httpClient: AxiosInstance) {
   });
   return store;
 }
-
-export type AppStore = ReturnType<typeof createStore>;

@@ -1,5 +1,5 @@
 import { itemsApi } from '@/api/items';
-import { listFileNames } from '@/components/editor/itemValues';
+import { listFileNames } from '@/utils/itemValues';
 
 import { draftDeleted, photoKeysDeleted, photoUploaded } from './itemDraftsSlice';
 import type { AppThunk } from './types';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ItemValues } from '@/components/editor/itemValues';
+import type { ItemValues } from '@/utils/itemValues';
 
 /** The draft id of a new item. An edit's draft id is the item's id. */
 export const NEW_ITEM_DRAFT_ID = 'new';

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import type { Language } from '@/i18n';
 
-export interface SettingsState {
+interface SettingsState {
   language: Language;
   theme: 'system' | 'light' | 'dark';
 }

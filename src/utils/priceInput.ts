@@ -4,8 +4,8 @@ import { formatNumber, getBandLimits } from './money';
 
 export const MAX_PRICE = 10_000_000;
 
-export type PriceError = 'empty' | 'malformed' | 'fractional' | 'too_low' | 'too_high';
-export type ParsedPrice = { price: number; error: null } | { price: null; error: PriceError };
+type PriceError = 'empty' | 'malformed' | 'fractional' | 'too_low' | 'too_high';
+type ParsedPrice = { price: number; error: null } | { price: null; error: PriceError };
 
 const CURRENCY_PATTERN = /^(?:₺|TL)\s*|\s*(?:₺|TL)$/gi;
 // Either language's separators: plain or grouped digits, then decimals after a different mark.

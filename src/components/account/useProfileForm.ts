@@ -12,7 +12,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export type Profile = Omit<Onboarding, 'language' | 'acceptsRules'>;
 
-export interface ProfileValues extends LocationValue {
+interface ProfileValues extends LocationValue {
   displayName: string;
   ageGroup: 'adult' | 'minor' | '';
 }

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { ItemCard } from '@/api/generated';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { isItemEditable } from '@/utils/tradeStates';
 
 export function AuctionMenu({ item }: { item: ItemCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const isEditable = item.state !== 'matched' && item.state !== 'traded';
 
   return (
     <>
@@ -29,7 +29,7 @@ export function AuctionMenu({ item }: { item: ItemCard }) {
             label: t('requests.auction.viewListing'),
             onPress: () => navigation.navigate('ItemDetail', { itemId: item.id }),
           },
-          isEditable && {
+          isItemEditable(item) && {
             icon: 'create-outline',
             label: t('requests.auction.editListing'),
             onPress: () => navigation.navigate('ItemEditor', { itemId: item.id }),

@@ -1,7 +1,7 @@
 import type { OwnAuction } from '@/api/generated';
 
 /** `choosing` and `ended` are the 48 hours after the end, with and without offers. */
-export type AuctionPhase = 'live' | 'choosing' | 'ended' | 'withdrawn' | 'inactive';
+type AuctionPhase = 'live' | 'choosing' | 'ended' | 'withdrawn' | 'inactive';
 
 export function getAuctionPhase(
   { item, endsAt, choiceEndsAt }: OwnAuction,

@@ -11,6 +11,7 @@ import { IconText } from '@/components/ui/IconText';
 import { RowLabel } from '@/components/ui/RowLabel';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
+import { isMatchOpen } from '@/utils/tradeStates';
 import { getTraderName } from '@/utils/traderName';
 
 const EFFECTS = [
@@ -33,12 +34,12 @@ export function BlockSheet({ user, match, onBlocked, ...sheetProps }: BlockSheet
   const [cancelTrade] = useCancelTradeMutation();
   const [shouldCancelTrade, setShouldCancelTrade] = useState(false);
   const name = getTraderName(user, t);
-  const isMatchOpen = match?.state === 'negotiating' || match?.state === 'locked';
+  const canCancelTrade = match !== undefined && isMatchOpen(match);
 
   async function confirmBlock() {
     // Blocking is idempotent, so a failed cancellation can be retried from this sheet.
     await blockUser({ userId: user.id }).unwrap();
-    if (isMatchOpen && shouldCancelTrade) {
+    if (canCancelTrade && shouldCancelTrade) {
       await cancelTrade({ matchId: match.id, cancellation: { reason: 'other' } }).unwrap();
     }
     showToast(t('safety.block.done', { name }));
@@ -58,7 +59,7 @@ export function BlockSheet({ user, match, onBlocked, ...sheetProps }: BlockSheet
           {t(`safety.block.effects.${effect.name}`)}
         </IconText>
       ))}
-      {isMatchOpen && (
+      {canCancelTrade && (
         <View className="rounded-control bg-fill px-3 py-1">
           <Checkbox
             label={t('safety.block.cancelTrade')}

@@ -10,6 +10,7 @@ import { PriceSheet } from '@/components/price/PriceSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { isMatchOpen } from '@/utils/tradeStates';
 
 import { CancelTradeSheet } from './CancelTradeSheet';
 
@@ -34,7 +35,6 @@ export function ChatSheets({ match, openSheet, onChange }: ChatSheetsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, item } = match.partner;
-  const isOpenMatch = match.state === 'negotiating' || match.state === 'locked';
   const canNegotiate = match.state === 'negotiating' && !match.readOnly;
   const complaintSubject = { targetUserId: user.id, matchId: match.id };
   const closeSheet = () => onChange(null);
@@ -64,7 +64,7 @@ export function ChatSheets({ match, openSheet, onChange }: ChatSheetsProps) {
             destructive: true,
             onPress: () => onChange('block'),
           },
-          isOpenMatch && {
+          isMatchOpen(match) && {
             icon: 'close-circle-outline',
             label: t('chat.menu.cancelTrade'),
             destructive: true,
@@ -80,7 +80,7 @@ export function ChatSheets({ match, openSheet, onChange }: ChatSheetsProps) {
       >
         <LockedSummary match={match} />
       </Sheet>
-      <CancelTradeSheet {...getSheetProps('cancellation', isOpenMatch)} match={match} />
+      <CancelTradeSheet {...getSheetProps('cancellation', isMatchOpen(match))} match={match} />
       <BlockSheet {...getSheetProps('block')} user={user} match={match} />
       <ComplaintSheet {...getSheetProps('complaint')} subject={complaintSubject} />
       <ComplaintSheet

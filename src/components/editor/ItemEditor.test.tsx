@@ -11,9 +11,9 @@ import {
   photoUploaded,
 } from '@/store/itemDraftsSlice';
 import { clearSession } from '@/store/sessionThunks';
+import { EMPTY_ITEM_VALUES, type ItemValues } from '@/utils/itemValues';
 
 import { ItemEditor } from './ItemEditor';
-import { EMPTY_ITEM_VALUES, type ItemValues } from './itemValues';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-linking', () => ({ openSettings: jest.fn().mockResolvedValue(undefined) }));

@@ -19,18 +19,18 @@ import { useAppDispatch } from '@/store/hooks';
 import { NEW_ITEM_DRAFT_ID } from '@/store/itemDraftsSlice';
 import { discardDraft } from '@/store/itemDraftThunks';
 import type { RootState } from '@/store/types';
-
-import { DetailsFields } from './DetailsFields';
-import { EditImpactSheet } from './EditImpactSheet';
-import { EditorFooter } from './EditorFooter';
-import { createItemSchema, STEPS } from './itemSchema';
 import {
   type DraftPhoto,
   EMPTY_ITEM_VALUES,
   getItemValues,
   type ItemValues,
   listFileNames,
-} from './itemValues';
+} from '@/utils/itemValues';
+
+import { DetailsFields } from './DetailsFields';
+import { EditImpactSheet } from './EditImpactSheet';
+import { EditorFooter } from './EditorFooter';
+import { createItemSchema, STEPS } from './itemSchema';
 import { PhotosField } from './PhotosField';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { TradeStep } from './TradeStep';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ItemMode } from '@/api/generated';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ItemValues } from '@/utils/itemValues';
 
 import { addDays, DEFAULT_AUCTION_DAYS } from './auctionEnd';
 import { AuctionEndField } from './AuctionEndField';
-import type { ItemValues } from './itemValues';
 import { useItemField } from './useItemField';
 
 const MODES: ItemMode[] = ['direct', 'auction'];

@@ -10,10 +10,10 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { useAppDispatch } from '@/store/hooks';
 import { deleteDraftPhotos } from '@/store/itemDraftThunks';
 import { getErrorMessage } from '@/utils/errorMessage';
+import { type DraftPhoto, listFileNames } from '@/utils/itemValues';
 
 import { AddPhotoTile } from './AddPhotoTile';
 import { MAX_PHOTO_COUNT } from './itemSchema';
-import { type DraftPhoto, listFileNames } from './itemValues';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoMenu } from './PhotoMenu';
 import { PhotoTile } from './PhotoTile';

@@ -6,8 +6,8 @@ import { ItemCard } from '@/components/item/ItemCard';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { ItemValues } from '@/utils/itemValues';
 
-import type { ItemValues } from './itemValues';
 import { ModeField } from './ModeField';
 import { StepHeading } from './StepHeading';
 import { WantedField } from './WantedField';

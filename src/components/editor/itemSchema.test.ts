@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { i18n } from '@/i18n';
 import { getDayOffset } from '@/utils/dates';
+import { EMPTY_ITEM_VALUES } from '@/utils/itemValues';
 
 import { addDays, computeAuctionEnd } from './auctionEnd';
 import { createItemSchema } from './itemSchema';
-import { EMPTY_ITEM_VALUES } from './itemValues';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const VALID_VALUES = {

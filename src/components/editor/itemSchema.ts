@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import type { ItemDetail, ItemForm } from '@/api/generated';
 import { CONDITIONS } from '@/constants/conditions';
+import type { ItemValues } from '@/utils/itemValues';
 import { countCodePoints } from '@/utils/text';
 
 import { computeAuctionEnd, isAuctionEndDateValid } from './auctionEnd';
-import type { ItemValues } from './itemValues';
 
 export const MAX_PHOTO_COUNT = 6;
 const MIN_TITLE_LENGTH = 3;

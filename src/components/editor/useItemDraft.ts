@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 
 import { useAppDispatch } from '@/store/hooks';
 import { draftDeleted, draftSaved, type ItemDraft } from '@/store/itemDraftsSlice';
-
-import type { ItemValues } from './itemValues';
+import type { ItemValues } from '@/utils/itemValues';
 
 /** Stores the draft while its values differ from `savedValues`, and returns whether they do. */
 export function useItemDraft(

@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 
-import type { ItemValues } from './itemValues';
+import type { ItemValues } from '@/utils/itemValues';
 
 /** A typed field of the editor's form. `error` is set once the user has tried to leave its step. */
 export function useItemField<Name extends keyof ItemValues>(name: Name) {

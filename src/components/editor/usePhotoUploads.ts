@@ -3,8 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppDispatch } from '@/store/hooks';
 import { uploadDraftPhoto } from '@/store/itemDraftThunks';
-
-import { type DraftPhoto, listFileNames } from './itemValues';
+import { type DraftPhoto, listFileNames } from '@/utils/itemValues';
 
 export type UploadStatus =
   { state: 'uploading'; progress: number } | { state: 'failed'; error: unknown };

@@ -1,6 +1,6 @@
 import type { meeting } from '@/i18n/en/meeting';
 
-export type ChecklistEntry = keyof typeof meeting.checklist.entries;
+type ChecklistEntry = keyof typeof meeting.checklist.entries;
 
 /** For every category without entries of its own, including those that moderators add later. */
 const GENERAL_ENTRIES: ChecklistEntry[] = ['undamaged', 'complete'];

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Inbox } from '@/api/generated';
+import type { Inbox, TradeRequestResponse } from '@/api/generated';
 import { useTradeRequestsInfiniteQuery } from '@/api/tradeRequests';
 import { CloseRequestSheet } from '@/components/requests/CloseRequestSheet';
 import { IncomingRequestCard } from '@/components/requests/IncomingRequestCard';
-import { useRequestSheet } from '@/components/requests/useRequestSheet';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useSheetSubject } from '@/hooks/useSheetSubject';
 
 import { AuctionOffersRow } from './AuctionOffersRow';
 
@@ -22,7 +22,7 @@ export function IncomingRequests({ inbox }: { inbox: Inbox }) {
   const { t } = useTranslation();
   const query = useTradeRequestsInfiniteQuery({ direction: 'incoming' });
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
-  const decline = useRequestSheet();
+  const decline = useSheetSubject<TradeRequestResponse>();
   const requests = query.currentData?.pages.flatMap((page) => page.results) ?? [];
   const totalCount = inbox.requestCount + inbox.auctionOfferCount;
   const hiddenCount = inbox.requestCount - visibleCount;
@@ -66,7 +66,7 @@ export function IncomingRequests({ inbox }: { inbox: Inbox }) {
       {inbox.auctions.map((auction) => (
         <AuctionOffersRow key={auction.item.id} auction={auction} />
       ))}
-      <CloseRequestSheet {...decline.sheetProps} action="decline" />
+      <CloseRequestSheet {...decline.visibility} request={decline.subject} action="decline" />
     </>
   );
 }

@@ -19,7 +19,7 @@ const QUEUE_PAGE = { limit: 6 };
 type Decision = 'approved' | 'rejected';
 type Conflict = Decision | 'edited' | 'withdrawn';
 
-export type ReviewResult = { itemId: string; title: string } & (
+type ReviewResult = { itemId: string; title: string } & (
   { isSaved: true; outcome: Decision } | { isSaved: false; outcome: Conflict }
 );
 

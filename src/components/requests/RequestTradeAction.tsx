@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ItemCard, ItemDetail } from '@/api/generated';
+import type { ItemCard, ItemDetail, TradeRequestResponse } from '@/api/generated';
 import { useListOfferOptionsQuery } from '@/api/tradeRequests';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useNow } from '@/hooks/useNow';
+import { useSheetSubject } from '@/hooks/useSheetSubject';
 
 import { CloseRequestSheet } from './CloseRequestSheet';
 import { OfferPickerSheet } from './OfferPickerSheet';
-import { useRequestSheet } from './useRequestSheet';
 
 interface RequestTradeActionProps {
   /** Another user's item: its detail, or its card until the detail has loaded. */
@@ -21,7 +21,7 @@ export function RequestTradeAction({ item, className = 'flex-1' }: RequestTradeA
   const { t } = useTranslation();
   const now = useNow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const withdrawal = useRequestSheet();
+  const withdrawal = useSheetSubject<TradeRequestResponse>();
   const isActive = item.state === 'active';
   const { currentData } = useListOfferOptionsQuery({ itemId: item.id }, { skip: !isActive });
   const pendingRequests = currentData?.pendingRequests ?? [];
@@ -57,7 +57,11 @@ export function RequestTradeAction({ item, className = 'flex-1' }: RequestTradeA
           withdrawal.openSheet(request);
         }}
       />
-      <CloseRequestSheet {...withdrawal.sheetProps} action="withdraw" />
+      <CloseRequestSheet
+        {...withdrawal.visibility}
+        request={withdrawal.subject}
+        action="withdraw"
+      />
     </>
   );
 }

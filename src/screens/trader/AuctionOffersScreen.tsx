@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { TradeRequestResponse } from '@/api/generated';
 import { useAuctionOffersInfiniteQuery, useGetOwnAuctionQuery } from '@/api/ownAuctions';
 import { AuctionMenu } from '@/components/auctions/AuctionMenu';
 import { AuctionOfferCard } from '@/components/auctions/AuctionOfferCard';
@@ -10,13 +11,13 @@ import { ChooseOfferSheet } from '@/components/auctions/ChooseOfferSheet';
 import { NoAuctionOffers } from '@/components/auctions/NoAuctionOffers';
 import { OwnerActions } from '@/components/detail/OwnerActions';
 import { CloseRequestSheet } from '@/components/requests/CloseRequestSheet';
-import { useRequestSheet } from '@/components/requests/useRequestSheet';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ListSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { useSheetSubject } from '@/hooks/useSheetSubject';
 import type { RootScreenProps } from '@/navigation/types';
 
 const OFFERS_SKELETON = <ListSkeleton rowCount={3} thumbnailSize={72} />;
@@ -35,8 +36,8 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
   const auctionQuery = useGetOwnAuctionQuery({ itemId });
   const offersQuery = useAuctionOffersInfiniteQuery({ itemId });
   const [selectedOfferId, setSelectedOfferId] = useState<string>();
-  const choice = useRequestSheet();
-  const decline = useRequestSheet();
+  const choice = useSheetSubject<TradeRequestResponse>();
+  const decline = useSheetSubject<TradeRequestResponse>();
 
   const item = auctionQuery.currentData?.item;
   const offers = offersQuery.currentData?.pages.flatMap((page) => page.results) ?? [];
@@ -109,8 +110,12 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
           />
         )}
       </QueryState>
-      <ChooseOfferSheet {...choice.sheetProps} otherOfferCount={(item?.offerCount ?? 0) - 1} />
-      <CloseRequestSheet {...decline.sheetProps} action="decline" />
+      <ChooseOfferSheet
+        {...choice.visibility}
+        request={choice.subject}
+        otherOfferCount={(item?.offerCount ?? 0) - 1}
+      />
+      <CloseRequestSheet {...decline.visibility} request={decline.subject} action="decline" />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
@@ -14,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/toast';
 import { TraderRow } from '@/components/user/TraderRow';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useSheetSubject } from '@/hooks/useSheetSubject';
 import { formatDate } from '@/utils/dates';
 import { getTraderName } from '@/utils/traderName';
 
@@ -22,8 +22,7 @@ export function BlockedUsersScreen() {
   const language = useLanguage();
   const query = useBlockedUsersInfiniteQuery({});
   const [unblockUser] = useUnblockUserMutation();
-  // The user outlives `open`, so that the sheet keeps its title while it closes.
-  const [confirmation, setConfirmation] = useState<{ user: UserSummary; open: boolean }>();
+  const { subject: blockedUser, openSheet, visibility } = useSheetSubject<UserSummary>();
   const hasBlocks = Boolean(query.currentData?.pages[0]?.results.length);
 
   async function confirmUnblock(user: UserSummary) {
@@ -62,7 +61,7 @@ export function BlockedUsersScreen() {
                 aria-label={t('safety.blocked.unblockLabel', { name: getTraderName(user, t) })}
                 variant="secondary"
                 size="medium"
-                onPress={() => setConfirmation({ user, open: true })}
+                onPress={() => openSheet(user)}
               />
             }
           >
@@ -72,14 +71,13 @@ export function BlockedUsersScreen() {
           </TraderRow>
         )}
       />
-      {confirmation && (
+      {blockedUser && (
         <ConfirmSheet
-          open={confirmation.open}
-          onClose={() => setConfirmation({ ...confirmation, open: false })}
-          title={t('safety.blocked.confirmTitle', { name: getTraderName(confirmation.user, t) })}
+          {...visibility}
+          title={t('safety.blocked.confirmTitle', { name: getTraderName(blockedUser, t) })}
           message={t('safety.blocked.confirmMessage')}
           confirmLabel={t('safety.blocked.confirm')}
-          onConfirm={() => confirmUnblock(confirmation.user)}
+          onConfirm={() => confirmUnblock(blockedUser)}
         />
       )}
     </Screen>

@@ -13,6 +13,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { showToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/types';
+import { isItemEditable } from '@/utils/tradeStates';
 
 function EditorSkeleton() {
   return (
@@ -34,7 +35,7 @@ export function ItemEditorScreen({ navigation, route }: RootScreenProps<'ItemEdi
   const [discardCount, setDiscardCount] = useState(0);
   const item = query.currentData;
   const isOwner = item !== undefined && item.ownerId === user?.id;
-  const isEditable = isOwner && item.state !== 'matched' && item.state !== 'traded';
+  const isEditable = isOwner && isItemEditable(item);
 
   function handleSaved({ state }: ItemDetail) {
     showToast(t(state === 'pending_review' ? 'editor.submitted' : 'editor.saved'));

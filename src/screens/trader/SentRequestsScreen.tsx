@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import type { TradeRequestResponse } from '@/api/generated';
 import { useTradeRequestsInfiniteQuery } from '@/api/tradeRequests';
 import { CloseRequestSheet } from '@/components/requests/CloseRequestSheet';
 import { SentRequestCard } from '@/components/requests/SentRequestCard';
-import { useRequestSheet } from '@/components/requests/useRequestSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useSheetSubject } from '@/hooks/useSheetSubject';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function SentRequestsScreen({ navigation }: RootScreenProps<'SentRequests'>) {
   const { t } = useTranslation();
   const query = useTradeRequestsInfiniteQuery({ direction: 'sent' });
-  const withdrawal = useRequestSheet();
+  const withdrawal = useSheetSubject<TradeRequestResponse>();
 
   return (
     <Screen header={<ScreenHeader title={t('requests.sent.title')} />}>
@@ -35,7 +36,11 @@ export function SentRequestsScreen({ navigation }: RootScreenProps<'SentRequests
           />
         }
       />
-      <CloseRequestSheet {...withdrawal.sheetProps} action="withdraw" />
+      <CloseRequestSheet
+        {...withdrawal.visibility}
+        request={withdrawal.subject}
+        action="withdraw"
+      />
     </Screen>
   );
 }
