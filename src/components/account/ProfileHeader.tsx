@@ -31,7 +31,7 @@ export function ProfileHeader({ user }: { user: Me }) {
           >
             {user.displayName}
           </Text>
-          <Text variant="secondary" color="onGradientMuted">
+          <Text variant="secondary" color="onGradientMuted" numberOfLines={1}>
             {user.cityCode !== null && formatLocation(user.cityCode, user.district)}
           </Text>
         </View>

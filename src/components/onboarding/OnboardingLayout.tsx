@@ -6,6 +6,7 @@ import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Gradient } from '@/components/ui/Gradient';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Text } from '@/components/ui/Text';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 interface OnboardingLayoutProps {
   /** The content of the brand panel. */
@@ -18,8 +19,9 @@ interface OnboardingLayoutProps {
 /** A brand panel under an overlapping sheet. Both scroll, so that the keyboard covers no field. */
 export function OnboardingLayout({ panel, title, footer, children }: OnboardingLayoutProps) {
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   return (
-    <ScrollScreen surface="card" contentClassName="" footer={footer} footerBordered={false}>
+    <ScrollScreen surface="card" contentClassName="" footer={footer} footerBordered={isShortScreen}>
       <FocusedStatusBar onDarkSurface />
       <Gradient className="pb-7" style={{ paddingTop: insets.top }}>
         {panel}

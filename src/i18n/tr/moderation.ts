@@ -51,7 +51,7 @@ export const moderation: typeof english = {
     reasons: {
       prohibited: 'Yasaklı ürün',
       unclear_photos: 'Fotoğraflar net değil',
-      not_own_photos: 'Fotoğraflar kendisine ait değil',
+      not_own_photos: 'Fotoğraflar başkasına ait',
       inappropriate: 'Uygunsuz içerik',
       contact_details: 'İletişim ya da ödeme bilgisi',
       wrong_category: 'Yanlış kategori',
@@ -103,7 +103,7 @@ export const moderation: typeof english = {
     confirm: 'Şikâyeti reddet',
     done: 'Şikâyet reddedildi',
   },
-  sanctionNotePlaceholder: 'Şikâyet edenin adını yazma',
+  sanctionNotePlaceholder: 'Şikâyetçinin adını yazma',
   warn: {
     action: 'Uyar',
     title: 'Kullanıcıyı uyar',
@@ -121,7 +121,7 @@ export const moderation: typeof english = {
   removeComment: {
     action: 'Yorumu kaldır',
     title: 'Yorum kaldırılsın mı?',
-    message: 'Puan kalır. Yorum geri getirilemez.',
+    message: 'Verilen puan kalır. Bu işlem geri alınamaz.',
     done: 'Yorum kaldırıldı',
   },
   badge: {
@@ -150,7 +150,7 @@ export const moderation: typeof english = {
     emptyTitle: 'Askıya alınan hesap yok',
     emptyMessage: 'Bir şikâyet sonucunda askıya alınan hesaplar burada görünür.',
     lift: 'Hesabı yeniden aç',
-    liftTitle: 'Hesap yeniden açılsın mı?',
+    liftTitle: 'Hesap yeniden açılsın\u00A0mı?',
     liftMessage: 'Yeniden takas yapabilir. İlanları, kendisi yayınlayana kadar kapalı kalır.',
     lifted: 'Hesap yeniden açıldı',
   },
@@ -172,7 +172,7 @@ export const moderation: typeof english = {
     reorder: 'Sırala',
     moveUp: 'Yukarı taşı: {{name}}',
     moveDown: 'Aşağı taşı: {{name}}',
-    saveOrder: 'Sırayı kaydet',
+    saveOrder: 'Kaydet',
     orderSaved: 'Sıra kaydedildi',
   },
   audit: {

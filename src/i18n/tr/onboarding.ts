@@ -45,10 +45,10 @@ export const onboarding: typeof english = {
     minor: '18 yaş altı',
   },
   rules: {
-    title: 'Güvenli takasın 4 kuralı',
+    title: 'Güvenli takasın 4\u00A0kuralı',
     publicPlace: {
       title: 'Kalabalık bir yerde buluş',
-      description: 'Gündüz saatlerinde bir AVM’yi, metro girişini ya da kafeyi seç.',
+      description: 'AVM, metro girişi ya da kafe seç ve gündüz git.',
     },
     noAdvancePayment: {
       title: 'Teslim almadan para gönderme',

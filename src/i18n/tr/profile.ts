@@ -8,7 +8,7 @@ export const profile: typeof english = {
     title: 'Profili düzenle',
     locationHint: 'Şehrini ya da ilçeni değiştirirsen ilanların da seninle taşınır.',
     saved: 'Profilin güncellendi',
-    discardTitle: 'Kaydetmeden çıkılsın mı?',
+    discardTitle: 'Kaydetmeden çıkılsın\u00A0mı?',
     discard: 'Kaydetmeden çık',
     keepEditing: 'Düzenlemeye devam et',
   },

@@ -64,6 +64,9 @@ export function SafetyRulesScreen({ navigation, route }: RootScreenProps<'Safety
         </>
       }
     >
+      {profile.isMinor && (
+        <Notice tone="warning" icon="people" message={t('onboarding.rules.involveAdult')} />
+      )}
       {RULES.map(({ name, icon, tone }) => (
         <FeatureRow
           key={name}
@@ -73,9 +76,6 @@ export function SafetyRulesScreen({ navigation, route }: RootScreenProps<'Safety
           description={t(`onboarding.rules.${name}.description`)}
         />
       ))}
-      {profile.isMinor && (
-        <Notice tone="warning" icon="people" message={t('onboarding.rules.involveAdult')} />
-      )}
     </OnboardingLayout>
   );
 }
