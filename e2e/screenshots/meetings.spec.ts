@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import {
   acceptMeeting,
   createLockedMatch,
@@ -10,8 +11,10 @@ import {
   proposeMeeting,
 } from '../support/meetings';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { createMatch } from '../support/trades';
 import { t } from '../support/translations';
 
+const MATCH_PATHS = /^\/(chats|matches)/;
 const PIN = { lat: 40.9926, lng: 29.0232 };
 const LONGEST_PLACE_NAME =
   'Kadıköy Eminönü–Karaköy İskelesi’nin karşısındaki Haldun Taner Sahnesi’nin önü';
@@ -20,7 +23,7 @@ test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
   const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
   const match = await createLockedMatch(deniz, elif, moderator);
   const page = await openApp(deniz, BLANK_PAGE);
-  const finishLoading = await forceLoading(page, /^\/(chats|matches)/);
+  const finishLoading = await forceLoading(page, MATCH_PATHS);
   await page.goto(`/chats/${match.id}/meeting-proposal`);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'meeting-proposal-loading');
@@ -38,6 +41,33 @@ test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
   await pickDateTime(page, 'time', '20:30');
   await page.getByText(t('meeting.warnings.privatePlace')).waitFor();
   await captureScreen(page, 'meeting-proposal-warnings');
+
+  await forceOffline(page);
+  await page.getByText(t('common.offline')).last().waitFor();
+  await captureScreen(page, 'meeting-proposal-offline');
+
+  await page.getByRole('button', { name: `${t('meeting.form.date')}: ` }).click();
+  await captureScreen(page, 'meeting-proposal-date-sheet');
+});
+
+test('meeting that cannot be arranged', async ({ createTrader, moderator, openApp }) => {
+  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
+  const match = await createMatch(deniz, elif, moderator);
+  const page = await openApp(deniz, BLANK_PAGE);
+  const restoreRequests = await forceError(page, MATCH_PATHS);
+  await page.goto(`/chats/${match.id}/meeting-proposal`);
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await captureScreen(page, 'meeting-proposal-load-error');
+
+  await restoreRequests();
+  await pressButton(page, t('common.retry'));
+  await page.getByText(t('meeting.unavailable.negotiating.title')).waitFor();
+  await captureScreen(page, 'meeting-proposal-negotiating');
+
+  await elif.api.post(`/matches/${match.id}/cancellation`, { reason: 'could_not_meet' });
+  await page.goto(`/chats/${match.id}/meeting`);
+  await page.getByText(t('meeting.unavailable.closed.title')).waitFor();
+  await captureScreen(page, 'meeting-closed');
 });
 
 test('meeting card', async ({ createTrader, moderator, openApp }) => {
@@ -69,8 +99,13 @@ test('meeting day', async ({ createTrader, moderator, openApp }) => {
   const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
   const match = await createLockedMatch(deniz, elif, moderator);
   const page = await openApp(deniz, BLANK_PAGE);
-  const restoreRequests = await forceError(page, /^\/(chats|matches)/);
+  const restoreRequests = await forceError(page, MATCH_PATHS);
+  const finishLoading = await forceLoading(page, MATCH_PATHS);
   await page.goto(`/chats/${match.id}/meeting`);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'meeting-loading');
+
+  await finishLoading();
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await captureScreen(page, 'meeting-error');
 
@@ -99,7 +134,7 @@ test('past meeting of a user under 18, with long names', async ({
   openApp,
 }) => {
   const efe = await createTrader({ displayName: 'Efe', isMinor: true });
-  const partner = await createTrader({ displayName: 'Abdurrahman Karamustafaoğlu Jr' });
+  const partner = await createTrader({ displayName: LONGEST_DISPLAY_NAME });
   const match = await createLockedMatch(partner, efe, moderator);
   await acceptMeeting(
     efe,

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { LONGEST_DISPLAY_NAME, LONGEST_ITEM_TITLE, LONGEST_NOTE } from '../support/longestValues';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { offerNewItem, publishAuction } from '../support/offers';
 import {
@@ -104,6 +105,9 @@ test('sent requests', async ({ createTrader, moderator, openApp }) => {
   await captureAfterText(page, t('requests.state.pending'), 'sent-requests');
   await pressButton(page, t('requests.withdraw.action'));
   await captureAfterText(page, t('requests.withdraw.title'), 'sent-requests-withdraw');
+  await pressButton(page, t('common.cancel'));
+  await forceOffline(page);
+  await captureAfterText(page, t('common.offline'), 'sent-requests-offline');
 });
 
 test('own auctions', async ({ createTrader, moderator, openApp }) => {
@@ -121,9 +125,14 @@ test('own auctions', async ({ createTrader, moderator, openApp }) => {
 
   const page = await openApp(user, '/my-auctions');
   await captureAfterText(page, auction.title, 'my-auctions');
+  const restoreConnection = await forceOffline(page);
+  await captureAfterText(page, t('common.offline'), 'my-auctions-offline');
+  await restoreConnection();
   await page.getByRole('button', { name: auction.title }).click();
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'auction-offers');
+  await pressButton(page, t('common.moreOptions'));
+  await captureAfterText(page, t('requests.auction.viewListing'), 'auction-menu');
 
   await page.clock.setFixedTime(Date.now() + 61 * HOUR_MS);
   await page.reload();
@@ -136,6 +145,58 @@ test('own auctions', async ({ createTrader, moderator, openApp }) => {
   await page.getByText(t('requests.matched')).waitFor({ state: 'hidden' });
   await pressButton(page, t('common.back'));
   await captureAfterText(page, t('requests.state.accepted'), 'auction-offers-chosen');
+});
+
+test('auction that ends without offers', async ({ createTrader, moderator, openApp }) => {
+  const user = await createTrader();
+  const auction = await publishAuction(user, moderator);
+  const page = await openApp(user, '/safety-guide');
+  await page.clock.setFixedTime(Date.now() + 61 * HOUR_MS);
+  await page.goto(`/auctions/${auction.id}/offers`);
+  await captureAfterText(page, t('requests.auction.endedTitle'), 'auction-offers-ended');
+  await forceOffline(page);
+  await captureAfterText(page, t('common.offline'), 'auction-offers-offline');
+});
+
+test('longest values', async ({ createTrader, moderator, openApp }) => {
+  const user = await createTrader();
+  const partner = await createTrader({ displayName: LONGEST_DISPLAY_NAME });
+  const options = { title: LONGEST_ITEM_TITLE, band: 4 };
+  const offerOptions = { ...options, photos: ['lens' as const], note: LONGEST_NOTE };
+  const auction = await publishAuction(user, moderator, options);
+  await offerNewItem(partner, moderator, auction, offerOptions);
+  await offerNewItem(partner, moderator, await publishItem(user, moderator, options), offerOptions);
+  const target = await publishItem(partner, moderator, options);
+  const request = await offerNewItem(user, moderator, target, offerOptions);
+  await partner.api.post(`/trade-requests/${request.id}/decline`);
+  const match = await createMatch(partner, user, moderator);
+  await user.api.put(`/matches/${match.id}/read-position`, { sequence: 0 });
+  await sendMessage(partner, match.id, LONGEST_NOTE);
+
+  const page = await openApp(user, '/messages');
+  await pressButton(page, t('messages.push.dismiss'));
+  await captureAfterText(page, t('messages.chats'), 'messages-longest');
+  await page.goto('/sent-requests');
+  await captureAfterText(page, t('requests.state.declined'), 'sent-requests-longest');
+  await page.goto(`/auctions/${auction.id}/offers`);
+  await page.getByRole('radio').click();
+  await captureScreen(page, 'auction-offers-longest', { scrollTo: page.getByRole('radio') });
+  await page.goto(`/items/${target.id}`);
+  await pressButton(page, t('requests.mode.direct.open'));
+  await page.getByRole('textbox', { name: t('requests.picker.note') }).fill(`${LONGEST_NOTE}!`);
+  await captureScreen(page, 'offer-picker-longest');
+});
+
+test('offer picker without content', async ({ createTrader, moderator, openApp }) => {
+  const target = await publishItem(await createTrader(), moderator);
+  const page = await openApp(await createTrader(), '/safety-guide');
+  await forceError(page, /offer-options$/);
+  const releaseRequests = await forceLoading(page, /offer-options$/);
+  await page.goto(`/items/${target.id}`);
+  await pressButton(page, t('requests.mode.direct.open'));
+  await captureScreen(page, 'offer-picker-loading');
+  await releaseRequests();
+  await captureAfterText(page, t('common.loadFailed'), 'offer-picker-error');
 });
 
 test('offer picker', async ({ createTrader, moderator, openApp }) => {

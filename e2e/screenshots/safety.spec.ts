@@ -1,8 +1,9 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { createLockedMatch } from '../support/meetings';
-import { forceError, forceLoading } from '../support/networkStates';
+import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { sendMessage } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -29,6 +30,9 @@ test('warning, complaint and block', async ({ createTrader, moderator, openApp }
 
   await pressButton(page, t('complaints.complain'));
   await captureScreen(page, 'safety-complaint-sheet');
+  await pressButton(page, t('complaints.send'));
+  await page.getByText(t('complaints.sent')).waitFor();
+  await captureScreen(page, 'safety-complaint-sent');
 
   await page.reload();
   await pressButton(page, t('common.moreOptions'));
@@ -55,13 +59,18 @@ test('blocked users', async ({ createTrader, openApp }) => {
   await page.getByText(t('safety.blocked.emptyTitle')).waitFor();
   await captureScreen(page, 'blocked-users-empty');
 
-  for (const displayName of ['Abdurrahman Karamustafaoğlu Jr', 'Selin', 'Kerem']) {
+  for (const displayName of [LONGEST_DISPLAY_NAME, 'Selin', 'Kerem']) {
     await deniz.api.put(`/blocks/${(await createTrader({ displayName })).id}`);
   }
   await page.reload();
   await page.getByText('Kerem').waitFor();
   await captureScreen(page, 'blocked-users');
 
+  const restoreConnection = await forceOffline(page);
+  await page.getByText(t('common.offline')).last().waitFor();
+  await captureScreen(page, 'blocked-users-offline');
+
+  await restoreConnection();
   await pressButton(page, t('safety.blocked.unblockLabel', { name: 'Kerem' }));
   await captureScreen(page, 'blocked-users-unblock-sheet');
 });

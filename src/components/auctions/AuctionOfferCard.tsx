@@ -11,6 +11,7 @@ import { SelectableCard } from '@/components/ui/SelectableCard';
 import { TextLink } from '@/components/ui/TextLink';
 import { TraderName } from '@/components/user/TraderName';
 import { TraderStats } from '@/components/user/TraderStats';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatBand } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -27,10 +28,11 @@ interface AuctionOfferCardProps {
 export function AuctionOfferCard({ offer, selected, onSelect, onDecline }: AuctionOfferCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrowWindow();
   const navigation = useNavigation();
   const { offeredItem, fromUser, state } = offer;
   const row = (
-    <ItemRow item={offeredItem} photoSize={72}>
+    <ItemRow item={offeredItem} photoSize={isNarrow ? 52 : 72}>
       <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
         <TraderName user={fromUser} variant="caption" weight="medium" />
         <TraderStats user={fromUser} variant="caption" />

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 import { formatDateTime } from '@/utils/dates';
@@ -19,13 +20,14 @@ import { AuctionStatusPill } from './AuctionStatusPill';
 export function AuctionSummary({ auction, onPress }: { auction: OwnAuction; onPress: () => void }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrowWindow();
   const phase = getAuctionPhase(auction, useNow());
   const { item, choiceEndsAt } = auction;
 
   return (
     <>
       <Card onPress={onPress}>
-        <Photo url={item.thumbnailUrl} className="h-32" />
+        <Photo url={item.thumbnailUrl} className={isNarrow ? 'h-20' : 'h-32'} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 p-3.5">
           <View className="max-w-full gap-0.5">
             <Text variant="heading" numberOfLines={2}>

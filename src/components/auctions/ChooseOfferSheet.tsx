@@ -33,7 +33,7 @@ export function ChooseOfferSheet({
       onConfirm={() => acceptRequest(request.id)}
     >
       <Card className="p-3">
-        <RequestItems request={request} isSender={false} />
+        <RequestItems request={request} isSender={false} stacked />
       </Card>
       {otherOfferCount > 0 && (
         <Notice

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { TraderName } from '@/components/user/TraderName';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { getTraderName } from '@/utils/traderName';
 
 interface ChatHeaderProps {
@@ -19,6 +20,7 @@ interface ChatHeaderProps {
 export function ChatHeader({ match: { own, partner }, onOpenMenu }: ChatHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { user } = partner;
 
   return (
@@ -32,7 +34,7 @@ export function ChatHeader({ match: { own, partner }, onOpenMenu }: ChatHeaderPr
           onPress={() => navigation.navigate('TraderProfile', { userId: user.id })}
           className="min-h-11 flex-row items-center gap-2.5 active:opacity-70"
         >
-          <Avatar name={user.displayName} />
+          {!isNarrow && <Avatar name={user.displayName} />}
           <View className="flex-1">
             <TraderName user={user} variant="button" weight="bold" />
             <View className="flex-row items-center gap-1">
@@ -63,7 +65,7 @@ export function ChatHeader({ match: { own, partner }, onOpenMenu }: ChatHeaderPr
 
 function ItemTitle({ title }: { title: string }) {
   return (
-    <Text variant="caption" color="muted" numberOfLines={1} className="max-w-[50%] shrink">
+    <Text variant="caption" color="muted" numberOfLines={1} className="max-w-[45%]">
       {title}
     </Text>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { MatchResponse } from '@/api/generated';
 import { useMarkCompletedMutation } from '@/api/matches';
+import { DifferenceBanner } from '@/components/price/DifferenceBanner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconText } from '@/components/ui/IconText';
@@ -55,6 +56,7 @@ export function MarkCompletedButton({ match, ...buttonProps }: MarkCompletedButt
         cancelLabel={t('chat.completion.notYet')}
         onConfirm={() => markCompleted({ matchId: match.id }).unwrap()}
       >
+        {match.priceDifference !== null && <DifferenceBanner difference={match.priceDifference} />}
         <IconText icon="checkmark-done" variant="secondary">
           {match.partner.completed
             ? t('chat.completion.partnerMarked', { name })

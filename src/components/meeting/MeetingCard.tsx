@@ -15,12 +15,12 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/store/hooks';
 import { requestReminderPermission } from '@/store/meetingReminders';
-import { formatClockTime, formatWeekdayDate } from '@/utils/dates';
+import { formatClockTime } from '@/utils/dates';
 import { getTraderName } from '@/utils/traderName';
 
 import { CancelMeetingSheet } from './CancelMeetingSheet';
 import { MeetingMap } from './MeetingMap';
-import { hasMeetingStarted } from './meetingTime';
+import { formatMeetingDate, hasMeetingStarted } from './meetingTime';
 import { NighttimeWarning, PrivatePlaceWarning } from './MeetingWarnings';
 
 interface MeetingCardProps {
@@ -74,7 +74,7 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
         {status === 'received' && <MeetingMap meeting={meeting} />}
         <View className="gap-1">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Text variant="subtitle">{formatWeekdayDate(meeting.startsAt, language)}</Text>
+            <Text variant="subtitle">{formatMeetingDate(meeting.startsAt, language)}</Text>
             <Text variant="subtitle" tabular>
               {formatClockTime(meeting.startsAt)}
             </Text>

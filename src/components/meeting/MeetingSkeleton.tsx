@@ -1,17 +1,35 @@
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
 export function MeetingSkeleton() {
+  const checklistRow = (
+    <View className="flex-row items-center gap-3">
+      <Skeleton className="size-6 rounded-full" />
+      <Skeleton className="h-3.5 w-2/3 rounded-full" />
+    </View>
+  );
   return (
     <SkeletonGroup className="gap-3">
-      <Skeleton className="h-44 rounded-card" />
+      <Card>
+        <Skeleton className="h-24" />
+        <View className="flex-row items-center gap-3.5 p-3.5">
+          <Skeleton className="size-14 rounded-xl" />
+          <Skeleton className="h-4 w-2/5 rounded-full" />
+        </View>
+      </Card>
       <View className="flex-row gap-2.5">
         <Skeleton className="h-11 flex-1 rounded-control" />
         <Skeleton className="h-11 flex-1 rounded-control" />
       </View>
-      <Skeleton className="h-56 rounded-card" />
-      <Skeleton className="h-16 rounded-card" />
+      <Card className="gap-5 p-3.5">
+        <Skeleton className="h-4 w-1/3 rounded-full" />
+        {checklistRow}
+        {checklistRow}
+        {checklistRow}
+        {checklistRow}
+      </Card>
     </SkeletonGroup>
   );
 }

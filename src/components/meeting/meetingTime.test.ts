@@ -1,4 +1,4 @@
-import { formatMeetingDay, formatMeetingTime, isNighttime } from './meetingTime';
+import { formatMeetingDate, formatMeetingDay, formatMeetingTime, isNighttime } from './meetingTime';
 
 describe('isNighttime', () => {
   it.each([
@@ -31,4 +31,8 @@ describe('formatMeetingDay', () => {
 
     expect(label).toBe(expected);
   });
+});
+
+test('a Turkish meeting date has the full weekday name', () => {
+  expect(formatMeetingDate('2027-01-16T11:30:00Z', 'tr')).toBe('16 Ocak Cumartesi');
 });

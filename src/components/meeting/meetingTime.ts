@@ -24,6 +24,13 @@ export function hasMeetingStarted({ startsAt }: MeetingResponse, now: number): b
   return Date.parse(startsAt) <= now;
 }
 
+/** `Sat, 16 Jan` or `16 Ocak Cumartesi`. A Turkish abbreviation reads as truncated in a heading. */
+export function formatMeetingDate(timestamp: Timestamp, language: Language): string {
+  return language === 'tr'
+    ? toIstanbulTime(timestamp).locale(language).format('D MMMM dddd')
+    : formatWeekdayDate(timestamp, language);
+}
+
 /** `Sat, 16 Jan · 14:30` */
 export function formatMeetingTime(timestamp: Timestamp, language: Language): string {
   return joinDetails(formatWeekdayDate(timestamp, language), formatClockTime(timestamp));
@@ -33,7 +40,7 @@ export function formatMeetingTime(timestamp: Timestamp, language: Language): str
 export function formatMeetingDay(startsAt: Timestamp, language: Language, now: number): string {
   const dayOffset = getDayOffset(startsAt, now);
   if (Math.abs(dayOffset) > 1) {
-    return formatWeekdayDate(startsAt, language);
+    return formatMeetingDate(startsAt, language);
   }
   const day = formatDayLabel(startsAt, language, now);
   const minuteCount = Math.ceil(toIstanbulTime(startsAt).diff(now, 'minutes', true));

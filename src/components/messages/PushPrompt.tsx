@@ -18,7 +18,7 @@ export function PushPrompt() {
   }
   return (
     <Notice
-      tone="accent"
+      tone="neutral"
       icon="notifications"
       title={t('messages.push.title')}
       message={t('messages.push.message')}

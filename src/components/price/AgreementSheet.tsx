@@ -32,12 +32,7 @@ export function AgreementSheet({ open, onClose, match }: AgreementSheetProps) {
       <PricedItems match={match} />
       <OutOfBandHint price={own.price} band={own.item.band} owner="own" />
       <OutOfBandHint price={partner.price} band={partner.item.band} owner="partner" />
-      {priceDifference !== null && (
-        <DifferenceBanner
-          difference={priceDifference}
-          detail={t(priceDifference === 0 ? 'prices.summary.noCash' : 'prices.summary.cash')}
-        />
-      )}
+      {priceDifference !== null && <DifferenceBanner difference={priceDifference} />}
       <IconText icon="lock-closed-outline" variant="secondary">
         {t(partner.agreed ? 'prices.agreement.locks' : 'prices.agreement.waits', { name })}
       </IconText>

@@ -1,10 +1,18 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
 import { PriceDifference } from './PriceDifference';
 
-export function DifferenceBanner({ difference, detail }: { difference: number; detail: string }) {
+interface DifferenceBannerProps {
+  difference: number;
+  /** Replaces the line that says how the difference is paid. */
+  detail?: string;
+}
+
+export function DifferenceBanner({ difference, detail }: DifferenceBannerProps) {
+  const { t } = useTranslation();
   const isReceiving = difference > 0;
   return (
     <View
@@ -13,7 +21,7 @@ export function DifferenceBanner({ difference, detail }: { difference: number; d
     >
       <PriceDifference difference={difference} variant="subtitle" className="text-center" />
       <Text variant="secondary" color={isReceiving ? 'success' : 'muted'} className="text-center">
-        {detail}
+        {detail ?? t(difference === 0 ? 'prices.summary.noCash' : 'prices.summary.cash')}
       </Text>
     </View>
   );

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDateTime } from '@/utils/dates';
 
-import { PriceDifference } from './PriceDifference';
+import { CashOutcome } from './CashOutcome';
 import { PricedItems } from './PricedItems';
 
 /** The permanent record of the locked prices. Empty until `match` has been locked. */
@@ -37,7 +37,7 @@ export function LockedSummary({ match }: { match: MatchResponse }) {
           <Text variant="secondary" color="muted">
             {t('prices.locked.cash')}
           </Text>
-          <PriceDifference difference={match.priceDifference} />
+          <CashOutcome difference={match.priceDifference} state={match.state} />
         </View>
         <Text variant="caption" color="muted">
           {t('prices.locked.record')}

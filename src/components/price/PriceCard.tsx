@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { MatchSideResponse } from '@/api/generated';
 import { Photo } from '@/components/item/Photo';
 import { Icon } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { joinClassNames } from '@/utils/classNames';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
-/** Below this window width, at the default text size, a price and its photo do not fit in one row. */
-const MIN_WIDTH_FOR_PHOTO = 360;
 const LONG_PRICE = 100_000;
 
 interface PriceCardProps {
@@ -25,10 +24,10 @@ interface PriceCardProps {
 export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: PriceCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const title = t(`prices.${owner}`);
   const amount = price === null ? null : formatMoney(price, language);
-  const waitingStatus = owner === 'own' ? 'waitingForOwn' : 'waitingForPartner';
+  const waitingStatus = onEdit ? 'waitingForOwn' : 'notAgreed';
   const status = t(`prices.status.${agreed ? 'agreed' : amount ? waitingStatus : 'missing'}`);
 
   return (
@@ -44,7 +43,7 @@ export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: Pric
       )}
     >
       <View className="flex-row items-center gap-2">
-        {width / fontScale >= MIN_WIDTH_FOR_PHOTO && <Photo url={item.thumbnailUrl} size={36} />}
+        {!isNarrow && <Photo url={item.thumbnailUrl} size={36} />}
         <View className="flex-1">
           <View className="flex-row items-center justify-between gap-1">
             <Text variant="caption" color="muted" numberOfLines={1} className="shrink">

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { MatchResponse } from '@/api/generated';
 import { Text } from '@/components/ui/Text';
 
-import { PriceDifference } from './PriceDifference';
+import { CashOutcome } from './CashOutcome';
 
 /** The difference, or whose price is still missing. */
-export function PriceHeadline({ match: { own, priceDifference } }: { match: MatchResponse }) {
+export function PriceHeadline({ match }: { match: MatchResponse }) {
   const { t } = useTranslation();
+  const { own, priceDifference, state } = match;
   if (priceDifference !== null) {
-    return <PriceDifference difference={priceDifference} className="shrink" />;
+    return <CashOutcome difference={priceDifference} state={state} />;
   }
   return (
     <Text weight="semibold" className="shrink">

@@ -12,15 +12,17 @@ function PricedItem({ side: { item, price }, label }: { side: MatchSideResponse;
   return (
     <View className="flex-row items-center gap-2.5">
       <Photo url={item.thumbnailUrl} size={40} />
-      <View className="flex-1">
-        <Text variant="caption" color="muted">
-          {label}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <View className="min-w-32 flex-1">
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+          <Text numberOfLines={2}>{item.title}</Text>
+        </View>
+        <Text weight="bold" tabular>
+          {price === null ? '–' : formatMoney(price, language)}
         </Text>
-        <Text numberOfLines={2}>{item.title}</Text>
       </View>
-      <Text weight="bold" tabular>
-        {price === null ? '–' : formatMoney(price, language)}
-      </Text>
     </View>
   );
 }

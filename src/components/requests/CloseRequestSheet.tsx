@@ -41,7 +41,7 @@ export function CloseRequestSheet({ action, request, ...sheetProps }: CloseReque
       onConfirm={() => handleConfirm(request.id)}
     >
       <Card className="p-3">
-        <RequestItems request={request} isSender={action === 'withdraw'} />
+        <RequestItems request={request} isSender={action === 'withdraw'} stacked />
       </Card>
     </ConfirmSheet>
   );

@@ -1,40 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { ItemSummary, TradeRequestResponse } from '@/api/generated';
+import { BandLabel } from '@/components/item/BandLabel';
 import { BandMeter } from '@/components/item/BandMeter';
 import { Photo } from '@/components/item/Photo';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatBand } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
-/** Below this window width, divided by the font scale, the two items stack. */
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
-
 interface RequestItemsProps {
   request: TradeRequestResponse;
   isSender: boolean;
+  /** Stacks the items at any width, which leaves room for their whole titles and ranges. */
+  stacked?: boolean;
   onItemPress?: (itemId: string) => void;
 }
 
 /** What the viewer gets and gives in a request. */
-export function RequestItems({ request, isSender, onItemPress }: RequestItemsProps) {
+export function RequestItems({
+  request,
+  isSender,
+  stacked = false,
+  onItemPress,
+}: RequestItemsProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowWindow() || stacked;
   const { offeredItem, targetItem } = request;
-  const sideProps = { onPress: onItemPress, className: isStacked ? '' : 'flex-1' };
+  const sideProps = { onPress: onItemPress, isStacked };
 
   return (
-    <View className={isStacked ? 'gap-2' : 'flex-row items-center gap-1.5'}>
+    <View className={isStacked ? 'gap-3' : 'flex-row items-start gap-1.5'}>
       <RequestItem
         label={t('requests.youGet')}
         item={isSender ? targetItem : offeredItem}
         {...sideProps}
       />
-      {!isStacked && <IconCircle icon="swap-horizontal" tone="accent" size={26} />}
+      {!isStacked && (
+        <View className="h-[52px] justify-center">
+          <IconCircle icon="swap-horizontal" tone="accent" size={26} />
+        </View>
+      )}
       <RequestItem
         label={t('requests.youGive')}
         item={isSender ? offeredItem : targetItem}
@@ -48,10 +57,10 @@ interface RequestItemProps {
   label: string;
   item: ItemSummary;
   onPress?: (itemId: string) => void;
-  className: string;
+  isStacked: boolean;
 }
 
-function RequestItem({ label, item, onPress, className }: RequestItemProps) {
+function RequestItem({ label, item, onPress, isStacked }: RequestItemProps) {
   const language = useLanguage();
   return (
     <Pressable
@@ -59,7 +68,7 @@ function RequestItem({ label, item, onPress, className }: RequestItemProps) {
       aria-label={joinDetails(label, item.title, formatBand(item.band, language))}
       disabled={!onPress}
       onPress={() => onPress?.(item.id)}
-      className={`flex-row items-center gap-2 active:opacity-70 ${className}`}
+      className={`flex-row items-start active:opacity-70 ${isStacked ? 'gap-3' : 'flex-1 gap-2'}`}
     >
       <Photo url={item.thumbnailUrl} size={52} />
       <View className="flex-1 items-start gap-0.5">
@@ -69,7 +78,11 @@ function RequestItem({ label, item, onPress, className }: RequestItemProps) {
         <Text variant="secondary" weight="semibold" numberOfLines={2} className="self-stretch">
           {item.title}
         </Text>
-        <BandMeter band={item.band} />
+        {isStacked ? (
+          <BandLabel band={item.band} variant="caption" />
+        ) : (
+          <BandMeter band={item.band} />
+        )}
       </View>
     </Pressable>
   );

@@ -20,7 +20,7 @@ export const chat = {
   },
   empty: {
     title: 'Say hello',
-    message: 'Ask about the item, then each of you enters the price of your own.',
+    message: 'Ask about their item. Then you each set a price for your own.',
   },
   you: 'You',
   newMessages: 'New messages',

@@ -106,7 +106,7 @@ export const meeting = {
     inCash: 'In cash, when you swap',
     noCash: 'No money changes hands',
     change: 'Change place or time',
-    noShow: 'Didn’t {{name}} come?',
+    noShow: 'No sign of {{name}}?',
     noShowHint: 'Send a message first. If there’s no answer, let us know.',
     reportNoShow: 'Report a no-show',
   },

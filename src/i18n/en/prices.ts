@@ -6,7 +6,7 @@ export const prices = {
   status: {
     agreed: 'Agreed',
     waitingForOwn: 'Waiting for you',
-    waitingForPartner: 'Not agreed yet',
+    notAgreed: 'Not agreed yet',
     missing: 'No price yet',
   },
   summary: {
@@ -28,7 +28,7 @@ export const prices = {
     save: 'Save price',
     partnerPrice: 'Their price is {{price}}',
     partnerMissing: 'You’ll see the difference once they enter their price.',
-    resetsAgreement: 'A new price clears Agreed for both of you.',
+    resetsAgreement: 'After a new price, you both need to agree again.',
   },
   errors: {
     empty: 'Enter a price.',
@@ -51,9 +51,10 @@ export const prices = {
   locked: {
     title: 'Prices locked',
     show: 'Show the locked prices',
-    ownItem: 'You give',
-    partnerItem: 'You get',
+    ownItem: 'Your item',
+    partnerItem: 'Their item',
     cash: 'Cash at the meeting',
+    cancelled: 'Cancelled, nothing to pay',
     record: 'Denkas keeps this record and is not a party to the trade.',
   },
 };

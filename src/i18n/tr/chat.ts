@@ -21,7 +21,7 @@ export const chat: typeof english = {
     other: 'Bu sohbet yeni mesajlara kapalı.',
   },
   empty: {
-    title: 'Bir selam ver',
+    title: 'Bir merhaba de',
     message: 'Merak ettiklerini sor. Sonra ikiniz de kendi eşyanızın fiyatını girin.',
   },
   you: 'Sen',
@@ -56,14 +56,14 @@ export const chat: typeof english = {
     },
     meeting: {
       proposed: 'Buluşma önerildi: {{details}}',
-      accepted: 'Buluşma kesinleşti: {{details}}',
+      accepted: 'Buluşma ayarlandı: {{details}}',
       countered: 'Buluşma önerisi değişti: {{details}}',
       cancelled: 'Buluşma iptal edildi: {{details}}',
     },
   },
   meeting: {
     suggest: 'Buluşma öner',
-    open: 'Buluşman',
+    open: 'Buluşma planı',
     change: 'Başka öner',
   },
   completion: {
@@ -75,7 +75,7 @@ export const chat: typeof english = {
     partnerMarked: '{{name}} onayladı. Sen de onaylayınca takas tamamlanır.',
     confirm: 'Evet, takas ettik',
     notYet: 'Henüz değil',
-    waiting: 'Onayı bekleniyor: {{name}}',
+    waiting: '{{name}} henüz onaylamadı',
     completed: 'Takas tamamlandı',
     celebration: 'Yeni eşyanı güle güle kullan!',
   },
@@ -86,10 +86,10 @@ export const chat: typeof english = {
     submit: 'Takası iptal et',
     cancelled: 'Takas iptal edildi',
     reasons: {
-      no_longer_interested: 'Artık ilgilenmiyorum',
+      no_longer_interested: 'Fikir değişikliği',
       no_price_agreement: 'Fiyatta anlaşamadık',
       item_not_as_described: 'Eşya anlatıldığı gibi değil',
-      item_unavailable: 'Eşya artık elimde değil',
+      item_unavailable: 'Eşya artık mevcut değil',
       could_not_meet: 'Buluşamadık',
       other: 'Başka bir neden',
     },

@@ -5,11 +5,11 @@ export const complaints: typeof english = {
   title: 'Sorun nedir?',
   anonymous: 'Kimin şikâyet ettiğini asla söylemeyiz.',
   reasons: {
-    scam: 'Dolandırıcılık ya da para isteği',
+    scam: 'Dolandırıcılık ya da para talebi',
     fake: 'Sahte ya da yanıltıcı',
     abusive: 'Hakaret ya da taciz',
     no_show: 'Buluşmaya gelmedi',
-    other: 'Başka bir şey',
+    other: 'Başka bir sorun',
   },
   chatAccess: 'Bir moderatör bu sohbeti okuyacak. Kimin şikâyet ettiğini asla söylemeyiz.',
   placeholder: 'Ne olduğunu anlat',

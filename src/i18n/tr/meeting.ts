@@ -4,7 +4,8 @@ export const meeting: typeof english = {
   openChat: 'Sohbeti aç',
   mapLabel: 'Haritada işaretli yer: {{place}}',
   warnings: {
-    privatePlace: 'Burası ev ya da tenha bir yer gibi. Kalabalık bir yer çok daha güvenli.',
+    privatePlace:
+      'Burası bir eve ya da tenha bir yere benziyor. Kalabalık bir yer çok daha güvenli.',
     nighttime:
       'Bu saatte hava karanlık olabilir. Gündüz buluşmak daha güvenli, eşyayı incelemek de daha kolay.',
   },
@@ -12,7 +13,7 @@ export const meeting: typeof english = {
     shoppingCentre: {
       label: 'AVM',
       example: 'AVM’nin adı, ana giriş',
-      tip: 'Her yerde güvenlik ve kamera var. Girişi ya da katı belirt.',
+      tip: 'Güvenlik ve kamera var. Girişi ya da katı belirt.',
     },
     station: {
       label: 'Metro',
@@ -54,7 +55,7 @@ export const meeting: typeof english = {
     removePin: 'İşareti kaldır',
     date: 'Tarih',
     time: 'Saat',
-    timeZoneHint: 'Saatler Türkiye saatine göredir.',
+    timeZoneHint: 'Türkiye saatiyle',
     timePassed: 'İleri bir saat seç.',
     timeTooFar: 'Önümüzdeki {{count}} gün içinden bir gün seç.',
     send: 'Öneriyi gönder',
@@ -76,7 +77,7 @@ export const meeting: typeof english = {
   card: {
     status: {
       received: '{{name}} buluşma öneriyor',
-      sent: 'Yanıt bekleniyor: {{name}}',
+      sent: '{{name}} henüz yanıtlamadı',
       expired: 'Önerilen saat geçti',
       accepted: 'Buluşma ayarlandı',
     },
@@ -106,14 +107,14 @@ export const meeting: typeof english = {
     inHours_other: '{{day}}, {{count}} saat sonra',
     withPartner: '{{name}} ile',
     inCash: 'Takas sırasında, nakit',
-    noCash: 'Arada para yok',
+    noCash: 'Kimse para ödemeyecek',
     change: 'Yeri ya da saati değiştir',
     noShow: '{{name}} gelmedi mi?',
     noShowHint: 'Önce mesaj yaz. Yanıt gelmezse bize bildir.',
     reportNoShow: 'Gelmediğini bildir',
   },
   share: {
-    action: 'Yakınına bildir',
+    action: 'Yakınınla paylaş',
     message:
       'Denkas’tan {{name}} ile buluşuyorum. “{{ownItem}}” verip “{{partnerItem}}” alacağım.\nZaman: {{time}}\nYer: {{place}}\nBir saat içinde benden haber alamazsan lütfen beni ara.',
   },
@@ -125,7 +126,7 @@ export const meeting: typeof english = {
   },
   reminder: {
     title: '{{name}} ile buluşmana 2 saat kaldı',
-    body: '{{time}} · {{place}}. Nereye gittiğini bir yakınına haber ver.',
+    body: '{{time}} · {{place}}. Nereye gittiğini bir yakınına söyle.',
     enabled: '2 saat önce sana hatırlatacağız.',
     disabled: '2 saat önce hatırlatabilmemiz için bildirimleri aç.',
     enable: 'Bildirimleri aç',
@@ -158,7 +159,7 @@ export const meeting: typeof english = {
       frameNumber: 'Kadroda çatlak yok, numarası kazınmamış',
       ownDataErased: 'Kendi cihazında hesaplardan çıktın, verilerini sildin',
       cashReceived: 'Nakit, gözünün önünde sayıldı',
-      cashPaid: 'Ödemeyi en son, eşya elindeyken yapıyorsun',
+      cashPaid: 'Parayı ancak eşya eline geçince veriyorsun',
     },
   },
 };

@@ -8,7 +8,7 @@ export const prices: typeof english = {
   status: {
     agreed: 'Onaylandı',
     waitingForOwn: 'Onayın gerekli',
-    waitingForPartner: 'Bekleniyor',
+    notAgreed: 'Henüz onay yok',
     missing: 'Henüz fiyat yok',
   },
   summary: {
@@ -23,14 +23,14 @@ export const prices: typeof english = {
   showPanel: 'Fiyatları göster',
   hidePanel: 'Fiyatları gizle',
   outOfBand: {
-    own: 'Fiyatın aralık dışında: {{range}}',
-    partner: 'Onun fiyatı aralık dışında: {{range}}',
+    own: 'Fiyatın aralık dışında ({{range}})',
+    partner: 'Onun fiyatı aralık dışında ({{range}})',
   },
   sheet: {
     save: 'Fiyatı kaydet',
     partnerPrice: 'Onun fiyatı {{price}}',
     partnerMissing: 'O da fiyatını girince farkı göreceksin.',
-    resetsAgreement: 'Yeni bir fiyat, ikinizin de onayını sıfırlar.',
+    resetsAgreement: 'Fiyat değişirse ikinizin de yeniden onaylaması gerekir.',
   },
   errors: {
     empty: 'Bir fiyat gir.',
@@ -53,9 +53,10 @@ export const prices: typeof english = {
   locked: {
     title: 'Fiyatlar kesinleşti',
     show: 'Kesinleşen fiyatları göster',
-    ownItem: 'Vereceğin',
-    partnerItem: 'Alacağın',
+    ownItem: 'Senin eşyan',
+    partnerItem: 'Onun eşyası',
     cash: 'Buluşmada nakit',
+    cancelled: 'İptal edildi, ödeme yok',
     record: 'Denkas bu kaydı saklar, takasın tarafı değildir.',
   },
 };

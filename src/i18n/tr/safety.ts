@@ -9,7 +9,7 @@ export const safety: typeof english = {
     message: 'Bu takası ailene ya da güvendiğin bir yetişkine anlat, kimseyle yalnız buluşma.',
   },
   emergency: {
-    title: 'İçine sinmedi mi?',
+    title: 'Bir terslik mi var?',
     message: 'İstediğin an ayrılabilirsin.',
     call: '112’yi ara',
   },
@@ -59,7 +59,7 @@ export const safety: typeof english = {
   blocked: {
     title: 'Engellenenler',
     description: 'Bu kişilerle birbirinizin ilanlarını göremez, mesajlaşamazsınız.',
-    since: 'Engellendi: {{date}}',
+    since: '{{date}} tarihinde engellendi',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage: 'Seni rahatsız eden olursa ilanın ya da sohbetin menüsünden engelleyebilirsin.',
     unblock: 'Kaldır',
@@ -72,19 +72,19 @@ export const safety: typeof english = {
   },
   guide: {
     title: 'Güvenlik rehberi',
-    headline: 'Güvenli takas için iki alışkanlık',
+    headline: 'Güvenli takasın iki altın kuralı',
     firstRule: 'Gündüz, kalabalık bir yerde buluş',
-    secondRule: 'Teslim almadan para gönderme',
+    secondRule: 'Teslim almadan asla para gönderme',
     places: {
       title: 'Nerede buluşmalı?',
       description: 'Çevrede insan, görevli ve kamera olan bir yer seç.',
-      avoid: 'Evde, arabada ya da otoparkta buluşma.',
+      avoid: 'Evde, arabada ya da otoparkta asla buluşma.',
       avoidDetail: 'Yer son anda değişirse başka bir güne ertele.',
       bulky: 'Eşya taşınamayacak kadar büyük mü? Gündüz, binanın önünde buluş ve yanına birini al.',
     },
     steps: {
       title: 'Nelere bakmalı?',
-      description: 'Buluşma ekranında, alacağın eşyaya özel bir kontrol listesi var.',
+      description: 'Buluşma planında eşyaya özel bir kontrol listesi var.',
       tell: {
         title: 'Önce birine haber ver',
         description: 'Yeri ve saati bir yakınınla paylaş, buluşmaya kendi imkânınla git.',
@@ -98,7 +98,7 @@ export const safety: typeof english = {
         description: 'Hesaplardan çıkılmış olmalı. Telefonun IMEI’sini e-Devlet’ten sorgula.',
       },
       swap: {
-        title: 'Aynı anda değişin',
+        title: 'Aynı anda takas edin',
         description: 'Nakit fark varsa orada say, sonra takası tamamla.',
       },
     },
@@ -111,7 +111,7 @@ export const safety: typeof english = {
         advice: 'Eşleştiğin eşya zaten sana ayrıldı. Buluşmadan önce hiçbir ödeme yapma.',
       },
       paymentRequest: {
-        title: 'Bankadan gelen “ödeme iste”',
+        title: '“Ödeme iste” tuzağı',
         quote: '“Farkı gönderdim, banka uygulamandan onaylaman yeterli.”',
         advice: 'Onaylarsan para senden ona gider. Para almak için onay vermen gerekmez.',
       },
@@ -133,20 +133,22 @@ export const safety: typeof english = {
       codeTheft: {
         title: 'Kod hırsızlığı',
         quote: '“Gerçek kişi misin diye bir kod gönderdim. Söyler misin?”',
-        advice: 'O kod hesabını ya da bankanı açar. Denkas dahil kimse senden kod istemez.',
+        advice:
+          'O kodla Denkas ya da banka hesabına girilebilir. Kodu kimseye söyleme, biz de sormayız.',
       },
     },
     badge: {
       title: 'Rozet ne anlama gelir?',
       means:
-        'Moderatörler, genellikle beş takas tamamlamış ve hakkında haklı bir şikâyet bulunmayan kişilere verir.',
+        'Bu rozeti moderatörler verir. Genellikle beş takas tamamlamış, hakkında haklı bir şikâyet olmayan kişiler alır.',
       doesNotMean: 'Kimlik doğrulaması ya da garanti değildir. Aynı kurallar yine geçerli.',
     },
     help: {
       title: 'Bir şey ters giderse',
       complain: {
         title: 'Şikâyet et ya da engelle',
-        description: 'İkisi de her ilanın ve sohbetin menüsünde. Şikâyet edeni asla söylemeyiz.',
+        description:
+          'İkisi de her ilanın ve sohbetin menüsünde. Kimin şikâyet ettiğini asla söylemeyiz.',
       },
       bank: {
         title: 'Para ya da kod mu gönderdin?',
