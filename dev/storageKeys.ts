@@ -3,6 +3,7 @@ export const previewStorageKeys = {
   serverUrl: 'preview.serverUrl',
   tokens: 'preview.tokens',
   notificationPermission: 'preview.notificationPermission',
+  photoPermission: 'preview.photoPermission',
   draftPhotoPrefix: 'preview.draftPhoto.',
   reminders: 'preview.reminders',
   calendarEvent: 'preview.calendarEvent',

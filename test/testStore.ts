@@ -32,6 +32,7 @@ export function createFakeAdapters(initialTokens: Tokens | null = null): Adapter
       deletePhoto: jest.fn(),
       deleteAllPhotos: jest.fn(),
     },
+    requestPhotoPermission: createAsyncMock(true),
     notifications: {
       getPermission: createAsyncMock('undetermined'),
       requestPermission: createAsyncMock('granted'),

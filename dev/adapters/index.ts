@@ -20,6 +20,8 @@ export const previewAdapters: Adapters = {
     form.append(fieldName, await response.blob(), name);
   },
   draftPhotos,
+  requestPhotoPermission: () =>
+    Promise.resolve(readJson<string>(previewStorageKeys.photoPermission) !== 'denied'),
   notifications,
   addCalendarEvent: (event) => writeJson(previewStorageKeys.calendarEvent, event),
   shareFile({ name, mimeType, content }) {

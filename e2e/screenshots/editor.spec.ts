@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { previewStorageKeys } from '../../dev/storageKeys';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import {
@@ -9,8 +12,9 @@ import {
   UPLOAD_PATH,
 } from '../support/editor';
 import { test } from '../support/fixtures';
+import { longestItem } from '../support/longestItem';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
-import { publishItem, requestTrade } from '../support/trades';
+import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
 test('new item', async ({ createTrader, openApp }) => {
@@ -19,6 +23,9 @@ test('new item', async ({ createTrader, openApp }) => {
   await captureScreen(page, 'editor-empty');
   await pressButton(page, t('common.next'));
   await captureScreen(page, 'editor-errors');
+  await page.getByRole('button', { name: t('common.item.category') }).click();
+  await captureScreen(page, 'editor-category-sheet');
+  await page.getByRole('radio').last().click();
 
   await addPhotos(page, ['armchair', 'chairs', 'sofa']);
   await fillDetails(page, 'Kumaş berjer');
@@ -30,11 +37,13 @@ test('new item', async ({ createTrader, openApp }) => {
   await pressButton(page, t('common.next'));
   await chooseBand(page, 2);
   await captureScreen(page, 'editor-value');
+  await captureScreen(page, 'editor-value-end', { scrollTo: page.getByRole('radio').last() });
   await pressButton(page, t('common.next'));
   await captureScreen(page, 'editor-trade');
 
   await page.getByRole('tab', { name: t('editor.trade.auction.label') }).click();
   await captureScreen(page, 'editor-auction');
+  await captureScreen(page, 'editor-preview', { scrollTo: page.getByText('Kumaş berjer') });
   await page.getByRole('switch').click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'editor-wanted');
@@ -46,6 +55,17 @@ test('new item', async ({ createTrader, openApp }) => {
   await captureScreen(page, 'editor-restored-offline');
   await pressButton(page, t('editor.draft.discard'));
   await captureScreen(page, 'editor-discard');
+});
+
+test('denied photo permission', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/editor');
+  await page.evaluate(
+    (key) => localStorage.setItem(key, JSON.stringify('denied')),
+    previewStorageKeys.photoPermission,
+  );
+  await pressButton(page, t('editor.photos.camera'));
+  await page.getByText(t('editor.photos.denied.camera')).waitFor();
+  await captureScreen(page, 'editor-permission-denied');
 });
 
 test('uploads', async ({ createTrader, openApp }) => {
@@ -74,8 +94,46 @@ test('edit with a pending request', async ({ createTrader, moderator, openApp })
   await captureScreen(page, 'editor-impact');
 });
 
+test('the longest text', async ({ createTrader, openApp }) => {
+  const owner = await createTrader();
+  const item = await submitItem(owner, longestItem);
+  const page = await openApp(owner, `/editor/${item.id}`);
+  await getPhotoTile(page, 6, 6).waitFor();
+  await captureScreen(page, 'editor-longest');
+
+  const description = page.getByLabel(t('editor.details.description'));
+  await description.fill(`${longestItem.description}.`);
+  await pressButton(page, t('common.next'));
+  await captureScreen(page, 'editor-too-long', {
+    scrollTo: page.getByText(t('common.tooLong', { max: 500 })),
+  });
+});
+
+test('loading, error and not editable', async ({ createTrader, moderator, openApp }) => {
+  const owner = await createTrader();
+  const page = await openApp(owner, '/my-items');
+  const itemId = randomUUID();
+  await forceError(page, `/items/${itemId}`);
+  const finishLoading = await forceLoading(page, `/items/${itemId}`);
+  await page.goto(`/editor/${itemId}`);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'editor-loading');
+
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'editor-error');
+
+  const match = await createMatch(owner, await createTrader(), moderator);
+  await page.goto(`/editor/${match.own.item.id}`);
+  await page.getByText(t('errors.item_not_editable')).waitFor();
+  await captureScreen(page, 'editor-not-editable');
+});
+
 test('prohibited items', async ({ createTrader, openApp }) => {
   const page = await openApp(await createTrader(), '/editor');
   await pressButton(page, t('editor.details.prohibitedLink'));
   await captureScreen(page, 'prohibited-items');
+  await captureScreen(page, 'prohibited-items-end', {
+    scrollTo: page.getByText(t('item.prohibited.footer')),
+  });
 });

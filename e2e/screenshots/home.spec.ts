@@ -10,6 +10,7 @@ import {
   selectRadio,
 } from '../support/feed';
 import { expect, test } from '../support/fixtures';
+import { longestItem } from '../support/longestItem';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { findCategoryId, publishItem, submitItem } from '../support/trades';
 import { t } from '../support/translations';
@@ -81,12 +82,32 @@ test('Home while the next page loads', async ({ createTrader, openApp }) => {
 test('an empty city and the location sheets', async ({ createTrader, openApp }) => {
   const page = await openApp(await createTrader({ cityCode: 3 }));
   await page.getByText(t('home.empty.title')).waitFor();
-  await captureScreen(page, 'home-empty');
+  await captureScreen(page, 'home-empty', { scrollTo: page.getByText(t('home.empty.title')) });
 
   await openCitySheet(page);
   await captureScreen(page, 'home-city-sheet');
   await selectRadio(page, 'Afyonkarahisar');
   await captureScreen(page, 'home-district-sheet');
+});
+
+test('cards with the longest text', async ({ createTrader, moderator, openApp }) => {
+  const location = { cityCode: 46, district: 'Dulkadiroğlu' };
+  const [viewer, owner] = [await createTrader(location), await createTrader(location)];
+  await publishItem(viewer, moderator, { ...longestItem, photos: ['bicycle'] });
+  await publishItem(owner, moderator, { band: 6 });
+  await publishItem(owner, moderator, { ...longestItem, photos: ['tent'] });
+  const page = await openApp(viewer);
+  await waitForCards(page);
+  await captureScreen(page, 'home-longest');
+
+  await page.getByRole('tab', { name: t('navigation.auctions') }).click();
+  await page.getByRole('searchbox', { name: t('home.auctions.search') }).fill('kazıklarıyla');
+  await page.waitForResponse(/query=/);
+  await waitForCards(page);
+  await captureScreen(page, 'auctions-longest');
+
+  await openFilterSheet(page);
+  await captureScreen(page, 'auctions-filters');
 });
 
 for (const [name, path] of [

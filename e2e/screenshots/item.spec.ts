@@ -5,6 +5,7 @@ import { addDays } from '@/components/editor/auctionEnd';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
+import { longestItem } from '../support/longestItem';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
 import { t } from '../support/translations';
@@ -27,6 +28,7 @@ test('item of another trader', async ({ createTrader, moderator, openApp }) => {
   const page = await openApp(deniz, `/items/${item.id}`);
   await page.getByText(t('item.mutualFitTitle')).waitFor();
   await captureScreen(page, 'item-detail');
+  await captureScreen(page, 'item-detail-end', { scrollTo: page.getByText(t('item.safetyTip')) });
 
   await pressButton(page, t('common.moreOptions'));
   await captureScreen(page, 'item-menu');
@@ -38,6 +40,33 @@ test('item of another trader', async ({ createTrader, moderator, openApp }) => {
 
   await forceOffline(page);
   await captureScreen(page, 'item-offline');
+});
+
+test('auction with the longest text', async ({ createTrader, moderator, openApp }) => {
+  const owner = await createTrader({
+    displayName: 'Abdurrahman Küçükkaraosmanoğlu',
+    cityCode: 46,
+    district: 'Dulkadiroğlu',
+  });
+  const item = await publishItem(owner, moderator, longestItem);
+  const page = await openApp(await createTrader(), `/items/${item.id}`);
+  const safetyTip = page.getByText(t('item.safetyTip'));
+  await safetyTip.waitFor();
+  await captureScreen(page, 'item-longest');
+  await captureScreen(page, 'item-longest-end', { scrollTo: safetyTip });
+});
+
+test('My items while loading and after an error', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), '/saved');
+  await forceError(page, '/me/items');
+  const finishLoading = await forceLoading(page, '/me/items');
+  await page.goto('/my-items');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'my-items-loading');
+
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'my-items-error');
 });
 
 test('loading, error, gone and unavailable', async ({ createTrader, moderator, openApp }) => {
@@ -70,7 +99,7 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   await createMatch(elif, deniz, moderator);
   await submitItem(elif, { title: 'Cruiser kaykay', photos: ['skateboard'], band: 1 });
   const rejectedItem = await submitItem(elif, {
-    title: 'Üç kişilik dört mevsim kamp çadırı, taşıma çantası ve kazıkl',
+    title: longestItem.title,
     photos: ['tent'],
   });
   await moderator.api.post(`/moderation/items/${rejectedItem.id}/reject`, {
@@ -91,6 +120,11 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   await page.getByText(t('common.itemState.matched'), { exact: true }).waitFor();
   await captureScreen(page, 'my-items');
 
+  const restoreConnection = await forceOffline(page);
+  await page.getByText(t('common.offline')).last().waitFor();
+  await captureScreen(page, 'my-items-offline');
+  await restoreConnection();
+
   await page.getByRole('button', { name: rejectedItem.title }).click();
   await page.getByText(t('item.rejection.unclear_photos')).waitFor();
   await captureScreen(page, 'item-own-rejected');
@@ -104,6 +138,8 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
     .getByRole('dialog')
     .getByRole('button', { name: t('item.withdraw.action') })
     .click();
+  await page.getByText(t('item.status.withdrawn')).waitFor();
+  await captureScreen(page, 'item-own-withdrawn');
   await pressButton(page, t('item.relist.action'));
   await captureScreen(page, 'item-relist');
 });

@@ -59,6 +59,8 @@ export interface DraftPhotoStorage {
   deleteAllPhotos: () => void;
 }
 
+export type PhotoSource = 'camera' | 'gallery';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export type NotificationData = Record<string, unknown>;
 
@@ -111,6 +113,8 @@ export interface Adapters {
   dateTimePicker: DateTimePickerAdapter;
   appendFilePart: (form: FormData, fieldName: string, file: LocalFile) => Promise<void>;
   draftPhotos: DraftPhotoStorage;
+  /** Resolves to true if the permission is granted. */
+  requestPhotoPermission: (source: PhotoSource) => Promise<boolean>;
   notifications: NotificationsAdapter;
   /** Opens the system's event form, prefilled with `event`. */
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;

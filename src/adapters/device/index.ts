@@ -5,6 +5,7 @@ import { dateTimePicker } from './dateTimePicker';
 import { draftPhotos } from './draftPhotos';
 import { appendFilePart, shareFile } from './files';
 import { notifications } from './notifications';
+import { requestPhotoPermission } from './photoPermission';
 import { isMapAvailable, PinMap } from './PinMap';
 import { tokenStorage } from './tokenStorage';
 
@@ -15,6 +16,7 @@ export function createDeviceAdapters(): Adapters {
     dateTimePicker,
     appendFilePart,
     draftPhotos,
+    requestPhotoPermission,
     notifications,
     addCalendarEvent,
     shareFile,

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import type { PhotoSource } from '@/adapters/types';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-
-import type { PhotoSource } from './usePhotoPicker';
 
 interface AddPhotoTileProps {
   source: PhotoSource;

@@ -1,7 +1,7 @@
 import { renderWithProviders } from '@test/renderWithProviders';
 import { createTestStore } from '@test/testStore';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { launchCameraAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
 import {
@@ -93,8 +93,9 @@ test('a failed photo can be uploaded again on its own', async () => {
 });
 
 test('a denied camera permission is explained and links to the settings', async () => {
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
-  await renderEditor(await createStoreWithDraft(0));
+  const testStore = await createStoreWithDraft(0);
+  jest.mocked(testStore.adapters.requestPhotoPermission).mockResolvedValue(false);
+  await renderEditor(testStore);
 
   await pressButton('Camera');
   await pressButton('Open Settings');

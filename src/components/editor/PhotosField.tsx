@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import type { PhotoSource } from '@/adapters/types';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { showErrorToast } from '@/components/ui/toast';
@@ -18,7 +19,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { PhotoMenu } from './PhotoMenu';
 import { PhotoTile } from './PhotoTile';
 import { useItemField } from './useItemField';
-import type { PhotoPicker, PhotoSource } from './usePhotoPicker';
+import type { PhotoPicker } from './usePhotoPicker';
 import type { PhotoUploads } from './usePhotoUploads';
 
 const SOURCES: PhotoSource[] = ['camera', 'gallery'];

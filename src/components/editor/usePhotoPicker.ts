@@ -3,31 +3,22 @@ import {
   type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import type { PhotoSource } from '@/adapters/types';
 import { showToast } from '@/components/ui/toast';
 
 import { resizePhoto } from './resizePhoto';
 
-export type PhotoSource = 'camera' | 'gallery';
-
-const pickers = {
-  camera: { requestPermission: requestCameraPermissionsAsync, launch: launchCameraAsync },
-  gallery: {
-    requestPermission: requestMediaLibraryPermissionsAsync,
-    launch: launchImageLibraryAsync,
-  },
-};
+const launchers = { camera: launchCameraAsync, gallery: launchImageLibraryAsync };
 
 /** Picks photos, resizes them and stores them. `onPhotoStored` receives each file's name in turn. */
 export function usePhotoPicker(onPhotoStored: (fileName: string) => void) {
   const { t } = useTranslation();
-  const { draftPhotos } = useAdapters();
+  const { draftPhotos, requestPhotoPermission } = useAdapters();
   const [pendingCount, setPendingCount] = useState(0);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
@@ -39,13 +30,12 @@ export function usePhotoPicker(onPhotoStored: (fileName: string) => void) {
   }
 
   async function pickPhotos(source: PhotoSource, selectionLimit: number): Promise<void> {
-    const { requestPermission, launch } = pickers[source];
-    const { granted } = await requestPermission();
-    setDeniedSource(granted ? null : source);
-    if (!granted) {
+    const isGranted = await requestPhotoPermission(source);
+    setDeniedSource(isGranted ? null : source);
+    if (!isGranted) {
       return;
     }
-    const result = await launch({
+    const result = await launchers[source]({
       allowsMultipleSelection: source === 'gallery',
       orderedSelection: true,
       selectionLimit,
