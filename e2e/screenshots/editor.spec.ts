@@ -32,7 +32,9 @@ test('new item', async ({ createTrader, openApp }) => {
   await getPhotoTile(page, 3, 3).click();
   await captureScreen(page, 'editor-photo-menu');
   await pressButton(page, t('editor.photos.moveEarlier'));
-  await captureScreen(page, 'editor-item');
+  await captureScreen(page, 'editor-item', {
+    scrollTo: page.getByText(t('editor.steps.value'), { exact: true }),
+  });
 
   await pressButton(page, t('common.next'));
   await chooseBand(page, 2);

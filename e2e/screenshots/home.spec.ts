@@ -12,6 +12,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { restrictFeedToSeededItems } from '../support/seededFeed';
 import { findCategoryId, publishItem, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -21,7 +22,9 @@ function waitForCards(page: Page) {
 
 test('Home and Auctions with content', async ({ createTrader, moderator, openApp }) => {
   const viewer = await createTrader();
-  const page = await openApp(viewer);
+  const page = await openApp(viewer, '/messages');
+  await restrictFeedToSeededItems(page);
+  await page.goto('/');
   await waitForCards(page);
   await captureScreen(page, 'home-first-visit');
 
@@ -94,15 +97,17 @@ test('cards with the longest text', async ({ createTrader, moderator, openApp })
   const location = { cityCode: 46, district: 'Dulkadiroğlu' };
   const [viewer, owner] = [await createTrader(location), await createTrader(location)];
   await publishItem(viewer, moderator, { ...longestItem, photos: ['bicycle'] });
-  await publishItem(owner, moderator, { band: 6 });
+  await publishItem(owner, moderator, { band: 5 });
   await publishItem(owner, moderator, { ...longestItem, photos: ['tent'] });
   const page = await openApp(viewer);
   await waitForCards(page);
   await captureScreen(page, 'home-longest');
 
   await page.getByRole('tab', { name: t('navigation.auctions') }).click();
-  await page.getByRole('searchbox', { name: t('home.auctions.search') }).fill('kazıklarıyla');
-  await page.waitForResponse(/query=/);
+  await Promise.all([
+    page.waitForResponse(/query=/),
+    page.getByRole('searchbox', { name: t('home.auctions.search') }).fill('kazıklarıyla'),
+  ]);
   await waitForCards(page);
   await captureScreen(page, 'auctions-longest');
 

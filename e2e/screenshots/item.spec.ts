@@ -28,7 +28,6 @@ test('item of another trader', async ({ createTrader, moderator, openApp }) => {
   const page = await openApp(deniz, `/items/${item.id}`);
   await page.getByText(t('item.mutualFitTitle')).waitFor();
   await captureScreen(page, 'item-detail');
-  await captureScreen(page, 'item-detail-end', { scrollTo: page.getByText(t('item.safetyTip')) });
 
   await pressButton(page, t('common.moreOptions'));
   await captureScreen(page, 'item-menu');
@@ -40,6 +39,7 @@ test('item of another trader', async ({ createTrader, moderator, openApp }) => {
 
   await forceOffline(page);
   await captureScreen(page, 'item-offline');
+  await captureScreen(page, 'item-detail-end', { scrollTo: page.getByText(t('item.safetyTip')) });
 });
 
 test('auction with the longest text', async ({ createTrader, moderator, openApp }) => {

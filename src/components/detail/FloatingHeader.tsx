@@ -6,32 +6,56 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
+/** The header's height under the status bar. */
+export const FLOATING_HEADER_HEIGHT = 52;
+
+interface FloatingHeaderProps {
+  /** Turns the header into an opaque bar with this title, once the photo has scrolled away. */
+  title?: string;
+  onOpenMenu?: () => void;
+}
+
 /** The back and overflow buttons over a photo, under a scrim that keeps the status bar legible. */
-export function FloatingHeader({ onOpenMenu }: { onOpenMenu?: () => void }) {
+export function FloatingHeader({ title, onOpenMenu }: FloatingHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const isOpaque = title !== undefined;
+  const buttonVariant = isOpaque ? 'plain' : 'floating';
 
   return (
     <View className="absolute inset-x-0 top-0" style={styles.passThrough}>
-      <FocusedStatusBar onDarkSurface />
-      <LinearGradient
-        colors={[colors.scrim, 'transparent']}
-        style={{ height: insets.top + 4, pointerEvents: 'none' }}
-      />
-      <View className="flex-row justify-between px-3.5" style={styles.passThrough}>
+      <FocusedStatusBar onDarkSurface={!isOpaque} />
+      {isOpaque ? (
+        <View className="absolute inset-0 border-b border-border bg-card" />
+      ) : (
+        <LinearGradient
+          colors={[colors.scrim, 'transparent']}
+          style={[styles.scrim, { height: insets.top + 4 }]}
+        />
+      )}
+      <View
+        className="flex-row items-center justify-between gap-1 px-3.5"
+        style={[styles.passThrough, { marginTop: insets.top, height: FLOATING_HEADER_HEIGHT }]}
+      >
         <IconButton
-          variant="floating"
+          variant={buttonVariant}
           icon="chevron-back"
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
+        {isOpaque && (
+          <Text variant="heading" numberOfLines={1} className="flex-1">
+            {title}
+          </Text>
+        )}
         {onOpenMenu && (
           <IconButton
-            variant="floating"
+            variant={buttonVariant}
             icon="ellipsis-horizontal"
             label={t('common.moreOptions')}
             onPress={onOpenMenu}
@@ -42,4 +66,7 @@ export function FloatingHeader({ onOpenMenu }: { onOpenMenu?: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

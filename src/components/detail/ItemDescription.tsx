@@ -47,12 +47,12 @@ export function ItemDescription({ item, isOwner }: { item: DisplayedItem; isOwne
       {!isOwner && state !== 'active' && (
         <Notice tone="warning" message={t(`item.unavailable.${state}`)} />
       )}
+      <AuctionPanel item={item} isOwner={isOwner} />
       {item.description ? (
         <Text color="muted" selectable>
           {item.description}
         </Text>
       ) : null}
-      <AuctionPanel item={item} isOwner={isOwner} />
       <Field label={t(isOwner ? 'item.youWant' : 'item.wantsInReturn')}>
         <ChipRow wrap className="-my-1">
           {item.openToAll && <Chip icon="swap-horizontal" label={t('common.item.openToAll')} />}
@@ -79,7 +79,7 @@ export function ItemDescription({ item, isOwner }: { item: DisplayedItem; isOwne
             user={owner}
             onPress={() => navigation.navigate('TraderProfile', { userId: owner.id })}
           />
-          <IconText icon="shield-checkmark-outline">{t('item.safetyTip')}</IconText>
+          <Notice icon="shield-checkmark" message={t('item.safetyTip')} />
         </>
       )}
       {owner && item.publishedAt !== null && (

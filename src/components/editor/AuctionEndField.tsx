@@ -52,6 +52,7 @@ export function AuctionEndField({ value, onChange, error }: AuctionEndFieldProps
         {SUGGESTED_DAY_COUNTS.map((dayCount) => (
           <Chip
             key={dayCount}
+            grow
             label={t('editor.trade.dayCount', { count: dayCount })}
             selected={getDayOffset(value, now) === dayCount}
             onPress={() => onChange(addDays(now, dayCount))}

@@ -32,6 +32,7 @@ export function DetailsFields() {
           {CONDITIONS.map((condition) => (
             <Chip
               key={condition}
+              grow
               label={t(`common.condition.${condition}`)}
               selected={condition === conditionField.value}
               onPress={() => conditionField.setValue(condition)}

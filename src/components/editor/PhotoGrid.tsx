@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-const SIDE_TILE_COUNT = 4;
+/** The most tiles that the layout with a large first tile holds. */
+const FEATURED_LAYOUT_CAPACITY = 5;
 
 function TileRow({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: number }) {
   return (
@@ -15,21 +16,27 @@ function TileRow({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: n
   );
 }
 
-/** Lays out a large first tile, four tiles beside it and the rest below. Each tile has a key. */
-export function PhotoGrid({ tiles }: { tiles: ReactElement[] }) {
-  const [coverTile, ...otherTiles] = tiles;
+function TwoRows({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: number }) {
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
-        <View className="flex-1">{coverTile}</View>
-        <View className="flex-1 gap-2">
-          <TileRow tiles={otherTiles.slice(0, 2)} columnCount={2} />
-          <TileRow tiles={otherTiles.slice(2, SIDE_TILE_COUNT)} columnCount={2} />
-        </View>
+      <TileRow tiles={tiles.slice(0, columnCount)} columnCount={columnCount} />
+      <TileRow tiles={tiles.slice(columnCount)} columnCount={columnCount} />
+    </View>
+  );
+}
+
+/** Lays out a large first tile with four beside it, or two equal rows of more. Each tile has a key. */
+export function PhotoGrid({ tiles }: { tiles: ReactElement[] }) {
+  if (tiles.length > FEATURED_LAYOUT_CAPACITY) {
+    return <TwoRows tiles={tiles} columnCount={Math.ceil(tiles.length / 2)} />;
+  }
+  const [coverTile, ...otherTiles] = tiles;
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">{coverTile}</View>
+      <View className="flex-1">
+        <TwoRows tiles={otherTiles} columnCount={2} />
       </View>
-      {otherTiles.length > SIDE_TILE_COUNT && (
-        <TileRow tiles={otherTiles.slice(SIDE_TILE_COUNT)} columnCount={4} />
-      )}
     </View>
   );
 }

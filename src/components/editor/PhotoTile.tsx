@@ -5,7 +5,6 @@ import { Photo } from '@/components/item/Photo';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
 
 import type { UploadStatus } from './usePhotoUploads';
 
@@ -45,19 +44,12 @@ export function PhotoTile({ url, label, isCover, status, onOpenMenu, onRetry }: 
             </View>
           )}
           {hasFailed && (
-            <View
-              className={`absolute inset-0 gap-0.5 bg-scrim p-2 ${isCover ? 'items-center justify-center' : 'items-start justify-end'}`}
-            >
+            <View className="absolute inset-0 items-start justify-end bg-scrim p-2">
               <Icon name="refresh" size={26} color="onPrimary" />
-              {isCover && (
-                <Text variant="caption" weight="semibold" color="onPrimary">
-                  {t('common.retry')}
-                </Text>
-              )}
             </View>
           )}
-          {isCover && (
-            <View className="absolute bottom-2 left-2">
+          {isCover && !hasFailed && (
+            <View className="absolute bottom-1.5 left-1.5">
               <Pill tone="card" label={t('editor.photos.cover')} />
             </View>
           )}

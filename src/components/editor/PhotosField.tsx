@@ -87,7 +87,7 @@ export function PhotosField({ picker, uploads, getPhotoUrl }: PhotosFieldProps) 
       label={t('editor.photos.label')}
       labelDetail={`${photos.length} / ${MAX_PHOTO_COUNT}`}
       hint={t(photos.length > 1 ? 'editor.photos.reorderHint' : 'editor.photos.hint')}
-      error={failure ? getErrorMessage(failure.error) : error}
+      error={failure ? `${getErrorMessage(failure.error)} ${t('editor.photos.retryHint')}` : error}
     >
       {isEmpty ? (
         <View className="h-32 flex-row gap-2">{addTiles}</View>

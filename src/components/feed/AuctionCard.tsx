@@ -8,17 +8,21 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { joinDetails } from '@/utils/text';
 
-const PHOTO_SIZE = 100;
+function usePhotoSize(): number {
+  return useIsNarrowLayout() ? 72 : 100;
+}
 
 export function AuctionCard({ item, onPress }: { item: ItemCard; onPress: () => void }) {
   const { getCityName } = useCities();
   const wantedLabel = useWantedLabel(item);
+  const photoSize = usePhotoSize();
   return (
     <Card onPress={onPress} className="p-2.5">
-      <ItemRow item={item} photoSize={PHOTO_SIZE}>
+      <ItemRow item={item} photoSize={photoSize}>
         <View className="flex-row items-center gap-1">
           {item.ownerSecureTrader && <SecureTraderBadge iconOnly />}
           <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
@@ -38,11 +42,12 @@ export function AuctionCard({ item, onPress }: { item: ItemCard; onPress: () => 
 }
 
 export function AuctionListSkeleton() {
+  const photoSize = usePhotoSize();
   return (
     <SkeletonGroup className="gap-3">
       {Array.from({ length: 4 }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3 p-2.5">
-          <View style={{ width: PHOTO_SIZE, height: PHOTO_SIZE }}>
+          <View style={{ width: photoSize, height: photoSize }}>
             <Skeleton className="flex-1 rounded-xl" />
           </View>
           <View className="flex-1 gap-2.5">

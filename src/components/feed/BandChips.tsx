@@ -19,6 +19,7 @@ export function BandChips({ value, onChange, ...rowProps }: BandChipsProps) {
   return (
     <ChipRow {...rowProps}>
       <Chip
+        grow={rowProps.wrap}
         label={t('home.filters.anyValue')}
         selected={value === null}
         onPress={() => onChange(null)}
@@ -26,6 +27,7 @@ export function BandChips({ value, onChange, ...rowProps }: BandChipsProps) {
       {BANDS.map((band) => (
         <Chip
           key={band}
+          grow={rowProps.wrap}
           label={formatBand(band, language)}
           selected={band === value}
           onPress={() => onChange(band)}

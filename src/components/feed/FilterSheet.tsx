@@ -81,6 +81,7 @@ export function FilterSheet({
           {[null, ...CONDITIONS].map((condition) => (
             <Chip
               key={condition}
+              grow
               label={t(condition ? `common.condition.${condition}` : 'home.filters.anyCondition')}
               selected={condition === draft.condition}
               onPress={() => changeDraft({ condition })}

@@ -9,11 +9,14 @@ import { BandMeter } from './BandMeter';
 
 interface BandLabelProps extends Pick<TextProps, 'variant' | 'color' | 'className'> {
   band: number;
+  /** For a parent that draws the meter elsewhere. */
+  hideMeter?: boolean;
 }
 
 /** The band meter and its value range. The range wraps under the meter in a narrow parent. */
 export function BandLabel({
   band,
+  hideMeter = false,
   variant = 'secondary',
   color = 'accent',
   className,
@@ -23,7 +26,7 @@ export function BandLabel({
     <View
       className={joinClassNames('flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5', className)}
     >
-      <BandMeter band={band} />
+      {!hideMeter && <BandMeter band={band} />}
       <Text
         variant={variant}
         weight="semibold"

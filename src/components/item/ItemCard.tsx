@@ -9,12 +9,14 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { formatAge } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 import { BandLabel } from './BandLabel';
+import { BandMeter } from './BandMeter';
 import { Photo } from './Photo';
 import { TimeLeftPill } from './TimeLeftPill';
 
@@ -49,12 +51,18 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
   const language = useLanguage();
   const { getCityName } = useCities();
   const wantedLabel = useWantedLabel(item);
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View className="grow">
       <Card onPress={onPress} className="grow">
         <Photo url={item.thumbnailUrl} className="aspect-[8/7] w-full">
           {dimmed && <View className="absolute inset-0 bg-scrim" />}
+          {isNarrow && (
+            <View className="absolute left-2 top-3 rounded-full bg-card px-2 py-1.5">
+              <BandMeter band={item.band} />
+            </View>
+          )}
           <View className="absolute bottom-2 left-2 right-0.5 items-start gap-1">
             {pill ?? (
               <>
@@ -68,11 +76,11 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
             )}
           </View>
         </Photo>
-        <View className="gap-[3px] p-2.5">
-          <Text variant="label" numberOfLines={1}>
+        <View className="grow gap-[3px] p-2.5">
+          <Text variant="label" numberOfLines={isNarrow ? 2 : 1} className="grow">
             {item.title}
           </Text>
-          <BandLabel band={item.band} />
+          <BandLabel band={item.band} hideMeter={isNarrow} />
           <IconText icon="swap-horizontal" numberOfLines={1}>
             {wantedLabel}
           </IconText>

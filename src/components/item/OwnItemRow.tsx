@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ItemCard } from '@/api/generated';
 import { IconText } from '@/components/ui/IconText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatTimeLeft } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -11,15 +12,11 @@ import { joinDetails } from '@/utils/text';
 import { ItemRow } from './ItemRow';
 import { ItemStatePill } from './ItemStatePill';
 
-/** Below this width, in points at normal text size, the state pill goes under the title. */
-const MIN_WIDTH_FOR_TRAILING_PILL = 360;
-
 export function OwnItemRow({ item }: { item: ItemCard }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_PILL;
+  const isNarrow = useIsNarrowLayout();
   const statePill = <ItemStatePill state={item.state} />;
 
   return (

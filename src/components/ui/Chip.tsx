@@ -17,6 +17,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** A 26-point element, such as a round photo. */
   leading?: ReactNode;
+  /** Shares the free width of a wrapping row, in place of a fixed padding. */
+  grow?: boolean;
 }
 
 export function Chip({
@@ -27,13 +29,15 @@ export function Chip({
   icon,
   trailingIcon,
   leading,
+  grow = false,
 }: ChipProps) {
   const color = selected ? 'accent' : 'text';
   const content = (
     <View
       className={joinClassNames(
-        'min-h-9 flex-row items-center gap-1.5 rounded-full border py-1 pr-3.5',
-        leading ? 'pl-1' : 'pl-3.5',
+        'min-h-9 flex-row items-center gap-1.5 rounded-full border py-1',
+        grow ? 'justify-center px-2' : 'pr-3.5',
+        !grow && (leading ? 'pl-1' : 'pl-3.5'),
         selected ? 'border-accent bg-accent-tint' : 'border-border bg-card',
       )}
     >
@@ -61,7 +65,7 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
-      className="max-w-72 py-1 active:opacity-70"
+      className={`py-1 active:opacity-70 ${grow ? 'min-w-11 grow' : 'max-w-72'}`}
     >
       {content}
     </Pressable>

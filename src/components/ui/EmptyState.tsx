@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/constants/tones';
 import { joinClassNames } from '@/utils/classNames';
@@ -9,6 +9,9 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+
+/** Below this window height, the padding shrinks so that the action stays on screen. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -34,9 +37,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const isCard = variant === 'card';
+  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const content = (
     <>
-      <IconCircle icon={icon} tone={tone} size={isCard ? 60 : 72} />
+      <IconCircle icon={icon} tone={tone} size={isCard || isShortWindow ? 60 : 72} />
       <Text variant="heading" role="heading" className="mt-1 text-center">
         {title}
       </Text>
@@ -54,7 +58,11 @@ export function EmptyState({
     <Card className={joinClassNames('items-center gap-2 p-4 pt-5', className)}>{content}</Card>
   ) : (
     <View
-      className={joinClassNames('grow items-center justify-center gap-2 px-6 py-12', className)}
+      className={joinClassNames(
+        'grow items-center justify-center gap-2',
+        isShortWindow ? 'p-3' : 'px-6 py-12',
+        className,
+      )}
     >
       {content}
     </View>

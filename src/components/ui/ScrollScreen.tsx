@@ -1,5 +1,5 @@
 import { type Ref, useState } from 'react';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -23,6 +23,7 @@ interface ScrollScreenProps extends ScreenProps {
   contentClassName?: string;
   footerBordered?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A scrolling screen that keeps the focused field and the footer above the keyboard. */
@@ -34,6 +35,7 @@ export function ScrollScreen({
   contentClassName = 'gap-3 p-4',
   footerBordered,
   scrollRef,
+  onScroll,
   children,
 }: ScrollScreenProps) {
   const colors = useThemeColors();
@@ -47,6 +49,7 @@ export function ScrollScreen({
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
+        onScroll={onScroll}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

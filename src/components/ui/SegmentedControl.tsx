@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { useThemeScheme } from '@/hooks/useThemeColors';
 import { joinClassNames } from '@/utils/classNames';
 
 import { Text } from './Text';
@@ -22,6 +23,8 @@ export function SegmentedControl<Value extends string | number | boolean>({
   proportional = false,
   className,
 }: SegmentedControlProps<Value>) {
+  // In the dark scheme, `card` and `fill` are too close to mark the selection alone.
+  const isOutlined = useThemeScheme() === 'dark' && !onGradient;
   const unselectedColor = onGradient ? 'onPrimary' : 'muted';
   return (
     <View
@@ -44,7 +47,8 @@ export function SegmentedControl<Value extends string | number | boolean>({
           >
             <View
               className={joinClassNames(
-                'grow justify-center rounded-[11px] p-1',
+                'grow justify-center rounded-[11px] border p-[3px]',
+                isSelected && isOutlined ? 'border-muted' : 'border-transparent',
                 isSelected ? 'bg-card' : 'bg-transparent',
               )}
             >

@@ -73,7 +73,7 @@ export const common: typeof english = {
     wants: 'Aradığı: {{categories}}',
     mutualFit: 'Karşılıklı uyum',
     category: 'Kategori',
-    noOffers: 'Henüz teklif yok',
+    noOffers: 'Teklif yok',
     offerCount_one: '{{count}} teklif',
     offerCount_other: '{{count}} teklif',
   },

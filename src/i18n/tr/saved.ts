@@ -7,7 +7,7 @@ export const saved: typeof english = {
     add: 'Kaydedilenlere ekle',
     remove: 'Kaydedilenlerden çıkar',
     empty: 'Henüz kaydettiğin ilan yok',
-    emptyMessage: 'Beğendiğin ilanın kalbine dokun, burada dursun.',
+    emptyMessage: 'Beğendiğin ilanlardaki kalbe dokun, hepsini burada bul.',
     browse: 'İlanlara göz at',
     savedOn: 'Kaydedildi: {{date}}',
     gone: {
@@ -25,14 +25,14 @@ export const saved: typeof english = {
     savedDetail: 'Yeni ilanları Kaydedilenler’de göreceksin.',
     allItems: 'Tüm ilanlar',
     newCount: '{{amount}} yeni',
-    usage: '{{used}} / {{max}} arama. Sayılar, son bakışından beri eklenen ilanları gösterir.',
+    usage: '{{used}} / {{max}} arama. Sayılar, en son baktığından beri eklenen ilanları gösterir.',
     delete: 'Aramayı sil',
     deleteNamed: 'Aramayı sil: {{name}}',
     deleteTitle: 'Bu arama silinsin mi?',
     deleteMessage: '“{{name}}” araması için artık yeni ilanları görmeyeceksin.',
     empty: 'Henüz kayıtlı araman yok',
     emptyMessage:
-      'Ana sayfada arama yap ve Aramayı kaydet’e dokun. Yeni ilanları senin için burada sayalım.',
+      'Ana sayfada arama yap ve “Aramayı kaydet”e dokun. Yeni ilanları buradan takip et.',
     startSearch: 'Aramaya başla',
   },
 };

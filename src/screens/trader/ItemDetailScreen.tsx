@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailSkeleton } from '@/components/detail/DetailSkeleton';
-import { FloatingHeader } from '@/components/detail/FloatingHeader';
+import { FLOATING_HEADER_HEIGHT, FloatingHeader } from '@/components/detail/FloatingHeader';
 import { ItemDescription } from '@/components/detail/ItemDescription';
 import { ItemMenu } from '@/components/detail/ItemMenu';
 import { OwnerActions } from '@/components/detail/OwnerActions';
@@ -31,6 +32,8 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   const user = useCurrentUser();
   const { width, height } = useWindowDimensions();
   const { query, item, isGone } = useDisplayedItem(route.params.itemId);
+  const insets = useSafeAreaInsets();
+  const [isPhotoHidden, setIsPhotoHidden] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const detail = query.currentData;
   const hasFailed = query.isError && !query.isFetching;
@@ -57,6 +60,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
 
   const isOwner = item?.ownerId === user?.id;
   const photoHeight = Math.min(width, height * MAX_PHOTO_HEIGHT_RATIO) + PANEL_OVERLAP;
+  const photoHiddenOffset = photoHeight - PANEL_OVERLAP - insets.top - FLOATING_HEADER_HEIGHT;
   const footer = item && (
     <View className="flex-row gap-2.5">
       {isOwner ? (
@@ -72,7 +76,15 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
 
   return (
     <View className="flex-1">
-      <ScrollScreen surface="card" contentClassName="" footer={footer} onRefresh={query.refetch}>
+      <ScrollScreen
+        surface="card"
+        contentClassName=""
+        footer={footer}
+        onRefresh={query.refetch}
+        onScroll={({ nativeEvent }) =>
+          setIsPhotoHidden(nativeEvent.contentOffset.y > photoHiddenOffset)
+        }
+      >
         {detail ? (
           <PhotoCarousel
             key={detail.photoKeys.join()}
@@ -104,7 +116,10 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
           </View>
         </View>
       </ScrollScreen>
-      <FloatingHeader onOpenMenu={detail && !isOwner ? () => setIsMenuOpen(true) : undefined} />
+      <FloatingHeader
+        title={isPhotoHidden ? item?.title : undefined}
+        onOpenMenu={detail && !isOwner ? () => setIsMenuOpen(true) : undefined}
+      />
       {detail && !isOwner && (
         <ItemMenu open={isMenuOpen} onClose={() => setIsMenuOpen(false)} item={detail} />
       )}

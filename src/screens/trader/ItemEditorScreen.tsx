@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemDetail } from '@/api/generated';
@@ -17,12 +17,14 @@ import { isItemEditable } from '@/utils/tradeStates';
 
 function EditorSkeleton() {
   return (
-    <SkeletonGroup className="gap-5">
-      <Skeleton className="h-1 rounded-full" />
-      <Skeleton className="aspect-[2] rounded-control" />
-      <Skeleton className="h-[52px] rounded-control" />
-      <Skeleton className="h-[52px] rounded-control" />
-      <Skeleton className="h-24 rounded-control" />
+    <SkeletonGroup className="gap-2.5">
+      <Skeleton className="mb-4 h-1 rounded-full" />
+      {['aspect-[2]', 'h-[52px]', 'h-[52px]', 'h-24'].map((sizeClassName, index) => (
+        <Fragment key={index}>
+          <Skeleton className="mt-2 h-3 w-20 rounded-full" />
+          <Skeleton className={`rounded-control ${sizeClassName}`} />
+        </Fragment>
+      ))}
     </SkeletonGroup>
   );
 }
