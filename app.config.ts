@@ -1,7 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { withPodfile, type ConfigPlugin } from 'expo/config-plugins';
+import { withPodfile, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 import englishPermissionTexts from './locales/en.json';
+
+interface XcodeBuildSettings {
+  addBuildProperty: (name: string, value: string, configuration: string) => void;
+}
 
 const APPLICATION_ID = 'app.denkas';
 const BRAND_COLOR = '#B13239';
@@ -32,6 +36,14 @@ const withFirebaseFromCocoaPods: ConfigPlugin = (config) =>
     const { modResults } = podfileConfig;
     modResults.contents = setting + modResults.contents.replace(setting, '');
     return podfileConfig;
+  });
+
+/** Moves Hermes's debug information from the iOS bundle into a source map, as Android does by default. */
+const withIosSourceMap: ConfigPlugin = (config) =>
+  withXcodeProject(config, (projectConfig) => {
+    const project = projectConfig.modResults as XcodeBuildSettings;
+    project.addBuildProperty('SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release');
+    return projectConfig;
   });
 
 const permissionTexts = englishPermissionTexts.ios;
@@ -81,7 +93,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -95,4 +110,4 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default hasFirebaseFiles ? config : withFirebaseFromCocoaPods(config);
+export default withIosSourceMap(hasFirebaseFiles ? config : withFirebaseFromCocoaPods(config));

@@ -46,10 +46,12 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: ['@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
-            name,
-            message: 'Import by subpath: the package root bundles every font.',
-          })),
+          paths: [
+            {
+              name: '@expo/vector-icons',
+              message: 'Import by subpath: the package root bundles every font.',
+            },
+          ],
           patterns: [
             {
               group: ['**/dev', '**/dev/**', '**/e2e/**', '@test/*'],

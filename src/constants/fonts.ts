@@ -1,15 +1,15 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
+import interBold from '../../assets/fonts/Inter-Bold.ttf';
+import interMedium from '../../assets/fonts/Inter-Medium.ttf';
+import interRegular from '../../assets/fonts/Inter-Regular.ttf';
+import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 import { fontFamilies } from './typography';
 
 export const fontAssets = {
   ...Ionicons.font,
-  [fontFamilies.regular]: Inter_400Regular,
-  [fontFamilies.medium]: Inter_500Medium,
-  [fontFamilies.semibold]: Inter_600SemiBold,
-  [fontFamilies.bold]: Inter_700Bold,
+  [fontFamilies.regular]: interRegular,
+  [fontFamilies.medium]: interMedium,
+  [fontFamilies.semibold]: interSemiBold,
+  [fontFamilies.bold]: interBold,
 };
