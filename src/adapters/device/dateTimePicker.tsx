@@ -1,4 +1,5 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -7,18 +8,15 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import type { DateTimePickerAdapter, DateTimePickerProps } from '../types';
 
 function AndroidPicker({ timeZone, onChange, onClose, ...props }: DateTimePickerProps) {
-  return (
-    <NativeDateTimePicker
-      {...props}
-      is24Hour
-      timeZoneName={timeZone}
-      onValueChange={(_event, value) => {
-        onChange(value);
-        onClose();
-      }}
-      onDismiss={onClose}
-    />
-  );
+  // A new handler would reset the open dialog to `value`, so it keeps the handlers of its first render.
+  const [handlers] = useState(() => ({
+    onValueChange(_event: unknown, value: Date) {
+      onChange(value);
+      onClose();
+    },
+    onDismiss: onClose,
+  }));
+  return <NativeDateTimePicker {...props} {...handlers} is24Hour timeZoneName={timeZone} />;
 }
 
 function IosPicker({ timeZone, onChange, onClose: _onClose, ...props }: DateTimePickerProps) {

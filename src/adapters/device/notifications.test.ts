@@ -5,7 +5,12 @@ import { notifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -60,4 +65,33 @@ test('subscribeToTaps reports the tap that launched the app', () => {
   notifications.subscribeToTaps(listener);
 
   expect(listener).toHaveBeenCalledWith(data);
+});
+
+test('subscribeToTaps reports the top-level keys of an APNs payload', () => {
+  const trigger = { type: 'push', payload: { path: '/chats/match-1' } };
+  const response = { notification: { request: { content: { data: null }, trigger } } };
+  mockedNotifications.getLastNotificationResponse.mockReturnValue(response as never);
+  const listener = jest.fn();
+
+  notifications.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledWith({ path: '/chats/match-1' });
+});
+
+test.each(['requestPermission', 'getPushToken'] as const)(
+  '%s creates the notification channel on Android only',
+  async (methodName) => {
+    await notifications[methodName]();
+
+    expect(mockedNotifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+      Platform.OS === 'android' ? 1 : 0,
+    );
+  },
+);
+
+test('clearNotifications removes scheduled and delivered notifications', async () => {
+  await notifications.clearNotifications();
+
+  expect(mockedNotifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(mockedNotifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { NotificationPermission, NotificationsAdapter } from '../types';
+import type { NotificationData, NotificationPermission, NotificationsAdapter } from '../types';
 
 const ANDROID_CHANNEL_ID = 'default';
 
@@ -25,21 +25,36 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Noti
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** Android 12 and earlier need no permission request, so every sender calls this. It is idempotent. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+      name: 'Denkas',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+/** On iOS, `content.data` holds only the `body` key of a push; the trigger has the whole payload. */
+function getNotificationData({
+  content,
+  trigger,
+}: Notifications.NotificationRequest): NotificationData {
+  const pushPayload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return { ...pushPayload, ...content.data };
+}
+
 export const notifications: NotificationsAdapter = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
-    if (Platform.OS === 'android') {
-      // Android 13 shows the permission prompt only once a channel exists.
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: 'Denkas',
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    // Android 13 shows the permission prompt only once a channel exists.
+    await createAndroidChannel();
     return toPermission(await Notifications.requestPermissionsAsync());
   },
 
   async getPushToken() {
+    await createAndroidChannel();
     try {
       const pushToken = await Notifications.getDevicePushTokenAsync();
       return { token: String(pushToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
@@ -50,6 +65,7 @@ export const notifications: NotificationsAdapter = {
   },
 
   async scheduleReminder({ id, date, ...content }) {
+    await createAndroidChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content,
@@ -71,7 +87,7 @@ export const notifications: NotificationsAdapter = {
   subscribeToTaps(listener) {
     function handleResponse(response: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data ?? {});
+      listener(getNotificationData(response.notification.request));
     }
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) {
