@@ -38,6 +38,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // Not `presentation: 'modal'`: on iOS a native modal covers the app's sheets and toasts.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+// From iOS 26, a swipe to the right anywhere goes back, which would also take swipes between photos.
+const PHOTO_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Registers only the screens that `accessLevel` permits. Each screen draws its own header. */
 export function RootStack({ accessLevel }: { accessLevel: AccessLevel }) {
@@ -68,12 +70,13 @@ export function RootStack({ accessLevel }: { accessLevel: AccessLevel }) {
           <Stack.Screen
             name="ItemDetail"
             component={ItemDetailScreen}
+            options={PHOTO_OPTIONS}
             getId={({ params }) => params.itemId}
           />
           <Stack.Screen
             name="PhotoViewer"
             component={PhotoViewerScreen}
-            options={{ animation: 'fade' }}
+            options={{ ...PHOTO_OPTIONS, animation: 'fade' }}
           />
           <Stack.Screen name="ProhibitedItems" component={ProhibitedItemsScreen} />
           <Stack.Screen name="MyItems" component={MyItemsScreen} />

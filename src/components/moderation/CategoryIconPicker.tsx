@@ -47,7 +47,8 @@ export function CategoryIconPicker({ savedIcon, value, onChange }: CategoryIconP
             })}
             aria-checked={icon === value}
             onPress={() => onChange(icon)}
-            className="w-1/6 p-0.5 active:opacity-70"
+            // `w-1/6` compiles to 16.67% on a phone, where the sixth icon would wrap.
+            className="w-[16.66%] p-0.5 active:opacity-70"
           >
             <View
               className={`h-11 items-center justify-center rounded-control border-2 ${icon === value ? 'border-accent bg-accent-tint' : 'border-transparent bg-fill'}`}

@@ -5,6 +5,7 @@ import {
   BottomSheetView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
+import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -38,11 +39,18 @@ export function Sheet(props: SheetProps) {
 function PresentedSheet({ open, onClose, ...contentProps }: SheetProps) {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: 240 });
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
 
   useHardwareBack(open, onClose);
+
+  // A notification or a link can open another screen, which the sheet would otherwise cover.
+  useEffect(
+    () => (open ? navigation.addListener('blur', onClose) : undefined),
+    [navigation, open, onClose],
+  );
 
   useEffect(() => {
     if (!open) {
