@@ -134,10 +134,11 @@ test('leaving an edited profile asks first', async ({ createTrader, openApp }) =
 test('a language chosen offline reaches the server later', async ({ createTrader, openApp }) => {
   const trader = await createTrader();
   const page = await openApp(trader, '/settings');
-  await page.getByRole('button', { name: t('settings.language.title') }).click();
+  const picker = page.getByRole('combobox', { name: t('settings.language.title') });
+  await picker.waitFor();
   const restoreConnection = await forceOffline(page);
 
-  await page.getByRole('radio', { name: 'Türkçe' }).click();
+  await picker.selectOption({ label: 'Türkçe' });
   await expect(page.getByRole('heading', { name: 'Ayarlar' })).toBeVisible();
   await restoreConnection();
 
@@ -146,9 +147,9 @@ test('a language chosen offline reaches the server later', async ({ createTrader
 
 test('the dark theme survives a restart', async ({ createTrader, openApp }) => {
   const page = await openApp(await createTrader(), '/settings');
-  await page.getByRole('button', { name: t('settings.theme.title') }).click();
+  const picker = page.getByRole('combobox', { name: t('settings.theme.title') });
 
-  await page.getByRole('radio', { name: t('settings.theme.dark') }).click();
+  await picker.selectOption({ label: t('settings.theme.dark') });
   await waitForStoredSlice(page, 'settings', 'dark');
   await page.reload();
 

@@ -126,12 +126,6 @@ test('settings', async ({ createTrader, openApp }) => {
   await captureScreen(page, 'settings');
   await captureScreen(page, 'settings-scrolled', { scrollTo: page.getByText(/^Denkas \d/) });
 
-  for (const name of ['language', 'theme'] as const) {
-    await page.getByRole('button', { name: t(`settings.${name}.title`) }).click();
-    await captureScreen(page, `settings-${name}`);
-    await page.getByRole('radio', { checked: true }).click();
-  }
-
   await pressButton(page, t('settings.signOut.action'));
   await captureScreen(page, 'settings-sign-out');
   await pressButton(page, t('common.cancel'));
