@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from denkas.messages.service import MESSAGE_RATE_LIMIT
-from tests.support.races import run_race
+from tests.support.races import disable_rate_limit, run_race
 from tests.support.responses import get_body, get_refusal
 from tests.support.trades import list_messages, send_message
 
@@ -46,13 +46,14 @@ def test_send_message_retried_sends_one_push(server, ada, bora, match):
     assert len(server.deliver_pushes()) == 1
 
 
-def test_send_message_racing_its_duplicate_stores_one_message(server, ada, match):
+def test_send_message_racing_its_duplicate_stores_one_message(server, ada, match, monkeypatch):
+    disable_rate_limit(monkeypatch, "denkas.messages.service")
     client_message_id = uuid4()
 
-    def send():
+    def send_duplicate():
         return send_message(ada, match, "Selam", client_message_id)
 
-    first_response, second_response = run_race(server, send, send)
+    first_response, second_response = run_race(server, send_duplicate, send_duplicate)
 
     assert get_body(second_response) == get_body(first_response)
     assert len(list_messages(ada, match)) == 1

@@ -45,6 +45,9 @@ class ApiUser:
         get_body(self.post("/devices", {"token": token, "platform": "android"}))
         return token
 
+    def log_out(self):
+        return self.server.http.post("/auth/logout", json={"refreshToken": self.refresh_token})
+
     def _store_tokens(self, tokens):
         self._access_token = tokens["accessToken"]
         self.refresh_token = tokens["refreshToken"]

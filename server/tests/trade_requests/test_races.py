@@ -1,4 +1,4 @@
-from tests.support.races import run_race
+from tests.support.races import disable_rate_limit, run_race
 from tests.support.responses import get_body, get_refusal
 from tests.support.trades import accept_request, send_request
 
@@ -20,7 +20,10 @@ def test_accept_racing_accept_of_shared_item_creates_one_match(
     assert len(ada.read_results("/chats")) == 1
 
 
-def test_send_racing_identical_send_creates_one_request(server, ada, bora, publish_item):
+def test_send_racing_identical_send_creates_one_request(
+    server, ada, bora, publish_item, monkeypatch
+):
+    disable_rate_limit(monkeypatch, "denkas.trade_requests.sending")
     items = publish_item(ada), publish_item(bora)
 
     _, second_response = run_race(
