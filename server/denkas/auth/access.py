@@ -14,8 +14,12 @@ _SELECT_SESSION_USER = (
 )
 
 
-async def authenticate_user(transaction: Transaction, claims: AccessClaims) -> User:
-    user = await transaction.session.scalar(_SELECT_SESSION_USER, {"session_id": claims.session_id})
+async def authenticate_user(
+    transaction: Transaction, claims: AccessClaims, *, lock: bool = False
+) -> User:
+    """With `lock`, a concurrent sign-out, suspension or deletion waits for this transaction."""
+    statement = _SELECT_SESSION_USER.with_for_update(read=True) if lock else _SELECT_SESSION_USER
+    user = await transaction.session.scalar(statement, {"session_id": claims.session_id})
     if user is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The sign-in session has ended.")
     return user

@@ -7,9 +7,13 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
+from denkas.auth.models import SignInSession
+from denkas.database import lock_row
+from denkas.errors import ApiError, ErrorCode
 from denkas.notifications.models import DeviceToken, NotificationTopic, PendingPush
 from denkas.notifications.schemas import DeviceRegistration
 from denkas.runtime import Transaction
+from denkas.users.access import lock_users
 from denkas.users.models import Language, User
 
 
@@ -26,11 +30,17 @@ class PushTemplate:
 async def register_device(
     transaction: Transaction, user: User, sign_in_session_id: UUID, body: DeviceRegistration
 ) -> None:
-    # A phone that changes accounts must not receive the previous account's pending pushes.
+    """Keep one token per sign-in session, and one sign-in session per token."""
+    await lock_users(transaction, user)
+    if not await lock_row(
+        transaction.session, SignInSession, SignInSession.id == sign_in_session_id
+    ):
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The sign-in session has ended.")
+    has_token = DeviceToken.token == body.token
+    has_session = DeviceToken.sign_in_session_id == sign_in_session_id
+    # Deleting a token also deletes its pending pushes, which may belong to a previous account.
     await transaction.session.execute(
-        delete(DeviceToken).where(
-            DeviceToken.token == body.token, DeviceToken.sign_in_session_id != sign_in_session_id
-        )
+        delete(DeviceToken).where((has_token & ~has_session) | (has_session & ~has_token))
     )
     await transaction.session.execute(
         insert(DeviceToken)

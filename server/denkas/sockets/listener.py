@@ -20,7 +20,7 @@ async def forward_notifications(runtime: Runtime, socket_server: SocketServer) -
     """Run until cancelled, and reconnect whenever the database connection is lost."""
     while True:
         try:
-            await _listen(runtime.settings, socket_server)
+            await _listen_on_connection(runtime.settings, socket_server)
         except Exception:
             logger.exception("listener_disconnected")
             # Whatever dropped this connection has probably dropped the pooled ones too.
@@ -28,7 +28,7 @@ async def forward_notifications(runtime: Runtime, socket_server: SocketServer) -
             await asyncio.sleep(_RECONNECT_DELAY_SECONDS)
 
 
-async def _listen(settings: Settings, socket_server: SocketServer) -> None:
+async def _listen_on_connection(settings: Settings, socket_server: SocketServer) -> None:
     async with await psycopg.AsyncConnection.connect(
         str(settings.database_url),
         autocommit=True,

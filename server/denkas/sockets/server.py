@@ -52,9 +52,10 @@ class SocketServer:
             raise ApiError(ErrorCode.UNAUTHENTICATED, "The handshake has no auth.token.")
         async with begin_transaction(self._runtime) as transaction:
             claims = decode_access_token(transaction, token)
-            check_can_trade(await authenticate_user(transaction, claims))
-        await self._server.enter_room(socket_id, get_user_room(claims.user_id))
-        await self._server.enter_room(socket_id, get_session_room(claims.session_id))
+            # Join under the lock, so that the socket cannot miss a `disconnect` command.
+            check_can_trade(await authenticate_user(transaction, claims, lock=True))
+            await self._server.enter_room(socket_id, get_user_room(claims.user_id))
+            await self._server.enter_room(socket_id, get_session_room(claims.session_id))
         return claims
 
     async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:

@@ -1,6 +1,7 @@
 from denkas.notifications.outbox import FIRST_RETRY_DELAY, MAX_ATTEMPT_COUNT, send_pending_pushes
 from denkas.senders import DeliveryError
-from tests.support.responses import get_body
+from tests.support.races import run_race
+from tests.support.responses import get_body, get_refusal
 from tests.support.trades import send_message, set_price
 
 
@@ -53,7 +54,7 @@ def test_push_after_log_out_is_not_sent(server, ada, bora, match):
     bora.register_device()
     get_body(send_message(ada, match, "Selam"))
 
-    get_body(server.http.post("/auth/logout", json={"refreshToken": bora.refresh_token}))
+    get_body(bora.log_out())
 
     assert server.deliver_pushes() == []
 
@@ -65,6 +66,23 @@ def test_register_device_of_another_account_stops_its_pushes(server, ada, bora, 
     get_body(send_message(ada, match, "Selam"))
 
     assert server.deliver_pushes() == []
+
+
+def test_register_device_with_rotated_token_replaces_previous_token(server, ada, bora, match):
+    bora.register_device()
+    new_token = bora.register_device()
+
+    get_body(send_message(ada, match, "Selam"))
+
+    assert [push.token for push in server.deliver_pushes()] == [new_token]
+
+
+def test_register_device_racing_log_out_is_refused(server, ada):
+    _, registration = run_race(
+        server, ada.log_out, lambda: ada.post("/devices", {"token": "a", "platform": "ios"})
+    )
+
+    assert get_refusal(registration) == (401, "unauthenticated")
 
 
 def test_failed_push_is_sent_after_retry_delay(server, clock, ada, bora, match):

@@ -1,6 +1,7 @@
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
+from tests.support.races import run_race
 from tests.support.responses import get_body
 from tests.support.sockets import open_socket
 
@@ -29,7 +30,12 @@ def test_socket_closes_when_access_token_expires(server, clock, ada):
 def test_log_out_closes_socket(server, ada, connect_socket):
     socket = connect_socket(ada)
 
-    get_body(server.http.post("/auth/logout", json={"refreshToken": ada.refresh_token}))
+    get_body(ada.log_out())
 
     socket.wait_for_disconnect()
     assert not socket.client.connected
+
+
+def test_connect_racing_log_out_is_refused(server, ada, connect_socket):
+    with pytest.raises(SocketConnectionError):
+        run_race(server, ada.log_out, lambda: connect_socket(ada))
