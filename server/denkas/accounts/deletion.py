@@ -8,11 +8,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from denkas.auth.codes import consume_code, delete_challenge
 from denkas.auth.models import SignInSession
 from denkas.blocks.models import Block
-from denkas.database import lock_row, lock_rows
+from denkas.database import lock_row
 from denkas.items.models import Item, ItemState
-from denkas.matches.access import build_participant_predicate
-from denkas.matches.models import OPEN_MATCH_STATES, Match
-from denkas.matches.presenters import publish_match_update
 from denkas.moderation.models import Sanction
 from denkas.notifications.models import DeviceToken, PendingPush
 from denkas.offboarding.service import remove_from_marketplace
@@ -63,15 +60,14 @@ async def delete_account(transaction: Transaction, identifier: str) -> bool:
     user = await lock_row(transaction.session, User, User.identifier == identifier)
     if user is None:
         return False
-    matches = await lock_rows(transaction.session, Match, build_participant_predicate(user.id))
-    closed_matches = [match for match in matches if match.state not in OPEN_MATCH_STATES]
 
     await retain_identifier(transaction, user)
     _erase_profile(user)
     await remove_from_marketplace(transaction, user)
-    for match in closed_matches:
-        await publish_match_update(transaction, match)
     await _erase_records(transaction, user)
+    # Updating a unique column blocks foreign-key checks on the user, so every other lock is first.
+    user.identifier = None
+    await transaction.session.flush()
     # Last, because a rollback cannot restore the files.
     await delete_photos(transaction, Photo.owner_id == user.id)
     return True
@@ -80,7 +76,7 @@ async def delete_account(transaction: Transaction, identifier: str) -> bool:
 def _erase_profile(user: User) -> None:
     user.status = UserStatus.DELETED
     user.role = Role.TRADER
-    user.identifier = user.display_name = user.district = None
+    user.display_name = user.district = None
     user.city_code = user.rules_accepted_at = None
     user.is_minor = False
     user.muted_notification_topics = []

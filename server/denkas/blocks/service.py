@@ -8,9 +8,8 @@ from sqlalchemy import select
 
 from denkas.blocks.models import Block
 from denkas.blocks.schemas import BlockedUser
-from denkas.database import lock_rows
 from denkas.errors import ApiError, ErrorCode, NotFoundError
-from denkas.matches.access import build_participant_predicate
+from denkas.matches.access import build_participant_predicate, lock_user_matches
 from denkas.matches.models import Match, MatchState
 from denkas.matches.presenters import publish_match_update
 from denkas.meetings.service import cancel_meeting_and_notify
@@ -82,10 +81,9 @@ async def _lock_shared_matches(
     transaction: Transaction, first_id: UUID, second_id: UUID
 ) -> Sequence[Match]:
     """Lock the matches whose `readOnly` depends on a block between the two users."""
-    return await lock_rows(
-        transaction.session,
-        Match,
-        build_participant_predicate(first_id),
+    return await lock_user_matches(
+        transaction,
+        first_id,
         build_participant_predicate(second_id),
         Match.state != MatchState.CANCELLED,
     )

@@ -1,10 +1,11 @@
 """A match exists only for its two users."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, or_, select
 
-from denkas.database import lock_row
+from denkas.database import lock_row, lock_rows
 from denkas.errors import ApiError, ErrorCode, NotFoundError
 from denkas.matches.models import Match, MatchState
 from denkas.runtime import Transaction
@@ -32,6 +33,13 @@ async def get_match(transaction: Transaction, user: User, match_id: UUID) -> Mat
 async def lock_match(transaction: Transaction, user: User, match_id: UUID) -> Match:
     match = await lock_row(transaction.session, Match, Match.id == match_id)
     return _check_participant(user, match, match_id)
+
+
+async def lock_user_matches(
+    transaction: Transaction, user_id: UUID, *conditions: ColumnElement[bool]
+) -> Sequence[Match]:
+    is_participant = build_participant_predicate(user_id)
+    return await lock_rows(transaction.session, Match, is_participant, *conditions)
 
 
 async def check_writable(transaction: Transaction, match: Match) -> None:

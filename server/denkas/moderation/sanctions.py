@@ -5,6 +5,9 @@ from uuid import UUID
 from sqlalchemy import select
 
 from denkas.errors import ApiError, ErrorCode, NotFoundError
+from denkas.matches.access import lock_user_matches
+from denkas.matches.models import Match, MatchState
+from denkas.matches.presenters import publish_match_update
 from denkas.moderation.access import lock_target_user
 from denkas.moderation.audit import record_action
 from denkas.moderation.models import AuditAction, Sanction, SanctionKind
@@ -56,6 +59,10 @@ async def lift_suspension(transaction: Transaction, moderator: User, user_id: UU
     await set_identifier_suspended(transaction, user.id, is_suspended=False)
     if user.status == UserStatus.SUSPENDED:
         user.status = UserStatus.ACTIVE
+        # The chats of completed trades are writable again.
+        is_completed = Match.state == MatchState.COMPLETED
+        for match in await lock_user_matches(transaction, user.id, is_completed):
+            await publish_match_update(transaction, match)
     record_action(transaction, moderator, AuditAction.SUSPENSION_LIFTED, target_user_id=user_id)
 
 

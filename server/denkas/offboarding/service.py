@@ -3,8 +3,9 @@
 from denkas.database import lock_rows
 from denkas.items.models import Item, ItemState
 from denkas.listings.lifecycle import deactivate_item
-from denkas.matches.access import build_participant_predicate
+from denkas.matches.access import lock_user_matches
 from denkas.matches.models import OPEN_MATCH_STATES, CancelReason, Match
+from denkas.matches.presenters import publish_match_update
 from denkas.negotiation.ending import cancel_match
 from denkas.notifications.service import queue_push
 from denkas.offboarding import pushes
@@ -24,14 +25,10 @@ async def remove_from_marketplace(transaction: Transaction, user: User) -> None:
     which partners receive describe the account as it is after this transaction.
     """
     user.secure_trader = False
-    matches = await lock_rows(
-        transaction.session,
-        Match,
-        build_participant_predicate(user.id),
-        Match.state.in_(OPEN_MATCH_STATES),
-    )
+    matches = await lock_user_matches(transaction, user.id)
+    open_matches = [match for match in matches if match.state in OPEN_MATCH_STATES]
     # One statement locks the partners' items too, which keeps the ascending lock order.
-    matched_item_ids = [item_id for match in matches for item_id in match.item_ids]
+    matched_item_ids = [item_id for match in open_matches for item_id in match.item_ids]
     items = await lock_rows(
         transaction.session, Item, (Item.owner_id == user.id) | Item.id.in_(matched_item_ids)
     )
@@ -41,7 +38,10 @@ async def remove_from_marketplace(transaction: Transaction, user: User) -> None:
         CloseReason.ITEM_UNAVAILABLE,
     )
     for match in matches:
-        await _cancel_match(transaction, user, match)
+        if match.state in OPEN_MATCH_STATES:
+            await _cancel_match(transaction, user, match)
+        else:
+            await publish_match_update(transaction, match)
     for item in items:
         if item.owner_id == user.id and item.state in _LISTED_STATES:
             await deactivate_item(transaction, item, ItemState.WITHDRAWN)

@@ -177,3 +177,24 @@ def test_lift_suspension_keeps_items_withdrawn(ada, bora, moderator, publish_ite
 
 def test_lift_suspension_of_active_user_is_refused(ada, moderator):
     assert get_refusal(lift_suspension(moderator, ada)) == (409, "user_not_suspended")
+
+
+def test_suspend_emits_completed_chat_as_read_only(
+    ada, bora, moderator, completed_match, connect_socket
+):
+    socket = connect_socket(ada)
+
+    suspend_user(moderator, ada, bora)
+
+    assert socket.wait_for_event("match:update")["readOnly"]
+
+
+def test_lift_suspension_emits_completed_chat_as_writable(
+    ada, bora, moderator, completed_match, connect_socket
+):
+    suspend_user(moderator, ada, bora)
+    socket = connect_socket(ada)
+
+    get_body(lift_suspension(moderator, bora))
+
+    assert not socket.wait_for_event("match:update")["readOnly"]
