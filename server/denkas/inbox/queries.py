@@ -1,15 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, case, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
 
 from denkas.auctions.queries import build_own_auction_predicate, present_auctions
 from denkas.auctions.schemas import OwnAuction
 from denkas.inbox.schemas import Inbox
-from denkas.items.deadlines import AUCTION_CHOICE_WINDOW
+from denkas.items.deadlines import build_state_predicate
 from denkas.items.models import Item, ItemState
 from denkas.matches.access import build_participant_predicate
 from denkas.matches.models import Match
-from denkas.messages.queries import build_unread_count
+from denkas.messages.queries import build_read_sequence, build_unread_count
 from denkas.runtime import Transaction
 from denkas.trade_requests.models import TradeRequest
 from denkas.users.models import User
@@ -19,11 +19,8 @@ async def load_inbox(transaction: Transaction, user: User) -> Inbox:
     is_pending = TradeRequest.is_pending_at(transaction.now)
     is_incoming = is_pending & (TradeRequest.to_user_id == user.id)
     is_incoming_offer = is_incoming & TradeRequest.is_auction_offer
-    is_active_auction = (
-        build_own_auction_predicate(user)
-        & (Item.state == ItemState.ACTIVE)
-        & (Item.auction_ends_at > transaction.now - AUCTION_CHOICE_WINDOW)
-    )
+    is_active = build_state_predicate(ItemState.ACTIVE, transaction.now)
+    is_active_auction = build_own_auction_predicate(user) & is_active
     statement = select(
         _count_rows(is_incoming & ~TradeRequest.is_auction_offer).label("request_count"),
         _count_rows(is_incoming_offer).label("auction_offer_count"),
@@ -49,9 +46,7 @@ def _count_rows(condition: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 def _build_unread_chat_predicate(user_id: UUID) -> ColumnElement[bool]:
-    read_sequence = case(
-        (Match.user_a_id == user_id, Match.read_sequence_a), else_=Match.read_sequence_b
-    )
+    read_sequence = build_read_sequence(user_id)
     # The sequence comparison skips the subquery for every chat that is read to its end.
     has_unread_message = (read_sequence < Match.last_sequence) & (build_unread_count(user_id) > 0)
     return build_participant_predicate(user_id) & (read_sequence.is_(None) | has_unread_message)

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, select
 
 from denkas.database import build_sql_constant, lock_row, lock_rows
 from denkas.errors import NotFoundError
+from denkas.items.deadlines import build_expired_auction_predicate
 from denkas.items.models import Item, ItemState
 from denkas.runtime import Transaction
 from denkas.users.access import UserIdExpression, build_block_predicate
@@ -33,9 +34,9 @@ def build_live_predicate(now: datetime | ColumnElement[datetime]) -> ColumnEleme
 async def get_visible_item(transaction: Transaction, viewer: User, item_id: UUID) -> Item:
     statement = select(Item).where(Item.id == item_id)
     if viewer.role != Role.MODERATOR:
-        statement = statement.where(
-            (Item.owner_id == viewer.id) | build_visibility_predicate(viewer.id)
-        )
+        is_expired = build_expired_auction_predicate(transaction.now)
+        is_visible = build_visibility_predicate(viewer.id) & ~is_expired
+        statement = statement.where((Item.owner_id == viewer.id) | is_visible)
     item = await transaction.session.scalar(statement)
     if item is None:
         raise NotFoundError("Item", item_id)

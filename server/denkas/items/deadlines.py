@@ -2,6 +2,8 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import ColumnElement
+
 from denkas.errors import ApiError, ErrorCode
 from denkas.items.models import Item, ItemState
 from denkas.items.schemas import ItemCard
@@ -32,3 +34,20 @@ def get_effective_state(item: Item | ItemCard, now: datetime) -> ItemState:
     if item.state == ItemState.ACTIVE and has_auction_ended(item, now - AUCTION_CHOICE_WINDOW):
         return ItemState.WITHDRAWN
     return item.state
+
+
+def build_expired_auction_predicate(now: datetime) -> ColumnElement[bool]:
+    """Be true for the active items that `get_effective_state` reports as withdrawn."""
+    return (
+        (Item.state == ItemState.ACTIVE)
+        & Item.auction_ends_at.is_not(None)
+        & (Item.auction_ends_at <= now - AUCTION_CHOICE_WINDOW)
+    )
+
+
+def build_state_predicate(state: ItemState, now: datetime) -> ColumnElement[bool]:
+    """Be true for the items whose `get_effective_state` is `state`."""
+    is_expired = build_expired_auction_predicate(now)
+    if state == ItemState.WITHDRAWN:
+        return (Item.state == state) | is_expired
+    return (Item.state == state) & ~is_expired

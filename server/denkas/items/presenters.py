@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, select
 
 from denkas.items.cards import SELECT_CARDS, build_photo_url, fetch_cards
 from denkas.items.fit import OWN_ITEMS, select_mutual_fit_id
-from denkas.items.models import Item, ItemState
+from denkas.items.models import Item
 from denkas.items.schemas import ItemCard, ItemDetail
 from denkas.items.snapshots import present_snapshot
 from denkas.items.viewer import bind_viewer
@@ -18,11 +18,6 @@ from denkas.users.models import User
 from denkas.users.queries import load_user_summary
 
 _SELECT_CARDS_BY_ID = SELECT_CARDS.where(Item.id.in_(bindparam("item_ids")))
-
-
-async def list_active_items(transaction: Transaction, owner: User) -> Sequence[Item]:
-    statement = select(Item).where(Item.owner_id == owner.id, Item.state == ItemState.ACTIVE)
-    return (await transaction.session.scalars(statement.order_by(Item.created_at.desc()))).all()
 
 
 async def present_cards(

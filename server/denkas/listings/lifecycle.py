@@ -51,6 +51,12 @@ async def deactivate_item(transaction: Transaction, item: Item, state: ItemState
     await set_item_state(transaction, item, state)
 
 
+async def record_auction_expiry(transaction: Transaction, item: Item) -> None:
+    """Withdraw an expired auction that the `expire_auctions` job has not reached yet."""
+    if get_effective_state(item, transaction.now) != item.state:
+        await deactivate_item(transaction, item, ItemState.WITHDRAWN)
+
+
 async def withdraw_item(transaction: Transaction, owner: User, item_id: UUID) -> Item:
     item = await lock_own_item(transaction, owner, item_id)
     check_editable(item)
@@ -64,10 +70,9 @@ async def relist_item(
 ) -> Item:
     await lock_users(transaction, owner)
     item = await lock_own_item(transaction, owner, item_id)
-    if get_effective_state(item, transaction.now) != ItemState.WITHDRAWN:
+    await record_auction_expiry(transaction, item)
+    if item.state != ItemState.WITHDRAWN:
         raise ApiError(ErrorCode.ITEM_NOT_WITHDRAWN, f"Item {item.id} is {item.state}.")
-    if item.state == ItemState.ACTIVE:
-        await deactivate_item(transaction, item, ItemState.WITHDRAWN)
 
     previous_end = item.auction_ends_at
     if item.mode == ItemMode.AUCTION:

@@ -11,7 +11,12 @@ from denkas.items.deadlines import check_auction_end, has_auction_ended
 from denkas.items.models import Item, ItemState
 from denkas.items.state import set_item_state
 from denkas.listings.edit_impact import OFFERED_FIELDS, find_changed_fields, is_review_required
-from denkas.listings.lifecycle import check_editable, check_review_limit, submit_for_review
+from denkas.listings.lifecycle import (
+    check_editable,
+    check_review_limit,
+    record_auction_expiry,
+    submit_for_review,
+)
 from denkas.listings.schemas import ItemForm
 from denkas.photos.service import attach_photos
 from denkas.runtime import Transaction
@@ -59,6 +64,7 @@ async def _create_item(
 
 async def _edit_item(transaction: Transaction, item: Item, form: ItemForm) -> None:
     check_editable(item)
+    await record_auction_expiry(transaction, item)
     changed_fields = find_changed_fields(item, form)
     if not changed_fields and item.state != ItemState.REJECTED:
         return

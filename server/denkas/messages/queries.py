@@ -35,15 +35,16 @@ async def list_messages(
     )
 
 
+def build_read_sequence(viewer_id: UUID) -> ColumnElement[int | None]:
+    return case((Match.user_a_id == viewer_id, Match.read_sequence_a), else_=Match.read_sequence_b)
+
+
 def build_unread_count(viewer_id: UUID) -> ColumnElement[int]:
     """Count the viewer's unread messages in the `Match` row of the enclosing statement."""
     unread = aliased(Message)
-    read_sequence = case(
-        (Match.user_a_id == viewer_id, Match.read_sequence_a), else_=Match.read_sequence_b
-    )
     statement = select(func.count()).where(
         unread.match_id == Match.id,
-        unread.sequence > func.coalesce(read_sequence, 0),
+        unread.sequence > func.coalesce(build_read_sequence(viewer_id), 0),
         unread.sender_id.is_distinct_from(viewer_id),
     )
     return statement.correlate(Match).scalar_subquery()

@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from denkas.errors import ApiError, NotFoundError
 from denkas.items.access import get_visible_item
-from denkas.items.presenters import list_active_items
+from denkas.items.deadlines import build_state_predicate
+from denkas.items.models import Item, ItemState
 from denkas.items.snapshots import present_snapshot
 from denkas.pagination import Page, fetch_page
 from denkas.runtime import Transaction
@@ -64,7 +65,7 @@ async def list_offer_options(
     transaction: Transaction, user: User, target_item_id: UUID
 ) -> OfferOptions:
     target = await get_visible_item(transaction, user, target_item_id)
-    own_items = await list_active_items(transaction, user)
+    own_items = await _list_active_items(transaction, user)
     earlier_requests = await list_recent_requests(transaction, [item.id for item in own_items])
     options = []
     for item in own_items:
@@ -85,3 +86,9 @@ async def list_offer_options(
         next_cursor=None,
         pending_requests=await present_requests(transaction, user.id, pending_requests),
     )
+
+
+async def _list_active_items(transaction: Transaction, owner: User) -> Sequence[Item]:
+    is_active = build_state_predicate(ItemState.ACTIVE, transaction.now)
+    statement = select(Item).where(Item.owner_id == owner.id, is_active)
+    return (await transaction.session.scalars(statement.order_by(Item.created_at.desc()))).all()

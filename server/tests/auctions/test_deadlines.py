@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from tests.support.items import approve_item, get_item_state, list_feed_ids, submit_item
+from tests.support.items import approve_item, edit_item, get_item_state, list_feed_ids, submit_item
 from tests.support.responses import get_body, get_refusal
 from tests.support.trades import accept_request, cancel_trade, read_request_outcome, send_request
 
@@ -65,6 +65,42 @@ def test_item_after_48_hours_is_withdrawn(clock, bora, auction):
     clock.advance(days=12)
 
     assert get_item_state(bora, auction) == "withdrawn"
+
+
+def test_item_after_48_hours_is_hidden_from_others(clock, ada, auction):
+    clock.advance(days=12)
+
+    assert get_refusal(ada.get(f"/items/{auction['id']}")) == (404, "not_found")
+
+
+def test_own_items_after_48_hours_list_auction_as_withdrawn(clock, bora, auction):
+    clock.advance(days=12)
+
+    withdrawn_items = bora.read_results("/me/items", state="withdrawn")
+
+    assert [item["id"] for item in withdrawn_items] == [auction["id"]]
+
+
+def test_item_counts_after_48_hours_count_auction_as_withdrawn(clock, bora, auction):
+    clock.advance(days=12)
+
+    counts = bora.read("/me/item-counts")
+
+    assert (counts["active"], counts["withdrawn"]) == (0, 1)
+
+
+def test_offer_options_after_48_hours_omit_auction(clock, ada, bora, auction, publish_item):
+    clock.advance(days=12)
+
+    assert bora.read_results(f"/items/{publish_item(ada)['id']}/offer-options") == []
+
+
+def test_edit_after_48_hours_keeps_item_withdrawn(clock, bora, auction):
+    clock.advance(days=12)
+
+    item = get_body(edit_item(bora, auction, auctionEndsAt=clock.format_future_time(days=3)))
+
+    assert item["state"] == "withdrawn"
 
 
 def test_accept_of_request_that_offers_expired_auction_is_refused(
