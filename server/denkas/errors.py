@@ -114,12 +114,18 @@ class ApiError(Exception):
     """A refusal. Raising it rolls the transaction back and answers `{code, message}`."""
 
     def __init__(
-        self, code: ErrorCode, message: str, *, retry_after: timedelta | None = None
+        self,
+        code: ErrorCode,
+        message: str,
+        *,
+        retry_after: timedelta | None = None,
+        fields: dict[str, str] | None = None,
     ) -> None:
         super().__init__(message)
         self.code = code
         self.message = message
         self.retry_after = retry_after
+        self.fields = fields
         self.status = _STATUS_BY_CODE.get(code, HTTPStatus.CONFLICT)
 
 
@@ -128,3 +134,11 @@ class NotFoundError(ApiError):
 
     def __init__(self, resource_name: str, resource_id: object) -> None:
         super().__init__(ErrorCode.NOT_FOUND, f"{resource_name} {resource_id} was not found.")
+
+
+class InvalidFieldError(ApiError):
+    """A value that fails a check which its schema cannot express."""
+
+    def __init__(self, field_name: str, problem: str) -> None:
+        message = f"{field_name} {problem}"
+        super().__init__(ErrorCode.VALIDATION_FAILED, message, fields={field_name: message})

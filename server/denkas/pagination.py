@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from denkas.database import RecordT
-from denkas.errors import ApiError, ErrorCode
+from denkas.errors import InvalidFieldError
 from denkas.schemas import Schema
 
 ResultT = TypeVar("ResultT")
@@ -49,9 +49,7 @@ def decode_cursor(cursor: str) -> Cursor:
     try:
         return _CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED, "cursor is not the nextCursor of an earlier page."
-        ) from error
+        raise InvalidFieldError("cursor", "is not the nextCursor of an earlier page.") from error
 
 
 async def fetch_page(

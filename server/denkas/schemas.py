@@ -7,7 +7,12 @@ from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
 
 _UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
-_CONTROL_CHARACTERS = re.compile(r"[\x01-\x08\x0b-\x1f\x7f]")
+# Includes the direction controls, which display text in another order than the checks read it.
+_CONTROL_CHARACTERS = re.compile(r"[\x01-\x08\x0b-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
+# White space, zero-width characters, variation selectors, and the Hangul and Braille blanks.
+_INVISIBLE_TEXT = re.compile(
+    r"[\s\xad\u115f\u1160\u200b-\u200f\u2060-\u2064\u2800\u3164\ufe00-\ufe0f\ufeff\uffa0]*"
+)
 
 
 class Schema(BaseModel):
@@ -26,7 +31,8 @@ def _clean_text(value: object) -> str:
         raise ValueError("Input should be a string")
     if _UNSTORABLE_CHARACTERS.search(value):
         raise ValueError("Text must not contain NUL or an unpaired surrogate")
-    return _CONTROL_CHARACTERS.sub("", value).strip()
+    text = _CONTROL_CHARACTERS.sub("", value).strip()
+    return "" if _INVISIBLE_TEXT.fullmatch(text) else text
 
 
 def _clean_line(value: object) -> str:

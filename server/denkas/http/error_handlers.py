@@ -32,8 +32,8 @@ class ErrorResponse(Schema):
     )
 
 
-def build_error_response(error: ApiError, fields: dict[str, str] | None = None) -> JSONResponse:
-    body = ErrorResponse(code=error.code, message=error.message, fields=fields)
+def build_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
     response = JSONResponse(body.model_dump(mode="json"), status_code=error.status)
     if error.retry_after is not None:
         response.headers["Retry-After"] = str(math.ceil(error.retry_after.total_seconds()))
@@ -51,8 +51,8 @@ def add_error_handlers(app: FastAPI) -> None:
             ".".join(map(str, problem["loc"][1:] or problem["loc"])): problem["msg"]
             for problem in error.errors()
         }
-        refusal = ApiError(ErrorCode.VALIDATION_FAILED, f"Invalid fields: {', '.join(fields)}.")
-        return build_error_response(refusal, fields)
+        message = f"Invalid fields: {', '.join(fields)}."
+        return build_error_response(ApiError(ErrorCode.VALIDATION_FAILED, message, fields=fields))
 
     @app.exception_handler(HTTPException)
     async def handle_framework_refusal(_: Request, error: HTTPException) -> JSONResponse:

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from denkas.errors import ApiError, ErrorCode, NotFoundError
+from denkas.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
 from denkas.matches.access import check_locked, check_writable, lock_match
 from denkas.matches.models import Match
 from denkas.matches.presenters import publish_match_update
@@ -29,9 +29,7 @@ async def propose_meeting(
     check_locked(match)
     _check_future(body.starts_at, transaction.now)
     if body.starts_at > transaction.now + MAX_LEAD_TIME:
-        raise ApiError(
-            ErrorCode.VALIDATION_FAILED, f"startsAt is more than {MAX_LEAD_TIME.days} days ahead."
-        )
+        raise InvalidFieldError("startsAt", f"is more than {MAX_LEAD_TIME.days} days ahead.")
 
     current_meeting = await get_current_meeting(transaction, match)
     if current_meeting is not None:

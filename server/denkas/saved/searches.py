@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from denkas.categories.service import check_categories_active
 from denkas.cities.service import check_district
 from denkas.database import lock_row
-from denkas.errors import ApiError, ErrorCode, NotFoundError
+from denkas.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
 from denkas.feed.schemas import SearchFilters
 from denkas.items.search import split_query_words
 from denkas.pagination import Page
@@ -93,12 +93,12 @@ async def _load_searches(transaction: Transaction, user: User) -> list[SavedSear
 
 async def _check_filters(transaction: Transaction, filters: SearchFilters) -> None:
     if filters.query and not split_query_words(filters.query):
-        raise ApiError(ErrorCode.VALIDATION_FAILED, "query has no letter or digit.")
+        raise InvalidFieldError("query", "has no letter or digit.")
     if not build_search_terms(filters):
-        raise ApiError(ErrorCode.VALIDATION_FAILED, "A saved search needs at least one filter.")
+        raise InvalidFieldError("body", "needs at least one filter.")
     if filters.city_code is not None:
         check_district(filters.city_code, filters.district)
     elif filters.district is not None:
-        raise ApiError(ErrorCode.VALIDATION_FAILED, "district requires cityCode.")
+        raise InvalidFieldError("district", "requires cityCode.")
     if filters.category_id is not None:
         await check_categories_active(transaction, {filters.category_id})
