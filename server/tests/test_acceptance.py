@@ -4,7 +4,7 @@ from tests.support.items import approve_item, list_feed_ids, submit_item
 from tests.support.responses import get_body, get_refusal
 from tests.support.trades import (
     accept_request,
-    agree,
+    agree_to_prices,
     list_messages,
     read_match,
     send_request,
@@ -103,7 +103,7 @@ def test_check_8_locked_summary_remains_in_chat(ada, locked_match):
 def test_check_9_price_change_resets_both_agreed_flags(ada, bora, match):
     get_body(set_price(ada, match, 3000))
     get_body(set_price(bora, match, 2200))
-    get_body(agree(ada, match))
+    get_body(agree_to_prices(ada, match))
 
     changed_match = get_body(set_price(bora, match, 2500))
 

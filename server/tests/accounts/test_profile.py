@@ -14,7 +14,7 @@ def new_user(server):
     return ApiUser(server, EMAIL)
 
 
-def onboard(user, **fields):
+def submit_onboarding(user, **fields):
     return user.post("/me/onboarding", {**ONBOARDING, "displayName": "İrem", **fields})
 
 
@@ -23,25 +23,25 @@ def test_trading_before_onboarding_is_refused(new_user):
 
 
 def test_onboarding_stores_profile(new_user):
-    me = get_body(onboard(new_user, district="Kadıköy", isMinor=True))
+    me = get_body(submit_onboarding(new_user, district="Kadıköy", isMinor=True))
 
     assert (me["displayName"], me["district"], me["isMinor"]) == ("İrem", "Kadıköy", True)
     assert me["isOnboarded"]
 
 
 def test_onboarding_repeated_keeps_first_acceptance_time(server, clock, new_user):
-    get_body(onboard(new_user))
+    get_body(submit_onboarding(new_user))
     first_rows = server.execute_sql("SELECT rules_accepted_at FROM users")
     clock.advance(minutes=1)
 
-    get_body(onboard(new_user))
+    get_body(submit_onboarding(new_user))
 
     assert server.execute_sql("SELECT rules_accepted_at FROM users") == first_rows
 
 
 @pytest.mark.parametrize("name", ["Adem", "Yetkin", "<b>x</b>", "{{name}}", "a" * 29 + "🚲"])
 def test_onboarding_valid_name_is_stored_as_typed(new_user, name):
-    assert get_body(onboard(new_user, displayName=name))["displayName"] == name
+    assert get_body(submit_onboarding(new_user, displayName=name))["displayName"] == name
 
 
 @pytest.mark.parametrize(
@@ -59,7 +59,7 @@ def test_onboarding_valid_name_is_stored_as_typed(new_user, name):
 def test_onboarding_bad_field_changes_nothing(new_user, fields, expected_code):
     me = new_user.read("/me")
 
-    assert get_refusal(onboard(new_user, **fields)) == (422, expected_code)
+    assert get_refusal(submit_onboarding(new_user, **fields)) == (422, expected_code)
     assert new_user.read("/me") == me
 
 

@@ -12,13 +12,13 @@ def run_jobs(server, ada, bora):
     """Return a function that runs the auction jobs and returns each user's new push titles."""
     name_by_token = {ada.register_device(): "ada", bora.register_device(): "bora"}
 
-    def run():
+    def run_and_read_titles():
         server.execute_sql("DELETE FROM pending_pushes")
         for job in (announce_auction_ends, send_choice_reminders, expire_auctions):
             server.run_job(job)
         return sorted((name_by_token[push.token], push.title) for push in server.deliver_pushes())
 
-    return run
+    return run_and_read_titles
 
 
 def relist_auction(clock, owner, auction):

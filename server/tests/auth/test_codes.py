@@ -50,10 +50,12 @@ def test_verify_used_code_is_refused(server, code):
 
 
 def test_verify_racing_verify_accepts_code_once(server, code):
-    def verify():
+    def submit_code():
         return post_verification(server, code)
 
-    assert [response.status_code for response in run_race(server, verify, verify)] == [200, 401]
+    responses = run_race(server, submit_code, submit_code)
+
+    assert [response.status_code for response in responses] == [200, 401]
 
 
 @pytest.mark.parametrize(("seconds", "expected_status"), [(599, 200), (600, 401)])
@@ -80,10 +82,10 @@ def test_verify_spellings_of_one_identifier_share_failure_count(server, code):
 
 
 def test_verify_racing_wrong_codes_counts_both(server, code):
-    def verify():
+    def submit_code():
         return post_verification(server, derive_wrong_code(code))
 
-    run_race(server, verify, verify)
+    run_race(server, submit_code, submit_code)
 
     assert server.execute_sql("SELECT failure_count FROM sign_in_challenges") == [
         {"failure_count": 2}

@@ -13,7 +13,7 @@ def tokens(server):
     return sign_in(server, EMAIL)
 
 
-def refresh(server, tokens):
+def refresh_tokens(server, tokens):
     return server.http.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
 
@@ -35,50 +35,50 @@ def test_access_token_lasts_fifteen_minutes(server, clock, tokens, seconds, expe
 def test_refresh_after_access_token_expiry_returns_working_pair(server, clock, tokens):
     clock.advance(hours=1)
 
-    new_tokens = get_body(refresh(server, tokens))
+    new_tokens = get_body(refresh_tokens(server, tokens))
 
     assert new_tokens["refreshToken"] != tokens["refreshToken"]
     assert get_me(server, new_tokens).status_code == 200
 
 
 def test_refresh_repeated_after_lost_response_keeps_session(server, tokens):
-    get_body(refresh(server, tokens))
+    get_body(refresh_tokens(server, tokens))
 
-    new_tokens = get_body(refresh(server, tokens))
+    new_tokens = get_body(refresh_tokens(server, tokens))
 
-    assert refresh(server, new_tokens).status_code == 200
+    assert refresh_tokens(server, new_tokens).status_code == 200
 
 
 def test_refresh_reused_after_successor_revokes_session(server, tokens):
-    newest_tokens = get_body(refresh(server, get_body(refresh(server, tokens))))
+    newest_tokens = get_body(refresh_tokens(server, get_body(refresh_tokens(server, tokens))))
 
-    assert get_refusal(refresh(server, tokens)) == UNAUTHENTICATED
-    assert get_refusal(refresh(server, newest_tokens)) == UNAUTHENTICATED
+    assert get_refusal(refresh_tokens(server, tokens)) == UNAUTHENTICATED
+    assert get_refusal(refresh_tokens(server, newest_tokens)) == UNAUTHENTICATED
     assert get_refusal(get_me(server, newest_tokens)) == UNAUTHENTICATED
 
 
 def test_refresh_after_ninety_idle_days_is_refused(server, clock, tokens):
     clock.advance(days=90)
 
-    assert get_refusal(refresh(server, tokens)) == UNAUTHENTICATED
+    assert get_refusal(refresh_tokens(server, tokens)) == UNAUTHENTICATED
 
 
 def test_tokens_used_in_each_others_role_are_refused(server, tokens):
     swapped = {"accessToken": tokens["refreshToken"], "refreshToken": tokens["accessToken"]}
 
     assert get_refusal(get_me(server, swapped)) == UNAUTHENTICATED
-    assert get_refusal(refresh(server, swapped)) == UNAUTHENTICATED
+    assert get_refusal(refresh_tokens(server, swapped)) == UNAUTHENTICATED
 
 
 def test_refresh_malformed_token_is_refused(server):
-    assert get_refusal(refresh(server, {"refreshToken": "şifre"})) == UNAUTHENTICATED
+    assert get_refusal(refresh_tokens(server, {"refreshToken": "şifre"})) == UNAUTHENTICATED
 
 
 def test_log_out_revokes_both_tokens(server, tokens):
     get_body(log_out(server, tokens))
 
     assert get_refusal(get_me(server, tokens)) == UNAUTHENTICATED
-    assert get_refusal(refresh(server, tokens)) == UNAUTHENTICATED
+    assert get_refusal(refresh_tokens(server, tokens)) == UNAUTHENTICATED
 
 
 def test_log_out_keeps_other_device_signed_in(server, tokens):
@@ -100,10 +100,10 @@ def test_log_out_deletes_device_token(server, ada):
 def test_delete_expired_sessions_keeps_refreshed_session(server, clock, tokens):
     sign_in(server, "idle@example.com")
     clock.advance(days=60)
-    new_tokens = get_body(refresh(server, tokens))
+    new_tokens = get_body(refresh_tokens(server, tokens))
     clock.advance(days=31)
 
     server.run_job(delete_expired_sessions)
 
     assert len(server.execute_sql("SELECT 1 FROM sign_in_sessions")) == 1
-    assert refresh(server, new_tokens).status_code == 200
+    assert refresh_tokens(server, new_tokens).status_code == 200

@@ -106,13 +106,13 @@ def test_request_code_writes_requested_language(server, port, tls_context, langu
 def test_request_code_logs_in_with_credentials(
     server, port, tls_context, password, expected_status
 ):
-    def authenticate(_server, _session, _envelope, _mechanism, credentials):
+    def check_credentials(_server, _session, _envelope, _mechanism, credentials):
         return AuthResult(success=credentials == (b"denkas", b"correct"), handled=False)
 
     use_smtp_sender(server, port, smtp_username="denkas", smtp_password=password)
 
     with run_smtp_server(
-        port, tls_context=tls_context, auth_required=True, authenticator=authenticate
+        port, tls_context=tls_context, auth_required=True, authenticator=check_credentials
     ):
         assert post_code_request(server).status_code == expected_status
 

@@ -7,7 +7,7 @@ from tests.support.responses import get_body, get_refusal
 from tests.support.safety import block_user, unblock_user
 from tests.support.trades import (
     accept_request,
-    agree,
+    agree_to_prices,
     cancel_trade,
     complete_trade,
     list_messages,
@@ -90,7 +90,7 @@ def test_block_user_freezes_prices(ada, bora, match):
     get_body(block_user(ada, bora))
 
     assert get_refusal(set_price(bora, match, 2500)) == READ_ONLY_REFUSAL
-    assert get_refusal(agree(bora, match)) == READ_ONLY_REFUSAL
+    assert get_refusal(agree_to_prices(bora, match)) == READ_ONLY_REFUSAL
 
 
 def test_block_user_emits_read_only_match(ada, bora, match, connect_socket):

@@ -17,7 +17,7 @@ from tests.support.users import create_trader
 def complete_five_trades(server, create_match):
     """Return a function that completes five trades of a user with `partner_count` partners."""
 
-    def complete(user, partner_count):
+    def complete_five_trades(user, partner_count):
         partners = [create_trader(server, "Partner") for _ in range(partner_count)]
         for index in range(5):
             partner = partners[index % partner_count]
@@ -25,7 +25,7 @@ def complete_five_trades(server, create_match):
             match = create_match(user, partner) if index % 2 else create_match(partner, user)
             complete_trade(user, partner, lock_prices(user, partner, match))
 
-    return complete
+    return complete_five_trades
 
 
 def list_candidate_ids(moderator):

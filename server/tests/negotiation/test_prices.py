@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.responses import get_body, get_refusal
-from tests.support.trades import agree, list_messages, read_match, set_price
+from tests.support.trades import agree_to_prices, list_messages, read_match, set_price
 
 
 def undo_agreement(user, match):
@@ -42,7 +42,7 @@ def test_set_price_records_previous_and_new_price_in_chat(ada, bora, priced_matc
 
 
 def test_set_price_unchanged_changes_nothing(ada, priced_match):
-    agreed_match = get_body(agree(ada, priced_match))
+    agreed_match = get_body(agree_to_prices(ada, priced_match))
 
     assert get_body(set_price(ada, priced_match, 3000)) == agreed_match
 
@@ -50,20 +50,20 @@ def test_set_price_unchanged_changes_nothing(ada, priced_match):
 def test_agree_without_both_prices_is_refused(ada, match):
     get_body(set_price(ada, match, 3000))
 
-    assert get_refusal(agree(ada, match)) == (409, "prices_missing")
+    assert get_refusal(agree_to_prices(ada, match)) == (409, "prices_missing")
 
 
 def test_agree_to_stale_version_agrees_to_nothing(ada, bora, priced_match):
     get_body(set_price(bora, priced_match, 2900))
 
-    response = agree(ada, priced_match, priced_match["priceVersion"])
+    response = agree_to_prices(ada, priced_match, priced_match["priceVersion"])
 
     assert get_refusal(response) == (409, "price_version_stale")
     assert not read_match(ada, priced_match)["own"]["agreed"]
 
 
 def test_agree_by_one_user_does_not_lock(ada, priced_match):
-    assert get_body(agree(ada, priced_match))["lockedAt"] is None
+    assert get_body(agree_to_prices(ada, priced_match))["lockedAt"] is None
 
 
 def test_agree_by_both_users_stamps_lock(locked_match):
@@ -72,11 +72,11 @@ def test_agree_by_both_users_stamps_lock(locked_match):
 
 
 def test_agree_repeated_after_lock_changes_nothing(ada, locked_match):
-    assert get_body(agree(ada, locked_match)) == locked_match
+    assert get_body(agree_to_prices(ada, locked_match)) == locked_match
 
 
 def test_undo_agreement_before_lock_clears_flag(ada, priced_match):
-    get_body(agree(ada, priced_match))
+    get_body(agree_to_prices(ada, priced_match))
 
     assert not get_body(undo_agreement(ada, priced_match))["own"]["agreed"]
 

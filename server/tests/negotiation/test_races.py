@@ -1,24 +1,30 @@
 from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
-from tests.support.trades import agree, cancel_trade, mark_completed, read_match, set_price
+from tests.support.trades import (
+    agree_to_prices,
+    cancel_trade,
+    mark_completed,
+    read_match,
+    set_price,
+)
 
 
 def test_agree_racing_price_change_is_stale(server, ada, bora, priced_match):
     _, agreement = run_race(
         server,
         lambda: set_price(bora, priced_match, 2900),
-        lambda: agree(ada, priced_match, priced_match["priceVersion"]),
+        lambda: agree_to_prices(ada, priced_match, priced_match["priceVersion"]),
     )
 
     assert get_refusal(agreement) == (409, "price_version_stale")
 
 
 def test_price_change_racing_locking_agreement_is_refused(server, ada, bora, priced_match):
-    get_body(agree(bora, priced_match))
+    get_body(agree_to_prices(bora, priced_match))
 
     _, price_change = run_race(
         server,
-        lambda: agree(ada, priced_match, priced_match["priceVersion"]),
+        lambda: agree_to_prices(ada, priced_match, priced_match["priceVersion"]),
         lambda: set_price(bora, priced_match, 2900),
     )
 
@@ -30,8 +36,8 @@ def test_agree_racing_partner_agreement_locks_prices(server, ada, bora, priced_m
 
     run_race(
         server,
-        lambda: agree(ada, priced_match, version),
-        lambda: agree(bora, priced_match, version),
+        lambda: agree_to_prices(ada, priced_match, version),
+        lambda: agree_to_prices(bora, priced_match, version),
     )
 
     assert read_match(ada, priced_match)["state"] == "locked"

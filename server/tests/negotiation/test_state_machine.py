@@ -65,7 +65,7 @@ class TradeMachine(RuleBasedStateMachine):
             lambda: self.send_request((0, 1)),
             lambda: self.accept_request(0),
             lambda: self.set_prices(0, (1, 2)),
-            lambda: self.agree(0, (0, 1), is_stale=False),
+            lambda: self.agree_to_prices(0, (0, 1), is_stale=False),
             lambda: self.mark_completed(0, (0,)),
             lambda: self.mark_completed(0, (1,)),
         ]
@@ -97,12 +97,12 @@ class TradeMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: self.trades)
     @rule(age=ages, sides=st.sampled_from([(0, 1), (1, 0), (0,), (1,)]), is_stale=st.booleans())
-    def agree(self, age, sides, is_stale):
+    def agree_to_prices(self, age, sides, is_stale):
         trade = select_by_age(self.trades, age)
         for side in sides:
             view = trade.read_views()[0]
             version = view["priceVersion"] - is_stale
-            if is_applied(trades.agree(trade.users[side], trade.match, version)):
+            if is_applied(trades.agree_to_prices(trade.users[side], trade.match, version)):
                 assert not is_stale
                 trade.agreed_prices[side] = (view["own"]["price"], view["partner"]["price"])
 

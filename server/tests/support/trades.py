@@ -35,7 +35,7 @@ def set_price(user, match, price):
     return user.put(f"/matches/{match['id']}/price", {"price": price})
 
 
-def agree(user, match, price_version=None):
+def agree_to_prices(user, match, price_version=None):
     if price_version is None:
         price_version = read_match(user, match)["priceVersion"]
     return user.post(f"/matches/{match['id']}/agreement", {"priceVersion": price_version})
@@ -54,8 +54,8 @@ def lock_prices(first_user, second_user, match):
     """Lock 3,000 TL for the first user's item and 2,200 TL for the second user's."""
     get_body(set_price(first_user, match, 3000))
     get_body(set_price(second_user, match, 2200))
-    get_body(agree(second_user, match))
-    return get_body(agree(first_user, match))
+    get_body(agree_to_prices(second_user, match))
+    return get_body(agree_to_prices(first_user, match))
 
 
 def complete_trade(first_user, second_user, locked_match):

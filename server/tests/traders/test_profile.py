@@ -14,14 +14,14 @@ from tests.support.users import ApiUser, create_trader
 def exchange_ratings(create_match):
     """Return a function that completes a trade in which `rater` gives `trader` a score."""
 
-    def exchange(rater, trader, score):
+    def trade_and_rate_trader(rater, trader, score):
         match = complete_trade(
             rater, trader, lock_prices(rater, trader, create_match(rater, trader))
         )
         get_body(rate_trade(rater, match, score))
         get_body(rate_trade(trader, match))
 
-    return exchange
+    return trade_and_rate_trader
 
 
 def test_get_trader_returns_only_public_fields(server, ada, moderator):
