@@ -9,7 +9,8 @@ import { cacheMatch, matchesApi } from './matches';
 const { getChatHistory } = chatHistoryApi.endpoints;
 
 function isMatchCached(state: RootState, { id, revision }: MatchResponse): boolean {
-  return matchesApi.endpoints.getMatch.select({ matchId: id })(state).data?.revision === revision;
+  const { data: match } = matchesApi.endpoints.getMatch.select({ matchId: id })(state);
+  return match !== undefined && match.revision >= revision;
 }
 
 function isHistoryCached(state: RootState, { id, lastSequence }: MatchResponse): boolean {

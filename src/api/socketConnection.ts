@@ -111,14 +111,14 @@ export class SocketConnection {
       RETRY_MAX_DELAY_MS,
     );
     this.refusalCount += 1;
-    const reconnect = () => {
+    const reconnectSocket = () => {
       if (this.socket === socket) {
         socket.connect();
       }
     };
     // After a failed refresh the server refuses the old token, which schedules the next retry.
     this.retryTimer = setTimeout(() => {
-      this.session.refreshTokens().then(reconnect, reconnect);
+      this.session.refreshTokens().then(reconnectSocket, reconnectSocket);
     }, delayMs);
   }
 }

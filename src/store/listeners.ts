@@ -2,6 +2,7 @@ import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 
 import { startOfflineChatSync } from '@/api/offlineChats';
 
+import { startLogoutRetries } from './logoutSender';
 import { startReminderCleanup } from './meetingReminders';
 import { startQueueSender } from './queueSender';
 import type { AppDispatch, RootState } from './types';
@@ -12,5 +13,6 @@ export function createListeners(): Middleware {
   startQueueSender(startListening);
   startOfflineChatSync(startListening);
   startReminderCleanup(startListening);
+  startLogoutRetries(startListening);
   return middleware;
 }

@@ -5,6 +5,7 @@ import { baseApi } from '@/api/baseApi';
 import { generatedApi } from '@/api/generated';
 
 import { sessionExpired, signedIn, signedOut } from './authSlice';
+import { sendLogout } from './logoutSender';
 import { HAS_SIGNED_IN_KEY } from './storageKeys';
 import type { AppThunk } from './types';
 
@@ -96,10 +97,7 @@ export function signOut(): AppThunk<Promise<void>> {
     const tokens = session.getTokens();
     await dispatch(clearSession());
     if (tokens) {
-      const refreshTokenBody = { refreshToken: tokens.refreshToken };
-      await dispatch(
-        generatedApi.endpoints.logOut.initiate({ refreshTokenBody }, { track: false }),
-      );
+      await dispatch(sendLogout(tokens.refreshToken));
     }
   };
 }

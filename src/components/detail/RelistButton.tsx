@@ -16,7 +16,7 @@ export function RelistButton({ item }: { item: ItemCard }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [endDate, setEndDate] = useState(() => addDays(new Date(), DEFAULT_AUCTION_DAYS));
 
-  async function relist(auctionEndsAt: string | null) {
+  async function submitRelisting(auctionEndsAt: string | null) {
     const { state } = await relistItem({ itemId: item.id, relisting: { auctionEndsAt } }).unwrap();
     showToast(t(state === 'active' ? 'item.relist.done' : 'editor.submitted'));
   }
@@ -25,7 +25,7 @@ export function RelistButton({ item }: { item: ItemCard }) {
     <>
       <Button
         label={t('item.relist.action')}
-        onPress={() => (item.mode === 'auction' ? setIsSheetOpen(true) : relist(null))}
+        onPress={() => (item.mode === 'auction' ? setIsSheetOpen(true) : submitRelisting(null))}
         className="flex-1"
       />
       <ConfirmSheet
@@ -33,7 +33,7 @@ export function RelistButton({ item }: { item: ItemCard }) {
         onClose={() => setIsSheetOpen(false)}
         title={t('item.relist.title')}
         confirmLabel={t('item.relist.action')}
-        onConfirm={() => relist(computeAuctionEnd(endDate, new Date()))}
+        onConfirm={() => submitRelisting(computeAuctionEnd(endDate, new Date()))}
       >
         <AuctionEndField value={endDate} onChange={setEndDate} />
       </ConfirmSheet>

@@ -14,7 +14,7 @@ export function WithdrawButton({ item }: { item: DisplayedItem }) {
   const [withdrawItem] = useWithdrawItemMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function withdraw() {
+  async function confirmWithdrawal() {
     await withdrawItem({ itemId: item.id }).unwrap();
     showToast(t('item.withdraw.done'));
   }
@@ -33,7 +33,7 @@ export function WithdrawButton({ item }: { item: DisplayedItem }) {
         title={t('item.withdraw.title')}
         message={t('item.withdraw.message')}
         confirmLabel={t('item.withdraw.action')}
-        onConfirm={withdraw}
+        onConfirm={confirmWithdrawal}
       >
         {item.pendingRequestCount ? (
           <Notice

@@ -30,7 +30,7 @@ export function useItemSaving(options: ItemSavingOptions) {
     return { itemId, itemForm: { ...fields, photoKeys: await resolvePhotoKeys() } };
   }
 
-  async function save(fields: ItemFields): Promise<void> {
+  async function saveFields(fields: ItemFields): Promise<void> {
     const sendForm = async () => saveItem(await buildRequest(fields)).unwrap();
     const item = await sendForm().catch((saveError: unknown) => {
       if (!isApiError(saveError) || saveError.code !== 'photo_not_found') {
@@ -46,7 +46,7 @@ export function useItemSaving(options: ItemSavingOptions) {
   async function saveUnlessDisruptive(fields: ItemFields): Promise<void> {
     const editImpact = await assessEdit(await buildRequest(fields)).unwrap();
     if (editImpact.closedRequestCount === 0 && !editImpact.leavesFeed) {
-      return save(fields);
+      return saveFields(fields);
     }
     setImpact(editImpact);
     setIsConfirming(true);
@@ -58,9 +58,9 @@ export function useItemSaving(options: ItemSavingOptions) {
     isConfirming,
     submit(fields: ItemFields): Promise<void> {
       setError(null);
-      return (isEdit ? saveUnlessDisruptive(fields) : save(fields)).catch(setError);
+      return (isEdit ? saveUnlessDisruptive(fields) : saveFields(fields)).catch(setError);
     },
-    confirm: (fields: ItemFields) => save(fields).catch(setError),
+    confirm: (fields: ItemFields) => saveFields(fields).catch(setError),
     closeConfirmation: () => setIsConfirming(false),
   };
 }
