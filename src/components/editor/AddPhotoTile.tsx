@@ -33,6 +33,7 @@ export function AddPhotoTile({ source, isLarge, onPress }: AddPhotoTileProps) {
         weight="semibold"
         color="accent"
         numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {label}
       </Text>

@@ -16,19 +16,21 @@ function TileRow({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: n
   );
 }
 
+/** The second row takes every remaining tile, and narrows them if it has more than `columnCount`. */
 function TwoRows({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: number }) {
+  const remainingTiles = tiles.slice(columnCount);
   return (
     <View className="gap-2">
       <TileRow tiles={tiles.slice(0, columnCount)} columnCount={columnCount} />
-      <TileRow tiles={tiles.slice(columnCount)} columnCount={columnCount} />
+      <TileRow tiles={remainingTiles} columnCount={Math.max(columnCount, remainingTiles.length)} />
     </View>
   );
 }
 
-/** Lays out a large first tile with four beside it, or two equal rows of more. Each tile has a key. */
+/** Lays out a large first tile with four beside it, or two rows of more. Each tile has a key. */
 export function PhotoGrid({ tiles }: { tiles: ReactElement[] }) {
   if (tiles.length > FEATURED_LAYOUT_CAPACITY) {
-    return <TwoRows tiles={tiles} columnCount={Math.ceil(tiles.length / 2)} />;
+    return <TwoRows tiles={tiles} columnCount={3} />;
   }
   const [coverTile, ...otherTiles] = tiles;
   return (

@@ -19,13 +19,7 @@ export function ValueStep() {
   const language = useLanguage();
   const { value: selectedBand, error, setValue } = useItemField('band');
 
-  function renderMark(band: number) {
-    if (selectedBand === null || band === selectedBand) {
-      return <SelectionMark selected={band === selectedBand} />;
-    }
-    const isCompatible = Math.abs(band - selectedBand) === 1;
-    return isCompatible ? <Pill tone="success" label={t('editor.value.canTrade')} /> : null;
-  }
+  const isAdjacent = (band: number) => selectedBand !== null && Math.abs(band - selectedBand) === 1;
 
   return (
     <>
@@ -38,9 +32,16 @@ export function ValueStep() {
             label={formatBand(band, language)}
             selected={band === selectedBand}
             onPress={() => setValue(band)}
-            trailing={renderMark(band)}
+            trailing={
+              (selectedBand === null || band === selectedBand) && (
+                <SelectionMark selected={band === selectedBand} />
+              )
+            }
           >
-            <BandLabel band={band} variant="body" color="text" />
+            <View className="flex-row flex-wrap items-center justify-between gap-1">
+              <BandLabel band={band} variant="body" color="text" />
+              {isAdjacent(band) && <Pill tone="success" label={t('editor.value.canTrade')} />}
+            </View>
           </SelectableCard>
         ))}
       </View>

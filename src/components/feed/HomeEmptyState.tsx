@@ -42,7 +42,6 @@ export function HomeEmptyState({ filterState, hasActiveItems }: HomeEmptyStatePr
   const [firstAction, ...otherActions] = actions;
   return (
     <EmptyState
-      className="-mt-3"
       icon={isNarrowed ? 'search' : 'swap-horizontal'}
       title={t(isNarrowed ? 'common.noResults' : 'home.empty.title')}
       message={t(isNarrowed ? 'home.empty.noResultsMessage' : 'home.empty.message')}

@@ -67,7 +67,11 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
             {pill ?? (
               <>
                 {item.mutualFit && (
-                  <Pill tone="success" icon="sparkles" label={t('common.item.mutualFit')} />
+                  <Pill
+                    tone="success"
+                    icon="sparkles"
+                    label={t(isNarrow ? 'item.mutualFitShort' : 'common.item.mutualFit')}
+                  />
                 )}
                 {item.auctionEndsAt ? (
                   <TimeLeftPill icon="hammer" endsAt={item.auctionEndsAt} />

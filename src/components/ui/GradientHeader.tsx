@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -21,14 +23,23 @@ interface GradientHeaderProps {
 /** The header of a tab screen, with the status bar inset and the offline banner. */
 export function GradientHeader({ title, action, children, strip }: GradientHeaderProps) {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
+  const hasTextTitle = typeof title === 'string';
   return (
     <View>
       <FocusedStatusBar onDarkSurface />
       <Gradient className="z-10 rounded-b-header" style={{ paddingTop: Math.max(insets.top, 8) }}>
         <View className={`gap-1.5 px-4 ${strip ? '' : 'pb-3.5'}`}>
-          <View className="min-h-11 flex-row items-center justify-between gap-3">
-            {typeof title === 'string' ? (
-              <Text variant="title" role="heading" color="onPrimary" className="shrink">
+          <View
+            className={`min-h-11 flex-row items-center justify-between gap-x-3 ${hasTextTitle ? 'flex-wrap' : ''}`}
+          >
+            {hasTextTitle ? (
+              <Text
+                variant={isNarrow ? 'subtitle' : 'title'}
+                role="heading"
+                color="onPrimary"
+                className="shrink"
+              >
                 {title}
               </Text>
             ) : (

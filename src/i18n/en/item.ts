@@ -5,6 +5,7 @@ export const item = {
   auction: 'Auction',
   auctionEnd: 'Ends {{time}}',
   listedOn: 'Listed {{date}}',
+  mutualFitShort: 'Mutual fit',
   mutualFitTitle: 'Mutual fit.',
   mutualFit: 'They take {{ownCategory}}, and your “{{ownTitle}}” wants {{category}}.',
   safetyTip: 'Meet in a busy public place, and never send money before you have the item.',

@@ -12,7 +12,7 @@ export const editor: typeof english = {
   steps: { item: 'Eşya', value: 'Değer', trade: 'Takas' },
   draft: {
     saved: 'Taslak kayıtlı',
-    restored: 'Kaldığın yerden devam et',
+    restored: 'Taslağın açıldı',
     discard: 'Baştan başla',
     discardTitle: 'Taslak silinsin mi?',
     discardMessage: 'Kaydetmediğin her şey silinecek.',
@@ -53,7 +53,7 @@ export const editor: typeof english = {
     title: 'Değeri ne kadar?',
     description: 'Bir aralık seç. Net fiyatı sohbette birlikte belirlersiniz.',
     required: 'Bir değer aralığı seç.',
-    canTrade: 'Takasa uygun',
+    canTrade: 'Takas olur',
     range: {
       upTo: 'Değeri <b>en fazla {{maximum}}</b> olan eşyalarla takas yapabilirsin. Fark, buluşmada nakit ödenir.',
       between:

@@ -27,7 +27,7 @@ export const home: typeof english = {
     condition: 'Durum',
     anyCondition: 'Fark etmez',
     mutualFitHint: 'İkinizin de aradığı, diğerinde var.',
-    apply: 'Sonuçları göster',
+    apply: 'Uygula',
     clear: 'Filtreleri temizle',
   },
   empty: {
@@ -40,7 +40,7 @@ export const home: typeof english = {
   auctions: {
     search: 'Açık artırma ara',
     own: 'Artırmalarım',
-    emptyTitle: 'Şu an süren açık artırma yok',
+    emptyTitle: 'Süren açık artırma yok',
     emptyMessage: 'Bir eşyanı açık artırmaya çıkar, teklifleri topla, en iyisini seç.',
     noResultsMessage: 'Başka kelimeler dene ya da filtreleri azalt.',
   },

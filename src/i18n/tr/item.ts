@@ -7,6 +7,7 @@ export const item: typeof english = {
   auction: 'Açık artırma',
   auctionEnd: 'Bitiş: {{time}}',
   listedOn: 'İlan tarihi: {{date}}',
+  mutualFitShort: 'Uyumlu',
   mutualFitTitle: 'Karşılıklı uyum.',
   mutualFit:
     'İlan sahibi {{ownCategory}} tekliflerine açık, sen de “{{ownTitle}}” karşılığında {{category}} arıyorsun.',
