@@ -38,7 +38,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchResponse }) {
       >
         <IconCircle icon={icon} tone={hasNewItems ? 'accent' : 'neutral'} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text weight="semibold" numberOfLines={2} className="shrink">
               {name}
             </Text>

@@ -21,7 +21,7 @@ export function SectionHeading({
 }: SectionHeadingProps) {
   return (
     <View className={className}>
-      <View className="flex-row items-center gap-2">
+      <View className={`flex-row items-center gap-x-2 ${trailing ? 'flex-wrap' : ''}`}>
         <Text variant="heading" role="heading" className="shrink">
           {title}
         </Text>

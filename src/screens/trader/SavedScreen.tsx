@@ -23,6 +23,7 @@ export function SavedScreen({ navigation, route }: RootScreenProps<'Saved'>) {
   return (
     <Screen header={<ScreenHeader title={t('saved.title')} />}>
       <SegmentedControl
+        proportional
         className="mx-4 mt-3"
         value={tab}
         onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
