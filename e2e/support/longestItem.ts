@@ -1,4 +1,4 @@
-import { getAuctionFields } from './feed';
+import { getAuctionFields } from './offers';
 import type { ItemOptions } from './trades';
 
 /** An item whose title, description, value range and photo count are at their limits. */
