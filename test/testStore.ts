@@ -44,6 +44,7 @@ export function createFakeAdapters(initialTokens: Tokens | null = null): Adapter
     },
     addCalendarEvent: createAsyncMock(),
     shareFile: createAsyncMock(),
+    deleteCachedFiles: createAsyncMock(),
     reportError: jest.fn(),
   };
 }

@@ -31,5 +31,6 @@ export const previewAdapters: Adapters = {
     link.click();
     return Promise.resolve();
   },
+  deleteCachedFiles: () => Promise.resolve(),
   reportError: (error) => console.error(error),
 };

@@ -119,6 +119,8 @@ export interface Adapters {
   /** Opens the system's event form, prefilled with `event`. */
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   shareFile: (file: TextFile) => Promise<void>;
+  /** Deletes the files that `shareFile` wrote, and the downloaded photos. */
+  deleteCachedFiles: () => Promise<void>;
   /** Reports the type and stack of `error`, never its message. */
   reportError: (error: unknown) => void;
 }

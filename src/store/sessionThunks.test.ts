@@ -164,6 +164,14 @@ test('sign-out deletes the chat drafts', async () => {
   expect(await readAllStoredValues(app)).not.toContain('Merhaba');
 });
 
+test('sign-out deletes the cached files', async () => {
+  const { store, adapters } = await launchSignedInApp();
+
+  await store.dispatch(signOut());
+
+  expect(adapters.deleteCachedFiles).toHaveBeenCalled();
+});
+
 test('sign-out reaches the server although clearing the notifications fails', async () => {
   const { store, server, adapters } = await launchSignedInApp();
   jest.mocked(adapters.notifications.clearNotifications).mockRejectedValue(new Error('Failed'));

@@ -36,6 +36,7 @@ export function clearSession(): AppThunk<Promise<void>> {
     dispatch(signedOut());
     await dispatch(endSession());
     adapters.draftPhotos.deleteAllPhotos();
+    await adapters.deleteCachedFiles().catch(adapters.reportError);
   };
 }
 

@@ -3,7 +3,7 @@ import { addCalendarEvent } from './calendar';
 import { startCrashReporting } from './crashReports';
 import { dateTimePicker } from './dateTimePicker';
 import { draftPhotos } from './draftPhotos';
-import { appendFilePart, shareFile } from './files';
+import { appendFilePart, deleteCachedFiles, shareFile } from './files';
 import { notifications } from './notifications';
 import { requestPhotoPermission } from './photoPermission';
 import { isMapAvailable, PinMap } from './PinMap';
@@ -20,6 +20,7 @@ export function createDeviceAdapters(): Adapters {
     notifications,
     addCalendarEvent,
     shareFile,
+    deleteCachedFiles,
     reportError: startCrashReporting(),
   };
 }
