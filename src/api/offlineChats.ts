@@ -23,18 +23,18 @@ export function startOfflineChatSync(startListening: StartListening): void {
   startListening({
     matcher: inboxApi.endpoints.chats.matchFulfilled,
     async effect({ payload }, listenerApi) {
-      const { dispatch, pause } = listenerApi;
       listenerApi.cancelActiveListeners();
       const matches = payload.pages.flatMap(({ results }) => results.map(({ match }) => match));
       matches
         .filter((match) => !isMatchCached(listenerApi.getState(), match))
-        .forEach((match) => dispatch(cacheMatch(match)));
+        .forEach((match) => listenerApi.dispatch(cacheMatch(match)));
 
       // One request at a time, so that the visible screen's requests are not delayed.
       for (const match of matches) {
         if (!isHistoryCached(listenerApi.getState(), match)) {
           const options = { subscribe: false, forceRefetch: true };
-          const { isSuccess } = await pause(dispatch(getChatHistory.initiate(match.id, options)));
+          const request = listenerApi.dispatch(getChatHistory.initiate(match.id, options));
+          const { isSuccess } = await listenerApi.pause(request);
           if (!isSuccess) {
             return;
           }
