@@ -46,7 +46,7 @@ export const settings = {
     requests: { label: 'Requests and offers', description: 'Someone wants one of your items' },
     messages: { label: 'Messages', description: 'New messages in your chats' },
     trades: { label: 'Trade updates', description: 'Matches, prices and meetings' },
-    items: { label: 'Your items', description: 'Review results and other news of your items' },
-    saved_searches: { label: 'Saved searches', description: 'A new item fits one of them' },
+    items: { label: 'Your items', description: 'Review results and other updates' },
+    saved_searches: { label: 'Saved searches', description: 'A new item matches your search' },
   },
 };
