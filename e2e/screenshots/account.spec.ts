@@ -3,7 +3,7 @@ import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import {
   acceptRequest,
   agreeToPrices,
@@ -67,7 +67,7 @@ test('profile and trade history', async ({ createTrader, moderator, openApp }) =
 });
 
 test('profile while its items load and fail', async ({ createTrader, openApp }) => {
-  const page = await openApp(await createTrader(), '/metadata.json');
+  const page = await openApp(await createTrader(), BLANK_PAGE);
   await forceError(page, /^\/me\/item/);
   const finishLoading = await forceLoading(page, /^\/me\/item/);
   await page.goto('/profile');

@@ -7,7 +7,7 @@ import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createLongText, LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
 import { fileComplaint, openQueue, upholdComplaint } from '../support/moderation';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import {
   approveItem,
   createMatch,
@@ -64,7 +64,10 @@ test('item queue', async ({ createTrader, moderator, openApp }) => {
   await captureSheet(page, t('moderation.queue.reject'), 'review-reject-sheet');
 
   await pressButton(page, t('moderation.queue.approve'));
+  // The carousel ignores `scrollTo` until it has rendered its photos.
+  await page.getByLabel(t('item.photos.open', { position: 1, total: 6 })).waitFor();
   await page.getByRole('tab', { name: t('moderation.queue.showPhoto', { position: 3 }) }).click();
+  await page.getByText('3 / 6').waitFor();
   await captureScreen(page, 'review-item-flagged');
   await captureScreen(page, 'review-item-scrolled', { scrollTo: page.getByText('WhatsApp') });
   await approveItem(moderator, contestedItem);
@@ -232,7 +235,7 @@ test('categories', async ({ moderator, openApp }) => {
 });
 
 test('category states', async ({ moderator, openApp }) => {
-  const page = await openApp(moderator, '/metadata.json');
+  const page = await openApp(moderator, BLANK_PAGE);
   await forceError(page, '/categories');
   const finishLoading = await forceLoading(page, '/categories');
   await page.goto('/review/categories');

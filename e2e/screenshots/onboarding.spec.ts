@@ -2,13 +2,13 @@ import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { createEmail, test } from '../support/fixtures';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { enterWrongCodesUntilLocked, fillProfile, requestEmailCode } from '../support/onboarding';
 import { t } from '../support/translations';
 
 test('launch', async ({ api, openApp }) => {
   const tokens = await api.signIn(createEmail());
-  const page = await openApp({ tokens }, '/metadata.json');
+  const page = await openApp({ tokens }, BLANK_PAGE);
   await forceError(page, '/me');
   const finishLoading = await forceLoading(page, '/me');
   await page.goto('/');
@@ -40,7 +40,7 @@ test('crash', async ({ createTrader, openApp }) => {
 });
 
 test('sign-in states', async ({ openApp }) => {
-  const page = await openApp(null, '/metadata.json');
+  const page = await openApp(null, BLANK_PAGE);
   const finishLoading = await forceLoading(page, '/auth/methods');
   await page.goto('/');
   await page.getByRole('progressbar').first().waitFor();
