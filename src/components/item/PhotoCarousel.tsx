@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ImageContentFit } from 'expo-image';
-import { type Ref, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 
 import type { PhotoUrls } from '@/api/generated';
 import { Pill } from '@/components/ui/Pill';
@@ -21,7 +17,7 @@ interface PhotoCarouselProps {
   /** The distance from the bottom edge to the counter. */
   counterOffset?: number;
   contentFit?: ImageContentFit;
-  carouselRef?: Ref<CarouselRef>;
+  initialIndex?: number;
   onIndexChange?: (index: number) => void;
 }
 
@@ -38,18 +34,18 @@ export function PhotoCarousel({
   height,
   counterOffset = 12,
   contentFit,
-  carouselRef,
+  initialIndex = 0,
   onIndexChange,
 }: PhotoCarouselProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [currentIndex, setCurrentIndex] = useState(0);
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const urls = photos.map(({ fullUrl }) => fullUrl);
 
   return (
     <View className="bg-fill">
       <Carousel
-        ref={carouselRef}
+        defaultIndex={initialIndex}
         data={photos}
         loop={false}
         overscrollEnabled={false}

@@ -1,7 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import type { CarouselRef } from 'react-native-reanimated-carousel';
 
 import type { PhotoUrls } from '@/api/generated';
 import { Photo } from '@/components/item/Photo';
@@ -15,16 +14,23 @@ export function useReviewPhotoHeight(): number {
 export function ReviewPhotos({ photos }: { photos: PhotoUrls[] }) {
   const { t } = useTranslation();
   const height = useReviewPhotoHeight();
-  const carouselRef = useRef<CarouselRef>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
+  // Each thumbnail selection mounts a new carousel at its index.
+  const [selection, setSelection] = useState({ index: 0, count: 0 });
+
+  function selectPhoto(index: number): void {
+    setCurrentIndex(index);
+    setSelection({ index, count: selection.count + 1 });
+  }
 
   return (
     <View>
       <PhotoCarousel
+        key={selection.count}
         photos={photos}
         height={height}
         contentFit="contain"
-        carouselRef={carouselRef}
+        initialIndex={selection.index}
         onIndexChange={setCurrentIndex}
       />
       {photos.length > 1 && (
@@ -35,7 +41,7 @@ export function ReviewPhotos({ photos }: { photos: PhotoUrls[] }) {
               role="tab"
               aria-label={t('moderation.queue.showPhoto', { position: index + 1 })}
               aria-selected={index === currentIndex}
-              onPress={() => carouselRef.current?.scrollTo({ index })}
+              onPress={() => selectPhoto(index)}
               className={`rounded-control border-2 active:opacity-70 ${index === currentIndex ? 'border-accent' : 'border-transparent'}`}
             >
               <Photo url={photo.thumbnailUrl} size={46} />

@@ -23,7 +23,7 @@ export const common: typeof english = {
   select: 'Seç',
   clearSearch: 'Aramayı temizle',
   offline: 'Çevrimdışısın',
-  loadFailed: 'Şu an yüklenemiyor',
+  loadFailed: 'İçerik yüklenemedi',
   unexpectedError: 'Bir sorun oluştu. Lütfen tekrar dene.',
   retryInMinutes_one: '{{count}} dakika sonra tekrar dene.',
   retryInMinutes_other: '{{count}} dakika sonra tekrar dene.',
