@@ -7,6 +7,7 @@ import { PriceHeadline } from '@/components/price/PriceHeadline';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { MarkCompletedButton } from './MarkCompletedButton';
 
@@ -19,6 +20,7 @@ interface LockedPanelProps {
 export function LockedPanel({ match, onShowSummary }: LockedPanelProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { meeting, own, partner } = match;
   const hasAcceptedMeeting = meeting?.state === 'accepted';
   const hasSwapped = own.completed || partner.completed;
@@ -31,13 +33,13 @@ export function LockedPanel({ match, onShowSummary }: LockedPanelProps) {
         accessibilityHint={t('prices.locked.show')}
         testID="price-summary"
         onPress={onShowSummary}
-        className="min-h-11 flex-row items-center gap-2 active:opacity-70"
+        className="min-h-11 flex-row items-center gap-2 py-1.5 active:opacity-70"
       >
         <Icon name="lock-closed" size={17} />
         <View className="flex-1">
           <PriceHeadline match={match} />
         </View>
-        {match.state === 'completed' ? (
+        {match.state === 'completed' && !isNarrow ? (
           <Pill label={t('common.itemState.traded')} tone="success" icon="checkmark-done" />
         ) : (
           <Icon name="chevron-forward" size={18} color="muted" />

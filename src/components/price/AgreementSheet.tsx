@@ -27,12 +27,17 @@ export function AgreementSheet({ open, onClose, match }: AgreementSheetProps) {
       open={open}
       onClose={onClose}
       title={t('prices.agreement.title')}
-      footer={<AgreementActions match={match} onClose={onClose} />}
+      footer={
+        <>
+          {/* In the footer, so that Agreed is never visible without the amount. */}
+          {priceDifference !== null && <DifferenceBanner difference={priceDifference} />}
+          <AgreementActions match={match} onClose={onClose} />
+        </>
+      }
     >
       <PricedItems match={match} />
       <OutOfBandHint price={own.price} band={own.item.band} owner="own" />
       <OutOfBandHint price={partner.price} band={partner.item.band} owner="partner" />
-      {priceDifference !== null && <DifferenceBanner difference={priceDifference} />}
       <IconText icon="lock-closed-outline" variant="secondary">
         {t(partner.agreed ? 'prices.agreement.locks' : 'prices.agreement.waits', { name })}
       </IconText>

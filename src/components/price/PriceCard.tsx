@@ -27,6 +27,7 @@ export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: Pric
   const isNarrow = useIsNarrowWindow();
   const title = t(`prices.${owner}`);
   const amount = price === null ? null : formatMoney(price, language);
+  const longPriceVariant = isNarrow ? 'caption' : 'secondary';
   const waitingStatus = onEdit ? 'waitingForOwn' : 'notAgreed';
   const status = t(`prices.status.${agreed ? 'agreed' : amount ? waitingStatus : 'missing'}`);
 
@@ -52,7 +53,7 @@ export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: Pric
             {onEdit && <Icon name="pencil" size={14} color="accent" />}
           </View>
           <Text
-            variant={price !== null && price >= LONG_PRICE ? 'secondary' : 'heading'}
+            variant={price !== null && price >= LONG_PRICE ? longPriceVariant : 'heading'}
             weight="bold"
             color={amount ? 'text' : 'muted'}
             numberOfLines={1}
