@@ -59,7 +59,7 @@ export const safety: typeof english = {
   blocked: {
     title: 'Engellenenler',
     description: 'Bu kişilerle birbirinizin ilanlarını göremez, mesajlaşamazsınız.',
-    since: '{{date}} tarihinde engellendi',
+    since: 'Engellendi: {{date}}',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage: 'Seni rahatsız eden olursa ilanın ya da sohbetin menüsünden engelleyebilirsin.',
     unblock: 'Kaldır',
