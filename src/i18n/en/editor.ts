@@ -76,7 +76,7 @@ export const editor = {
     title: 'Save these changes?',
     confirm: 'Save anyway',
     cancel: 'Keep editing',
-    closesRequestsReason: 'They were made before these changes.',
+    closesRequestsReason: 'Requests apply only to the earlier version.',
     leavesFeed: 'Your item goes back to review.',
     leavesFeedReason: 'Others won’t see it until we’ve checked the changes.',
   },

@@ -78,7 +78,7 @@ export const editor: typeof english = {
     title: 'Değişiklikler kaydedilsin mi?',
     confirm: 'Yine de kaydet',
     cancel: 'Düzenlemeye dön',
-    closesRequestsReason: 'Bu teklifler ilanın önceki hâli için yapılmıştı.',
+    closesRequestsReason: 'Teklifler yalnızca ilanın önceki hâli için geçerli.',
     leavesFeed: 'İlanın yeniden incelenecek.',
     leavesFeedReason: 'Değişiklikleri kontrol edene kadar başkaları göremeyecek.',
   },
