@@ -24,7 +24,10 @@ export function LaunchLayout({ children }: { children?: ReactNode }) {
           )}
         </View>
         {children ? (
-          <View className="rounded-t-sheet bg-card" style={{ paddingBottom: insets.bottom }}>
+          <View
+            className="rounded-t-sheet bg-card pt-4"
+            style={{ paddingBottom: insets.bottom + 12 }}
+          >
             {children}
           </View>
         ) : null}
