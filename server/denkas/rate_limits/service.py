@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import case, delete, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 
 from denkas.errors import ApiError, ErrorCode
@@ -58,6 +58,13 @@ async def refund_rate_limit(transaction: Transaction, limit: RateLimit, subject:
 
 
 async def delete_expired_counters(transaction: Transaction) -> None:
+    """Skip locked rows, because a code request locks two counters and could deadlock with this."""
+    key = (RateLimitCounter.action, RateLimitCounter.subject)
+    expired_keys = (
+        select(*key)
+        .where(RateLimitCounter.resets_at <= transaction.now)
+        .with_for_update(skip_locked=True)
+    )
     await transaction.session.execute(
-        delete(RateLimitCounter).where(RateLimitCounter.resets_at <= transaction.now)
+        delete(RateLimitCounter).where(tuple_(*key).in_(expired_keys))
     )
