@@ -45,7 +45,9 @@ test('new item', async ({ createTrader, openApp }) => {
 
   await page.getByRole('tab', { name: t('editor.trade.auction.label') }).click();
   await captureScreen(page, 'editor-auction');
-  await captureScreen(page, 'editor-preview', { scrollTo: page.getByText('Kumaş berjer') });
+  await captureScreen(page, 'editor-preview', {
+    scrollTo: page.getByText('Kumaş berjer').filter({ visible: true }),
+  });
   await page.getByRole('switch').click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'editor-wanted');
