@@ -69,7 +69,7 @@ export const common: typeof english = {
     withdrawn: 'Yayında değil',
   },
   item: {
-    openToAll: 'Her teklife açık',
+    openToAll: 'Tüm tekliflere açık',
     wants: 'Aradığı: {{categories}}',
     mutualFit: 'Karşılıklı uyum',
     category: 'Kategori',

@@ -65,7 +65,7 @@ export const editor: typeof english = {
     title: 'Karşılığında ne istersin?',
     description: 'Sana yalnızca uygun teklifler ulaşır.',
     openToAllHint: 'Kategori seçmek için kapat',
-    wantedRequired: 'En az bir kategori seç ya da her teklife açık bırak.',
+    wantedRequired: 'En az bir kategori seç ya da tüm tekliflere açık bırak.',
     mode: 'Takas türü',
     direct: { label: 'Doğrudan takas', hint: 'Teklifleri geldikçe kabul et ya da reddet.' },
     auction: { label: 'Açık artırma', hint: 'Bitiş tarihine kadar teklif topla, en iyisini seç.' },
