@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import type { DateTimePickerProps } from '@/adapters/types';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useThemeColors, useThemeScheme } from '@/hooks/useThemeColors';
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
@@ -9,6 +9,7 @@ const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 export function DateTimeInput(props: DateTimePickerProps) {
   const { mode, value, timeZone, minimumDate, maximumDate, accessibilityLabel, onChange } = props;
   const colors = useThemeColors();
+  const colorScheme = useThemeScheme();
   const formatPart = (date: Date, part: keyof typeof FORMATS) =>
     moment.tz(date, timeZone).format(FORMATS[part]);
 
@@ -38,6 +39,7 @@ export function DateTimeInput(props: DateTimePickerProps) {
         border: 0,
         borderRadius: 14,
         fontSize: 20,
+        colorScheme,
         color: colors.text,
         backgroundColor: colors.fill,
       }}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CancelReason, MatchResponse } from '@/api/generated';
 import { useCancelTradeMutation } from '@/api/matches';
-import { Divider } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
@@ -36,12 +36,14 @@ export function CancelTradeSheet({
         cancelTrade({ matchId: match.id, cancellation: { reason, withdrawOwnItem } }).unwrap()
       }
     >
-      <Divider />
-      <Checkbox
-        label={t('chat.cancellation.withdrawItem')}
-        checked={withdrawOwnItem}
-        onChange={setWithdrawOwnItem}
-      />
+      {/* Cancels the sheet's gap, so that the checkbox is visible in a 568-point window. */}
+      <View className="-mt-3 border-t border-border">
+        <Checkbox
+          label={t('chat.cancellation.withdrawItem')}
+          checked={withdrawOwnItem}
+          onChange={setWithdrawOwnItem}
+        />
+      </View>
     </ReasonSheet>
   );
 }

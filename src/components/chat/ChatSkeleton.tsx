@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
 export function MessagesSkeleton() {
@@ -30,6 +31,12 @@ export function ChatSkeleton() {
         </View>
       </SkeletonGroup>
       <MessagesSkeleton />
+      <ScreenFooter>
+        <View className="flex-row gap-2.5">
+          <Skeleton className="h-[46px] flex-1 rounded-full" />
+          <Skeleton className="h-[46px] w-[46px] rounded-full" />
+        </View>
+      </ScreenFooter>
     </>
   );
 }

@@ -79,7 +79,7 @@ export const chat = {
   },
   cancellation: {
     title: 'Cancel this trade?',
-    subtitle: 'The chat closes and both items are listed again. They see your reason.',
+    subtitle: 'The chat closes and both items are relisted. The other trader sees your reason.',
     withdrawItem: 'Also take my item off Denkas',
     submit: 'Cancel trade',
     cancelled: 'Trade cancelled',
