@@ -106,9 +106,10 @@ test('paying the highest price', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-agreed-paying');
 
   await agreeToPrices(elif, matchId);
-  await page.getByTestId('locked-summary').waitFor();
-  await page.reload();
-  await page.getByTestId('locked-summary').waitFor();
+  // The summary and the celebration have the same title, and the celebration closes by itself.
+  const secondTitle = page.getByText(t('prices.locked.title')).nth(1);
+  await secondTitle.waitFor();
+  await secondTitle.waitFor({ state: 'detached' });
   await captureScreen(page, 'chat-locked-paying');
 
   await elif.api.post(`/matches/${matchId}/cancellation`, { reason: 'could_not_meet' });

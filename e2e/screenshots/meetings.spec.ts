@@ -144,6 +144,7 @@ test('past meeting of a user under 18, with long names', async ({
   await page.clock.setSystemTime(getMeetingTime(15));
   await page.goto(`/chats/${match.id}/meeting`);
   await pressButton(page, t('meeting.day.reportNoShow'));
+  await page.getByRole('dialog').getByRole('radio', { checked: true }).click({ trial: true });
   await captureScreen(page, 'meeting-no-show-sheet');
 
   await page.reload();
