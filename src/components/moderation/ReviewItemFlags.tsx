@@ -19,7 +19,7 @@ export function ReviewItemFlags({ item }: { item: ReviewItem }) {
           icon="copy-outline"
           message={t('moderation.queue.duplicate', {
             count: positions.length,
-            positions: positions.join(', '),
+            positions: positions.join(',\u00A0'),
           })}
           actions={
             otherItemId

@@ -16,7 +16,7 @@ export const errors: Record<ApiError['code'], string> = {
   account_suspended: 'This account is suspended.',
   email_invalid: 'Enter a valid e-mail address.',
   phone_invalid: 'Enter a 10-digit mobile number that starts with 5.',
-  phone_not_mobile: 'That isn’t a mobile number. Enter one that starts with 5.',
+  phone_not_mobile: 'That isn’t a mobile number. Enter one that starts with\u00A05.',
   phone_sign_in_unavailable: 'Phone sign-in isn’t available right now. Use your e-mail.',
   code_invalid: 'That code is wrong. Check it and try again.',
   code_expired: 'That code has expired. Ask for a new one.',

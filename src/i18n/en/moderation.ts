@@ -159,7 +159,7 @@ export const moderation = {
     icon: 'Icon',
     iconOption: 'Icon: {{name}}',
     active: 'Offered for new items',
-    activeHint: 'Items that are already in it keep it.',
+    activeHint: 'Existing items keep this category.',
     inactive: 'Hidden',
     saved: 'Category saved',
     reorder: 'Reorder',

@@ -128,13 +128,13 @@ export const moderation: typeof english = {
     grant: {
       action: 'Rozet ver',
       title: 'Güvenilir Takasçı rozeti verilsin mi?',
-      message: 'Rozet ilanlarında, sohbetlerinde ve profilinde görünür.',
+      message: 'Rozet, kullanıcının ilanlarında, sohbetlerinde ve profilinde görünür.',
       done: 'Rozet verildi',
     },
     remove: {
       action: 'Rozeti kaldır',
       title: 'Güvenilir Takasçı rozeti kaldırılsın mı?',
-      message: 'Rozet ilanlarından, sohbetlerinden ve profilinden kalkar.',
+      message: 'Rozet, kullanıcının ilanlarından, sohbetlerinden ve profilinden kalkar.',
       done: 'Rozet kaldırıldı',
     },
   },
