@@ -63,7 +63,7 @@ test('profile and trade history', async ({ createTrader, moderator, openApp }) =
   await forceOffline(page);
   await captureScreen(page, 'trade-history-offline');
   await pressButton(page, t('common.back'));
-  await captureScreen(page, 'profile-offline');
+  await captureScreen(page, 'profile-offline', { scrollTo: page.getByText('Üç kişilik çadır') });
 });
 
 test('profile while its items load and fail', async ({ createTrader, openApp }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { MatchRatings } from '@/api/generated';
+import type { MatchRatings, ModerationSummary } from '@/api/generated';
 
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
@@ -32,6 +32,16 @@ function forceEmptyList(page: Page, path: string) {
     async (route) =>
       route.fulfill({ response: await route.fetch(), json: { results: [], nextCursor: null } }),
   );
+}
+
+/** Reports a count of 0 for `section`, so that the header agrees with an emptied list. */
+function forceEmptyBacklog(page: Page, section: keyof ModerationSummary) {
+  return page.route('**/moderation/summary', async (route) => {
+    const response = await route.fetch();
+    const summary = (await response.json()) as ModerationSummary;
+    const json = { ...summary, [section]: { count: 0, oldestAt: null } };
+    await route.fulfill({ response, json });
+  });
 }
 
 async function captureSheet(page: Page, buttonName: string, name: string) {
@@ -70,6 +80,7 @@ test('item queue', async ({ createTrader, moderator, openApp }) => {
     .waitFor();
   await captureScreen(page, 'review-item-flagged');
   await captureScreen(page, 'review-item-scrolled', { scrollTo: page.getByText('WhatsApp') });
+  await forceEmptyBacklog(page, 'items');
   await approveItem(moderator, contestedItem);
   await pressButton(page, t('moderation.queue.approve'));
   await page.getByText(t('moderation.queue.emptyTitle')).waitFor();
@@ -90,8 +101,10 @@ test('review tab states', async ({ createTrader, moderator, openApp }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await pressButton(page, t('common.retry'));
   await page.getByRole('button', { name: t('moderation.queue.approve') }).waitFor();
-  await forceOffline(page);
+  const restoreConnection = await forceOffline(page);
   await captureScreen(page, 'review-offline');
+  await restoreConnection();
+  await page.getByText(t('common.offline')).last().waitFor({ state: 'hidden' });
   await page.getByRole('tab', { name: t('moderation.sections.manage') }).click();
   await captureScreen(page, 'review-manage');
 });
@@ -141,7 +154,9 @@ test('complaint queue states', async ({ moderator, openApp }) => {
   await page.getByText(t('common.loadFailed')).waitFor();
   await captureScreen(page, 'review-complaints-error');
   await forceEmptyList(page, '/moderation/complaints');
-  await pressButton(page, t('common.retry'));
+  await forceEmptyBacklog(page, 'complaints');
+  await page.reload();
+  await page.getByRole('tab', { name: t('moderation.sections.complaints') }).click();
   await page.getByText(t('moderation.complaint.emptyTitle')).waitFor();
   await captureScreen(page, 'review-complaints-empty');
 });

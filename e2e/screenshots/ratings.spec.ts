@@ -52,12 +52,13 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   await page.getByRole('tab', { name: t('ratings.profile.ratingsTab') }).click();
   await page.getByText('Selin').waitFor();
   await captureScreen(page, 'trader-ratings');
-  await captureScreen(page, 'trader-ratings-scrolled', { scrollTo: page.getByText('Burak') });
 
   const restore = await forceOffline(page);
   await page.getByText(t('common.offline')).last().waitFor();
   await captureScreen(page, 'trader-offline');
   await restore();
+  await page.getByText(t('common.offline')).last().waitFor({ state: 'hidden' });
+  await captureScreen(page, 'trader-ratings-scrolled', { scrollTo: page.getByText('Burak') });
 
   await page
     .getByRole('button', { name: t('ratings.options') })
