@@ -52,6 +52,7 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
   const { getCityName } = useCities();
   const wantedLabel = useWantedLabel(item);
   const isNarrow = useIsNarrowLayout();
+  const secureTraderBadge = item.ownerSecureTrader && <SecureTraderBadge iconOnly />;
 
   return (
     <View className="grow">
@@ -59,8 +60,9 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
         <Photo url={item.thumbnailUrl} className="aspect-[8/7] w-full">
           {dimmed && <View className="absolute inset-0 bg-scrim" />}
           {isNarrow && (
-            <View className="absolute left-2 top-3 rounded-full bg-card px-2 py-1.5">
+            <View className="absolute left-2 top-3 h-6 flex-row items-center gap-1 rounded-full bg-card px-2">
               <BandMeter band={item.band} />
+              {secureTraderBadge}
             </View>
           )}
           <View className="absolute bottom-2 left-2 right-0.5 items-start gap-1">
@@ -97,7 +99,7 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
                 )}
               </IconText>
             </View>
-            {item.ownerSecureTrader && <SecureTraderBadge iconOnly />}
+            {!isNarrow && secureTraderBadge}
           </View>
         </View>
       </Card>
