@@ -62,7 +62,7 @@ export const editor = {
   trade: {
     title: 'What would you like?',
     description: 'Only offers that fit will reach you.',
-    openToAllHint: 'Turn off to choose categories',
+    openToAllHint: 'When off, you pick categories',
     wantedRequired: 'Choose at least one category, or stay open to all offers.',
     mode: 'Trade type',
     direct: { label: 'Direct trade', hint: 'Accept or decline each request as it arrives.' },

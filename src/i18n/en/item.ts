@@ -59,7 +59,7 @@ export const item = {
     other: 'It doesn’t meet the listing rules.',
   },
   actions: {
-    resubmit: 'Fix and resubmit',
+    resubmit: 'Fix listing',
     seeOffers: 'See offers',
     openMessages: 'Open Messages',
   },

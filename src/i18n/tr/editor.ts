@@ -64,7 +64,7 @@ export const editor: typeof english = {
   trade: {
     title: 'Karşılığında ne istersin?',
     description: 'Sana yalnızca uygun teklifler ulaşır.',
-    openToAllHint: 'Kategori seçmek için kapat',
+    openToAllHint: 'Kapalıyken kategori seçersin',
     wantedRequired: 'En az bir kategori seç ya da tüm tekliflere açık bırak.',
     mode: 'Takas türü',
     direct: { label: 'Doğrudan takas', hint: 'Teklifleri geldikçe kabul et ya da reddet.' },
