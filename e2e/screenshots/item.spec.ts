@@ -37,8 +37,10 @@ test('item of another trader', async ({ createTrader, moderator, openApp }) => {
   await captureScreen(page, 'photo-viewer');
   await pressButton(page, t('common.close'));
 
-  await forceOffline(page);
+  const restoreConnection = await forceOffline(page);
   await captureScreen(page, 'item-offline');
+  await restoreConnection();
+  await page.getByText(t('common.offline')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'item-detail-end', { scrollTo: page.getByText(t('item.safetyTip')) });
 });
 
