@@ -88,7 +88,7 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
           </Text>
           <BandLabel band={item.band} hideMeter={isNarrow} />
           <IconText icon="swap-horizontal" numberOfLines={1}>
-            {wantedLabel}
+            {isNarrow && item.openToAll ? t('item.openToAllShort') : wantedLabel}
           </IconText>
           <View className="flex-row items-center gap-1">
             <View className="flex-1">

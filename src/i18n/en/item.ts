@@ -6,6 +6,7 @@ export const item = {
   auctionEnd: 'Ends {{time}}',
   listedOn: 'Listed {{date}}',
   mutualFitShort: 'Mutual fit',
+  openToAllShort: 'Open to all offers',
   mutualFitTitle: 'Mutual fit.',
   mutualFit: 'They take {{ownCategory}}, and your “{{ownTitle}}” wants {{category}}.',
   safetyTip: 'Meet in a busy public place, and never send money before you have the item.',

@@ -8,6 +8,7 @@ export const item: typeof english = {
   auctionEnd: 'Bitiş: {{time}}',
   listedOn: 'İlan tarihi: {{date}}',
   mutualFitShort: 'Uyumlu',
+  openToAllShort: 'Tekliflere açık',
   mutualFitTitle: 'Karşılıklı uyum.',
   mutualFit:
     'İlan sahibi {{ownCategory}} tekliflerine açık, sen de “{{ownTitle}}” karşılığında {{category}} arıyorsun.',
