@@ -10,21 +10,21 @@ import { Text } from '@/components/ui/Text';
 import { ProfileStats } from '@/components/user/ProfileStats';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export function ProfileHeader({ user }: { user: Me }) {
   const navigation = useNavigation();
   const { formatLocation } = useCities();
   const { data: itemCounts } = useCountOwnItemsQuery();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
 
   const identity = (
     <View className="flex-1 flex-row items-center gap-3.5 py-2">
-      <Avatar name={user.displayName} size={isShortScreen ? 48 : 60} />
+      <Avatar name={user.displayName} size={isShortWindow ? 48 : 60} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View className="max-w-full">
           <Text
-            variant={isShortScreen ? 'heading' : 'subtitle'}
+            variant={isShortWindow ? 'heading' : 'subtitle'}
             role="heading"
             color="onPrimary"
             numberOfLines={2}

@@ -8,12 +8,12 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { joinDetails } from '@/utils/text';
 
 function usePhotoSize(): number {
-  return useIsNarrowLayout() ? 72 : 100;
+  return useIsNarrowWindow() ? 72 : 100;
 }
 
 export function AuctionCard({ item, onPress }: { item: ItemCard; onPress: () => void }) {

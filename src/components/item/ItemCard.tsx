@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { formatAge } from '@/utils/dates';
@@ -51,7 +51,7 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
   const language = useLanguage();
   const { getCityName } = useCities();
   const wantedLabel = useWantedLabel(item);
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowWindow();
   const secureTraderBadge = item.ownerSecureTrader && <SecureTraderBadge iconOnly />;
 
   return (

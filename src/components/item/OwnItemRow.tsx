@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ItemCard } from '@/api/generated';
 import { IconText } from '@/components/ui/IconText';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatTimeLeft } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -16,7 +16,7 @@ export function OwnItemRow({ item }: { item: ItemCard }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowWindow();
   const statePill = <ItemStatePill state={item.state} />;
 
   return (

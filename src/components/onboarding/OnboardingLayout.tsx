@@ -6,7 +6,7 @@ import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { Gradient } from '@/components/ui/Gradient';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Text } from '@/components/ui/Text';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface OnboardingLayoutProps {
   /** The content of the brand panel. */
@@ -19,9 +19,9 @@ interface OnboardingLayoutProps {
 /** A brand panel under an overlapping sheet. Both scroll, so that the keyboard covers no field. */
 export function OnboardingLayout({ panel, title, footer, children }: OnboardingLayoutProps) {
   const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   return (
-    <ScrollScreen surface="card" contentClassName="" footer={footer} footerBordered={isShortScreen}>
+    <ScrollScreen surface="card" contentClassName="" footer={footer} footerBordered={isShortWindow}>
       <FocusedStatusBar onDarkSurface />
       <Gradient className="pb-7" style={{ paddingTop: insets.top }}>
         {panel}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 const STEPS = [1, 2, 3] as const;
 
@@ -16,7 +16,7 @@ interface StepPanelProps {
 
 export function StepPanel({ step, icon, onBack }: StepPanelProps) {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="items-center gap-2 px-1.5 py-1">
       <View className="flex-row items-center self-stretch pr-11">
@@ -41,7 +41,7 @@ export function StepPanel({ step, icon, onBack }: StepPanelProps) {
           ))}
         </View>
       </View>
-      {!isShortScreen && (
+      {!isShortWindow && (
         <View className="mb-6 size-[88px] items-center justify-center rounded-full bg-glass">
           <Icon name={icon} size={44} color="goldOnGradient" />
         </View>

@@ -12,7 +12,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { useAppDispatch } from '@/store/hooks';
 import { languageChanged } from '@/store/settingsSlice';
 
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface ItemPictureProps {
   icon: IconName;
@@ -47,7 +47,7 @@ export function WelcomePanel() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const otherLanguage = useLanguage() === 'tr' ? 'en' : 'tr';
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View className="px-4 py-3">
@@ -59,7 +59,7 @@ export function WelcomePanel() {
           onPress={() => dispatch(languageChanged(otherLanguage))}
         />
       </View>
-      {!isShortScreen && (
+      {!isShortWindow && (
         <View aria-hidden className="flex-row items-center justify-center gap-3 pb-8 pt-7">
           <ItemPicture icon="bicycle-outline" tone="accent" band={2} className="mb-4 -rotate-6" />
           <ItemPicture icon="camera-outline" tone="gold" band={3} className="mt-4 rotate-6" />

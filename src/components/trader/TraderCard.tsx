@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { ProfileStats } from '@/components/user/ProfileStats';
 import { SecureTraderBadge } from '@/components/user/SecureTraderBadge';
 import { useCities } from '@/hooks/useCities';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatMonthYear } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -18,7 +18,7 @@ export function TraderCard({ trader }: { trader: TraderProfile }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { getCityName } = useCities();
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   const memberSince = t('ratings.profile.memberSince', {
     date: formatMonthYear(trader.createdAt, language),
   });
@@ -26,11 +26,11 @@ export function TraderCard({ trader }: { trader: TraderProfile }) {
   return (
     <Gradient className="gap-3.5 rounded-header p-4">
       <View className="flex-row items-center gap-3">
-        <Avatar name={trader.displayName} size={isShortScreen ? 44 : 56} />
+        <Avatar name={trader.displayName} size={isShortWindow ? 44 : 56} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text
-              variant={isShortScreen ? 'heading' : 'subtitle'}
+              variant={isShortWindow ? 'heading' : 'subtitle'}
               role="heading"
               color="onPrimary"
               className="max-w-full"

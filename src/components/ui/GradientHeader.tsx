@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
@@ -23,7 +23,7 @@ interface GradientHeaderProps {
 /** The header of a tab screen, with the status bar inset and the offline banner. */
 export function GradientHeader({ title, action, children, strip }: GradientHeaderProps) {
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowWindow();
   const hasTextTitle = typeof title === 'string';
   return (
     <View>
