@@ -6,8 +6,9 @@ import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 
+import { COMPLAINT_REASONS } from './reasons';
+
 const MAX_TEXT_LENGTH = 500;
-const REASONS: ComplaintReason[] = ['scam', 'fake', 'abusive', 'no_show', 'other'];
 
 export type ComplaintSubject = Omit<NewComplaint, 'reason' | 'text'>;
 
@@ -20,10 +21,7 @@ export function ComplaintSheet({ subject, initialReason, ...sheetProps }: Compla
   const { t } = useTranslation();
   const [fileComplaint] = useFileComplaintMutation();
   const isAboutMatch = Boolean(subject.matchId);
-  const options = REASONS.filter((reason) => isAboutMatch || reason !== 'no_show').map((value) => ({
-    value,
-    label: t(`complaints.reasons.${value}`),
-  }));
+  const reasons = COMPLAINT_REASONS.filter((reason) => isAboutMatch || reason !== 'no_show');
 
   async function submitComplaint(reason: ComplaintReason, text: string) {
     await fileComplaint({ newComplaint: { ...subject, reason, text } }).unwrap();
@@ -35,7 +33,7 @@ export function ComplaintSheet({ subject, initialReason, ...sheetProps }: Compla
       {...sheetProps}
       title={t('complaints.title')}
       subtitle={t(isAboutMatch ? 'complaints.chatAccess' : 'complaints.anonymous')}
-      options={options}
+      options={reasons.map((value) => ({ value, label: t(`complaints.reasons.${value}`) }))}
       initialReason={initialReason}
       note={{ maxCodePoints: MAX_TEXT_LENGTH, placeholder: t('complaints.placeholder') }}
       submitLabel={t('complaints.send')}

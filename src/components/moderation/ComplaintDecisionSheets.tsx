@@ -7,11 +7,12 @@ import {
   useSuspendUserMutation,
   useWarnUserMutation,
 } from '@/api/moderation';
+import { COMPLAINT_REASONS } from '@/components/complaints/reasons';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ReasonSheet } from '@/components/ui/ReasonSheet';
 import { showToast } from '@/components/ui/toast';
 
-import { MAX_NOTE_LENGTH, SANCTION_REASONS } from './reasons';
+import { MAX_NOTE_LENGTH } from './reasons';
 
 export type ComplaintDecision = 'dismiss' | 'warn' | 'suspend';
 
@@ -68,7 +69,7 @@ export function ComplaintDecisionSheets({
           onClose={onClose}
           title={t(`moderation.${decision}.title`)}
           subtitle={t(`moderation.${decision}.message`)}
-          options={SANCTION_REASONS.map((value) => ({
+          options={COMPLAINT_REASONS.map((value) => ({
             value,
             label: t(`moderation.reasons.${value}`),
           }))}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ComplaintStatus, ComplaintSubjectKind, ComplaintSummary } from '@/api/generated';
+import type { ComplaintSubjectKind, ComplaintSummary } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatAge } from '@/utils/dates';
+
+import { ComplaintOutcomePill } from './ComplaintOutcomePill';
 
 const SUBJECT_ICONS: Record<ComplaintSubjectKind, IconName> = {
   user: 'person-outline',
@@ -15,18 +17,6 @@ const SUBJECT_ICONS: Record<ComplaintSubjectKind, IconName> = {
   trade_request: 'swap-horizontal',
   rating: 'star-outline',
 };
-const OUTCOME_TONES = {
-  open: 'warning',
-  dismissed: 'neutral',
-  warned: 'accent',
-  suspended: 'accent',
-} as const;
-
-export function ComplaintOutcomePill({ outcome }: Pick<ComplaintStatus, 'outcome'>) {
-  const { t } = useTranslation();
-  const status = outcome ?? 'open';
-  return <Pill tone={OUTCOME_TONES[status]} label={t(`moderation.complaint.outcomes.${status}`)} />;
-}
 
 interface ComplaintOverviewProps {
   complaint: ComplaintSummary;

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { useOpenComplaintsInfiniteQuery } from '@/api/moderation';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card, Divider } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
 import { TraderName } from '@/components/user/TraderName';
 
 import { ComplaintOverview } from './ComplaintOverview';
+import { EmptyModerationList } from './EmptyModerationList';
 import { ComplaintQueueSkeleton } from './skeletons';
 
 export function ComplaintQueue({ onRefresh }: { onRefresh: () => unknown }) {
@@ -41,7 +41,8 @@ export function ComplaintQueue({ onRefresh }: { onRefresh: () => unknown }) {
       )}
       skeleton={<ComplaintQueueSkeleton />}
       empty={
-        <EmptyState
+        <EmptyModerationList
+          query={query}
           icon="flag-outline"
           tone="success"
           title={t('moderation.complaint.emptyTitle')}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import type { ReviewItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconText } from '@/components/ui/IconText';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
@@ -13,6 +12,7 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useSheetSubject } from '@/hooks/useSheetSubject';
 
+import { EmptyModerationList } from './EmptyModerationList';
 import { RejectReasonSheet } from './RejectReasonSheet';
 import { ReviewItemCard, ReviewItemSkeleton } from './ReviewItemCard';
 import { ReviewItemFlags } from './ReviewItemFlags';
@@ -62,16 +62,12 @@ export function ItemQueue() {
                 <ReviewItemCard item={currentItem} />
               </>
             ) : (
-              <EmptyState
+              <EmptyModerationList
+                query={query}
                 icon="checkmark-done"
                 tone="success"
                 title={t('moderation.queue.emptyTitle')}
                 message={t('moderation.queue.emptyMessage')}
-                action={{
-                  label: t('moderation.queue.refresh'),
-                  variant: 'secondary',
-                  onPress: () => query.refetch().unwrap(),
-                }}
               />
             )
           }

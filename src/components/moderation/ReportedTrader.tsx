@@ -13,7 +13,7 @@ import { useSheetSubject } from '@/hooks/useSheetSubject';
 import { formatDate } from '@/utils/dates';
 
 import { BadgeSheet } from './BadgeSheet';
-import { ComplaintOutcomePill } from './ComplaintOverview';
+import { ComplaintOutcomePill } from './ComplaintOutcomePill';
 import { UserHistoryLines } from './UserHistoryLines';
 
 /** The target of a complaint, with their history and the badge action. */

@@ -8,7 +8,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-/** A user's age and item decisions, with a pill for each thing that counts against them. */
+/** A user's join date and review counts, with pills for a suspension and for complaints. */
 export function UserHistoryLines({ history }: { history: UserHistory }) {
   const { t } = useTranslation();
   const language = useLanguage();

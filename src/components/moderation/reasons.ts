@@ -1,4 +1,4 @@
-import type { ComplaintReason, RejectReason } from '@/api/generated';
+import type { RejectReason } from '@/api/generated';
 
 export const MAX_NOTE_LENGTH = 300;
 
@@ -13,11 +13,3 @@ export const REJECT_REASONS = [
   'duplicate',
   'other',
 ] as const satisfies RejectReason[];
-
-export const SANCTION_REASONS = [
-  'scam',
-  'fake',
-  'abusive',
-  'no_show',
-  'other',
-] as const satisfies ComplaintReason[];

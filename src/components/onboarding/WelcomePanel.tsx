@@ -7,12 +7,11 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { shadows } from '@/constants/shadows';
 import { tones, type Tone } from '@/constants/tones';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { useAppDispatch } from '@/store/hooks';
 import { languageChanged } from '@/store/settingsSlice';
-
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 interface ItemPictureProps {
   icon: IconName;

@@ -42,7 +42,7 @@ export function TraderMenu({ trader, onBlocked }: TraderMenuProps) {
           },
           {
             icon: 'flag-outline',
-            label: t('ratings.profile.complain'),
+            label: t('complaints.complain'),
             onPress: () => setSheet('complaint'),
           },
           {

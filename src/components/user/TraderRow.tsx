@@ -35,7 +35,7 @@ export function TraderRow({ user, onPress, trailing, children, className }: Trad
   return onPress ? (
     <Pressable role="button" onPress={onPress} className={`active:opacity-70 ${rowClassName}`}>
       {content}
-      <Icon name="chevron-forward" size={18} />
+      <Icon name="chevron-forward" size={18} color="muted" />
     </Pressable>
   ) : (
     <View className={rowClassName}>{content}</View>

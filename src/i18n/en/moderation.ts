@@ -1,13 +1,13 @@
 export const moderation = {
   title: 'Review',
   oldest: 'Oldest: {{age}}',
+  checkAgain: 'Check again',
   sections: { items: 'Items', complaints: 'Complaints', manage: 'Manage' },
   queue: {
     approve: 'Approve',
     reject: 'Reject…',
     emptyTitle: 'The queue is clear',
     emptyMessage: 'New items appear here, oldest first.',
-    refresh: 'Check again',
     showPhoto: 'Show photo {{position}}',
     duplicate_one: 'Another trader also uploaded photo {{positions}}.',
     duplicate_other: 'Another trader also uploaded photos {{positions}}.',

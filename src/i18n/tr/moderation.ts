@@ -3,13 +3,13 @@ import type { moderation as english } from '../en/moderation';
 export const moderation: typeof english = {
   title: 'İnceleme',
   oldest: 'En eski: {{age}}',
+  checkAgain: 'Yeniden kontrol et',
   sections: { items: 'İlan', complaints: 'Şikâyet', manage: 'Yönetim' },
   queue: {
     approve: 'Onayla',
     reject: 'Reddet…',
     emptyTitle: 'Bekleyen ilan yok',
     emptyMessage: 'Yeni ilanlar en eskiden başlayarak burada görünür.',
-    refresh: 'Yeniden kontrol et',
     showPhoto: '{{position}}. fotoğrafı göster',
     duplicate_one: '{{positions}}. fotoğrafı başka bir kullanıcı da yüklemiş.',
     duplicate_other: 'Şu fotoğrafları başka bir kullanıcı da yüklemiş: {{positions}}',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuditEntriesInfiniteQuery } from '@/api/moderation';
 import { AuditEntryRow } from '@/components/moderation/AuditEntryRow';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyModerationList } from '@/components/moderation/EmptyModerationList';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -20,7 +20,8 @@ export function AuditLogScreen() {
         renderItem={(entry) => <AuditEntryRow entry={entry} />}
         skeleton={<ListSkeleton rowCount={6} thumbnailSize={36} />}
         empty={
-          <EmptyState
+          <EmptyModerationList
+            query={query}
             icon="receipt-outline"
             title={t('moderation.audit.emptyTitle')}
             message={t('moderation.audit.emptyMessage')}

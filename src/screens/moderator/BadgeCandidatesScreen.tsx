@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { UserSummary } from '@/api/generated';
 import { useBadgeCandidatesInfiniteQuery } from '@/api/moderation';
 import { BadgeSheet } from '@/components/moderation/BadgeSheet';
+import { EmptyModerationList } from '@/components/moderation/EmptyModerationList';
 import { UserHistoryLines } from '@/components/moderation/UserHistoryLines';
 import { TraderListSkeleton } from '@/components/moderation/skeletons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -43,7 +43,8 @@ export function BadgeCandidatesScreen({ navigation }: RootScreenProps<'BadgeCand
         )}
         skeleton={<TraderListSkeleton />}
         empty={
-          <EmptyState
+          <EmptyModerationList
+            query={query}
             icon="shield-checkmark-outline"
             tone="gold"
             title={t('moderation.candidates.emptyTitle')}

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
 import { useLiftSuspensionMutation, useSuspendedUsersInfiniteQuery } from '@/api/moderation';
+import { EmptyModerationList } from '@/components/moderation/EmptyModerationList';
 import { SanctionDetails } from '@/components/moderation/SanctionDetails';
 import { TraderListSkeleton } from '@/components/moderation/skeletons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -45,7 +45,8 @@ export function SuspendedUsersScreen() {
         )}
         skeleton={<TraderListSkeleton />}
         empty={
-          <EmptyState
+          <EmptyModerationList
+            query={query}
             icon="people-outline"
             tone="success"
             title={t('moderation.suspendedUsers.emptyTitle')}

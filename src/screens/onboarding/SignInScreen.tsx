@@ -18,7 +18,7 @@ import { getErrorMessage } from '@/utils/errorMessage';
 
 const METHODS = ['phone', 'email'] as const;
 
-const inputPropsByMethod = {
+const INPUT_PROPS_BY_METHOD = {
   phone: { prefix: '+90', placeholder: '5XX XXX XX XX', inputMode: 'tel', autoComplete: 'tel' },
   email: { icon: 'mail-outline', inputMode: 'email', autoComplete: 'email' },
 } as const;
@@ -111,7 +111,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
-            {...inputPropsByMethod[method]}
+            {...INPUT_PROPS_BY_METHOD[method]}
           />
         </>
       )}

@@ -14,10 +14,11 @@ import { showToast } from '@/components/ui/toast';
 import { TraderRow } from '@/components/user/TraderRow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSheetSubject } from '@/hooks/useSheetSubject';
+import type { RootScreenProps } from '@/navigation/types';
 import { formatDate } from '@/utils/dates';
 import { getTraderName } from '@/utils/traderName';
 
-export function BlockedUsersScreen() {
+export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const query = useBlockedUsersInfiniteQuery({});
@@ -49,6 +50,12 @@ export function BlockedUsersScreen() {
             icon="ban-outline"
             title={t('safety.blocked.emptyTitle')}
             message={t('safety.blocked.emptyMessage')}
+            action={{
+              label: t('settings.safetyGuide'),
+              icon: 'shield-checkmark-outline',
+              variant: 'tinted',
+              onPress: () => navigation.navigate('SafetyGuide'),
+            }}
           />
         }
         renderItem={({ user, blockedAt }) => (

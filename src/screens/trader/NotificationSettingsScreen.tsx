@@ -12,14 +12,13 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showErrorToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-const ICON_BY_TOPIC: Record<NotificationTopic, IconName> = {
-  requests: 'swap-horizontal-outline',
-  messages: 'chatbubble-outline',
-  trades: 'people-outline',
-  items: 'pricetag-outline',
-  saved_searches: 'search-outline',
-};
-const TOPICS = Object.keys(ICON_BY_TOPIC) as NotificationTopic[];
+const TOPICS: { topic: NotificationTopic; icon: IconName }[] = [
+  { topic: 'requests', icon: 'swap-horizontal-outline' },
+  { topic: 'messages', icon: 'chatbubble-outline' },
+  { topic: 'trades', icon: 'people-outline' },
+  { topic: 'items', icon: 'pricetag-outline' },
+  { topic: 'saved_searches', icon: 'search-outline' },
+];
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -40,10 +39,10 @@ export function NotificationSettingsScreen() {
     <ScrollScreen header={<ScreenHeader title={t('settings.notifications.title')} />}>
       <NotificationPermissionNotice />
       <Card className="py-1">
-        {TOPICS.map((topic) => (
+        {TOPICS.map(({ topic, icon }) => (
           <SwitchRow
             key={topic}
-            icon={ICON_BY_TOPIC[topic]}
+            icon={icon}
             label={t(`settings.notifications.${topic}.label`)}
             description={t(`settings.notifications.${topic}.description`)}
             value={!mutedTopics.includes(topic)}

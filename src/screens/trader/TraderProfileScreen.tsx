@@ -6,8 +6,9 @@ import type { TraderProfile } from '@/api/generated';
 import { useGetTraderQuery } from '@/api/traders';
 import { ItemGridSkeleton } from '@/components/item/ItemGridSkeleton';
 import { TraderCard } from '@/components/trader/TraderCard';
-import { TraderItemList, TraderRatingList } from '@/components/trader/TraderLists';
+import { TraderItemList } from '@/components/trader/TraderItemList';
 import { TraderMenu } from '@/components/trader/TraderMenu';
+import { TraderRatingList } from '@/components/trader/TraderRatingList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -86,8 +87,12 @@ function ProfileContent({ trader, tab, onTabChange, onRefresh }: ProfileContentP
     </>
   );
 
-  const List = tab === 'items' ? TraderItemList : TraderRatingList;
-  return <List trader={trader} header={header} onRefresh={onRefresh} />;
+  const listProps = { trader, header, onRefresh };
+  return tab === 'items' ? (
+    <TraderItemList {...listProps} />
+  ) : (
+    <TraderRatingList {...listProps} onShowItems={() => onTabChange('items')} />
+  );
 }
 
 function ProfileSkeleton() {

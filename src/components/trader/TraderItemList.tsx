@@ -4,24 +4,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TraderProfile } from '@/api/generated';
-import { useTraderItemsInfiniteQuery, useTraderRatingsInfiniteQuery } from '@/api/traders';
+import { useTraderItemsInfiniteQuery } from '@/api/traders';
 import { ItemCard } from '@/components/item/ItemCard';
 import { ItemGridSkeleton } from '@/components/item/ItemGridSkeleton';
-import { RatingRow } from '@/components/ratings/RatingRow';
-import { RatingSummary } from '@/components/ratings/RatingSummary';
 import { SaveItemButton } from '@/components/saved/SaveItemButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { RootStackParamList } from '@/navigation/types';
 
-interface TraderListProps {
+interface TraderItemListProps {
   trader: TraderProfile;
   header: ReactNode;
   onRefresh: () => unknown;
 }
 
-export function TraderItemList({ trader, ...listProps }: TraderListProps) {
+export function TraderItemList({ trader, ...listProps }: TraderItemListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const query = useTraderItemsInfiniteQuery(
@@ -53,39 +50,6 @@ export function TraderItemList({ trader, ...listProps }: TraderListProps) {
             variant: 'tinted',
             onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
           }}
-        />
-      }
-    />
-  );
-}
-
-export function TraderRatingList({ trader, header, onRefresh }: TraderListProps) {
-  const { t } = useTranslation();
-  const query = useTraderRatingsInfiniteQuery(
-    { userId: trader.id },
-    { refetchOnMountOrArgChange: true },
-  );
-  return (
-    <PagedList
-      query={query}
-      layout="divided"
-      onRefresh={onRefresh}
-      header={
-        <>
-          {header}
-          <RatingSummary trader={trader} />
-        </>
-      }
-      keyExtractor={(rating) => rating.id}
-      renderItem={(rating) => <RatingRow rating={rating} ratedUserId={trader.id} />}
-      skeleton={<ListSkeleton rowCount={3} thumbnailSize={40} />}
-      empty={
-        <EmptyState
-          variant="card"
-          icon="star"
-          tone="gold"
-          title={t('ratings.profile.noRatings')}
-          message={t('ratings.profile.noRatingsMessage')}
         />
       }
     />

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TraderProfile } from '@/api/generated';
+import { useTraderRatingsInfiniteQuery } from '@/api/traders';
+import { RatingRow } from '@/components/ratings/RatingRow';
+import { RatingSummary } from '@/components/ratings/RatingSummary';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+
+interface TraderRatingListProps {
+  trader: TraderProfile;
+  header: ReactNode;
+  onRefresh: () => unknown;
+  onShowItems: () => void;
+}
+
+export function TraderRatingList({
+  trader,
+  header,
+  onRefresh,
+  onShowItems,
+}: TraderRatingListProps) {
+  const { t } = useTranslation();
+  const query = useTraderRatingsInfiniteQuery(
+    { userId: trader.id },
+    { refetchOnMountOrArgChange: true },
+  );
+  return (
+    <PagedList
+      query={query}
+      layout="divided"
+      onRefresh={onRefresh}
+      header={
+        <>
+          {header}
+          <RatingSummary trader={trader} />
+        </>
+      }
+      keyExtractor={(rating) => rating.id}
+      renderItem={(rating) => <RatingRow rating={rating} ratedUserId={trader.id} />}
+      skeleton={<ListSkeleton rowCount={3} thumbnailSize={40} />}
+      empty={
+        <EmptyState
+          variant="card"
+          icon="star"
+          tone="gold"
+          title={t('ratings.profile.noRatings')}
+          message={t('ratings.profile.noRatingsMessage')}
+          action={{
+            label: t('ratings.profile.showItems'),
+            variant: 'tinted',
+            onPress: onShowItems,
+          }}
+        />
+      }
+    />
+  );
+}
