@@ -3,12 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-<<<<<<< HEAD
-
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-=======
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
->>>>>>> 10b850f (Give the moderator, block and rating empty states an action)
 
 const STEPS = [1, 2, 3] as const;
 
