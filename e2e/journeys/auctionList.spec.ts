@@ -1,4 +1,5 @@
-import { getItemCard, selectRadio } from '../support/feed';
+import { selectRadio } from '../support/controls';
+import { getItemCard } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { getAuctionFields } from '../support/offers';
 import { publishItem, requestTrade } from '../support/trades';

@@ -1,9 +1,10 @@
 import type { ItemDetail, MatchResponse } from '@/api/generated';
 
-import { getBubbles, getBubbleTexts, getComposer, test, typeAndSend } from '../support/chat';
+import { getBubbles, getBubbleTexts, getComposer, typeAndSend } from '../support/chat';
 import { pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { waitForStoredSlice } from '../support/storage';
+import { test } from '../support/tradeFixtures';
 import { sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 

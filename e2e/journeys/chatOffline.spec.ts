@@ -1,10 +1,11 @@
 import type { PageMessageResponse } from '@/api/generated';
 
-import { getBubbles, getBubbleTexts, getComposer, test, typeAndSend } from '../support/chat';
+import { getBubbles, getBubbleTexts, getComposer, typeAndSend } from '../support/chat';
 import { pressButton } from '../support/controls';
 import { expect, type TestUser } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
 import { waitForStoredCache, waitForStoredSlice } from '../support/storage';
+import { test } from '../support/tradeFixtures';
 import { sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 

@@ -1,12 +1,6 @@
-import { pressButton } from '../support/controls';
+import { pressButton, selectRadio } from '../support/controls';
 import { API_URL } from '../support/environment';
-import {
-  getItemCard,
-  openCitySheet,
-  openFilterSheet,
-  searchHome,
-  selectRadio,
-} from '../support/feed';
+import { getItemCard, openCitySheet, openFilterSheet, searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { forceLoading, forceOffline } from '../support/networkStates';
 import { waitForStoredCache } from '../support/storage';

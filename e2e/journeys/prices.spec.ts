@@ -1,8 +1,9 @@
 import type { MatchResponse } from '@/api/generated';
 
-import { confirmAgreement, enterPrice, getPriceField, test } from '../support/chat';
+import { confirmAgreement, enterPrice, getPriceField } from '../support/chat';
 import { getSheetButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
+import { test } from '../support/tradeFixtures';
 import { agreeToPrices, lockPrices, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 

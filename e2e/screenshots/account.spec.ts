@@ -2,7 +2,8 @@ import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
-import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
+import { longestItem } from '../support/longestItem';
+import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import {
   acceptRequest,
@@ -82,10 +83,10 @@ test('profile while its items load and fail', async ({ createTrader, openApp }) 
 test('trade history with the longest text', async ({ createTrader, moderator, openApp }) => {
   const [trader, partner] = [
     await createTrader(),
-    await createTrader({ displayName: LONGEST_NAME }),
+    await createTrader({ displayName: LONGEST_DISPLAY_NAME }),
   ];
   await moderator.api.put(`/moderation/users/${partner.id}/badge`);
-  const options = { title: LONGEST_TITLE, band: 5 };
+  const options = { title: longestItem.title, band: 5 };
   const item = await publishItem(trader, moderator, { ...options, photos: ['tent'] });
   const offeredItem = await publishItem(partner, moderator, { ...options, photos: ['sofa'] });
   const { id } = await acceptRequest(trader, await requestTrade(partner, offeredItem, item));
@@ -100,13 +101,13 @@ test('trade history with the longest text', async ({ createTrader, moderator, op
 
   const page = await openApp(trader, '/profile');
   await page.getByRole('button', { name: t('profile.history.title') }).click();
-  await page.getByText(LONGEST_NAME).waitFor();
+  await page.getByText(LONGEST_DISPLAY_NAME).waitFor();
   await captureScreen(page, 'trade-history-longest');
 });
 
 test('a new profile with the longest name', async ({ createTrader, moderator, openApp }) => {
   const trader = await createTrader({
-    displayName: LONGEST_NAME,
+    displayName: LONGEST_DISPLAY_NAME,
     cityCode: 46,
     district: 'Dulkadiroğlu',
   });

@@ -1,9 +1,10 @@
 import { captureScreen } from '../support/captureScreen';
-import { getComposer, getPriceField, test, typeAndSend } from '../support/chat';
+import { getComposer, getPriceField, typeAndSend } from '../support/chat';
 import { getSheetButton, pressButton } from '../support/controls';
 import { HIGHEST_PRICE, LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { acceptMeeting, proposeMeeting } from '../support/meetings';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { test } from '../support/tradeFixtures';
 import { agreeToPrices, lockPrices, sendMessage, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 

@@ -1,14 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { pressButton } from '../support/controls';
-import {
-  getItemCard,
-  openCitySheet,
-  openFilterSheet,
-  searchHome,
-  selectRadio,
-} from '../support/feed';
+import { pressButton, selectRadio } from '../support/controls';
+import { getItemCard, openCitySheet, openFilterSheet, searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';

@@ -5,7 +5,8 @@ import type { MatchRatings, ModerationSummary } from '@/api/generated';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
-import { createLongText, LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
+import { longestItem } from '../support/longestItem';
+import { createLongText, LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { fileComplaint, openQueue, upholdComplaint } from '../support/moderation';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import {
@@ -62,7 +63,7 @@ test('item queue', async ({ createTrader, moderator, openApp }) => {
     photos: ['instantCamera', 'lens'],
   });
   const contestedItem = await submitItem(owner, {
-    title: LONGEST_TITLE,
+    title: longestItem.title,
     description: 'Detaylar için WhatsApp’tan yazabilirsin.',
     band: 4,
     photos: ['tent', 'bicycle', 'chairs', 'sofa', 'tablet', 'laptop'],
@@ -162,7 +163,7 @@ test('complaint queue states', async ({ moderator, openApp }) => {
 });
 
 test('complaint states with the longest text', async ({ createTrader, moderator, openApp }) => {
-  const target = await createTrader({ displayName: LONGEST_NAME });
+  const target = await createTrader({ displayName: LONGEST_DISPLAY_NAME });
   const complaint = await fileComplaint(await createTrader(), target, {
     text: createLongText(500),
   });
@@ -177,7 +178,7 @@ test('complaint states with the longest text', async ({ createTrader, moderator,
   await captureScreen(page, 'complaint-error');
   await restoreServer();
   await pressButton(page, t('common.retry'));
-  await page.getByText(LONGEST_NAME).first().waitFor();
+  await page.getByText(LONGEST_DISPLAY_NAME).first().waitFor();
   await captureScreen(page, 'complaint-longest');
 
   await upholdComplaint(moderator, complaint, 'suspend', {

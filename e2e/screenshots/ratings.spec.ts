@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
-import { createLongText, LONGEST_NAME } from '../support/longestTexts';
+import { createLongText, LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { createCompletedMatch, publishRating, rateTrade } from '../support/ratings';
 import { publishItem } from '../support/trades';
@@ -34,7 +34,7 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   const [elif, viewer] = [await createTrader({ displayName: 'Elif' }), await createTrader()];
   const ratings = [
     { displayName: 'Burak', score: 4, comment: '' },
-    { displayName: LONGEST_NAME, score: 5, comment: createLongText(300) },
+    { displayName: LONGEST_DISPLAY_NAME, score: 5, comment: createLongText(300) },
     { displayName: 'Selin', score: 5, comment: 'Tam saatinde geldi, her şeyi birlikte denedik.' },
   ];
   for (const { displayName, ...rating } of ratings) {
@@ -75,7 +75,7 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
 });
 
 test('trader profile states', async ({ createTrader, openApp }) => {
-  const trader = await createTrader({ displayName: LONGEST_NAME });
+  const trader = await createTrader({ displayName: LONGEST_DISPLAY_NAME });
   const page = await openApp(await createTrader(), `/traders/${randomUUID()}`);
   await page.getByText(t('ratings.profile.unavailable')).waitFor();
   await captureScreen(page, 'trader-unavailable');

@@ -1,34 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Onboarding } from '@/api/generated';
-
 import { confirmSheet, pressButton } from './controls';
-import { test as base, type TestUser } from './fixtures';
-import { createMatch } from './trades';
 import { t } from './translations';
-
-interface Trade {
-  /** Offers an armchair in band 2. */
-  deniz: TestUser;
-  /** Offers a camera in band 2. */
-  elif: TestUser;
-  matchId: string;
-  chatPath: string;
-}
-
-export const test = base.extend<{
-  createTrade: (partnerProfile?: Partial<Onboarding>) => Promise<Trade>;
-}>({
-  createTrade: ({ createTrader, moderator }, use) =>
-    use(async (partnerProfile) => {
-      const [deniz, elif] = await Promise.all([
-        createTrader({ displayName: 'Deniz' }),
-        createTrader({ displayName: 'Elif', ...partnerProfile }),
-      ]);
-      const { id: matchId } = await createMatch(deniz, elif, moderator);
-      return { deniz, elif, matchId, chatPath: `/chats/${matchId}` };
-    }),
-});
 
 export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: t('chat.composer.placeholder') });

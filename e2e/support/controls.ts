@@ -4,6 +4,10 @@ export function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function selectRadio(scope: Page | Locator, name: string): Promise<void> {
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
 /** `sheetTitle` is needed while another sheet with such a button is still closing. */
 export function getSheetButton(page: Page, name: string, sheetTitle?: string): Locator {
   return page.getByRole('dialog', { name: sheetTitle }).getByRole('button', { name, exact: true });

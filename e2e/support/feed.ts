@@ -10,10 +10,6 @@ export function searchHome(page: Page, text: string): Promise<void> {
   return page.getByRole('searchbox', { name: t('home.search') }).fill(text);
 }
 
-export function selectRadio(scope: Page | Locator, name: string): Promise<void> {
-  return scope.getByRole('radio', { name, exact: true }).click();
-}
-
 export async function openFilterSheet(page: Page): Promise<Locator> {
   await page
     .getByRole('button', { name: t('common.filters') })

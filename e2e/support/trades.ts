@@ -15,7 +15,7 @@ import type { TestUser } from './fixtures';
 
 const PHOTO_DIRECTORY = path.join(REPOSITORY_ROOT, 'node_modules/demo-photos/assets/images');
 
-export const demoPhotos = {
+const demoPhotos = {
   armchair: 'kari-shea-398668-unsplash.jpg',
   bicycle: 'mikkel-bech-748940-unsplash.jpg',
   camera: 'chuttersnap-324234-unsplash.jpg',
@@ -129,10 +129,15 @@ export async function agreeToPrices(user: TestUser, matchId: string) {
   return user.api.post<MatchResponse>(`/matches/${matchId}/agreement`, { priceVersion });
 }
 
-/** Locks the prices at 8,000 TL for `owner` and 7,200 TL for `sender`: `owner` receives 800 TL. */
-export async function lockPrices(owner: TestUser, sender: TestUser, matchId: string) {
+/** Enters 8,000 TL for `owner` and 7,200 TL for `sender`: `owner` receives 800 TL. */
+export async function setBothPrices(owner: TestUser, sender: TestUser, matchId: string) {
   await setPrice(owner, matchId, 8_000);
   await setPrice(sender, matchId, 7_200);
+}
+
+/** Enters the prices as `setBothPrices` does, then agrees on both sides. */
+export async function lockPrices(owner: TestUser, sender: TestUser, matchId: string) {
+  await setBothPrices(owner, sender, matchId);
   await agreeToPrices(sender, matchId);
   return agreeToPrices(owner, matchId);
 }
