@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { toFormikValidate } from 'zod-formik-adapter';
 
 import type { Onboarding } from '@/api/generated';
-import type { LocationValue } from '@/components/location/LocationFields';
+import type { LocationValue } from '@/components/location/locationValue';
 import { countCodePoints } from '@/utils/text';
 
 const MIN_DISPLAY_NAME_LENGTH = 2;

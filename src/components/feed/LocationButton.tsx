@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 
 import { CitySheet } from '@/components/location/CitySheet';
 import { DistrictSheet } from '@/components/location/DistrictSheet';
-import type { LocationValue } from '@/components/location/LocationFields';
+import { changeCity, type LocationValue } from '@/components/location/locationValue';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCities } from '@/hooks/useCities';
@@ -23,10 +23,10 @@ export function LocationButton({ value, onChange }: LocationButtonProps) {
   const location =
     value.cityCode === null
       ? t('common.location.allTurkey')
-      : formatLocation(value.cityCode, value.district);
+      : formatLocation(value.cityCode, value.district) || t('common.location.city');
 
   function handleSelectCity(cityCode: number | null) {
-    onChange({ cityCode, district: cityCode === value.cityCode ? value.district : null });
+    onChange(changeCity(value, cityCode));
     setOpenSheet(cityCode === null ? null : 'district');
   }
 

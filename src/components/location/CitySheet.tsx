@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 import { useCities } from '@/hooks/useCities';
 
-import { PlaceSheet } from './PlaceSheet';
+import { LocationSheet } from './LocationSheet';
 
 interface CitySheetProps extends SheetVisibilityProps {
   value: number | null;
@@ -16,7 +16,7 @@ export function CitySheet({ allowAll = false, ...props }: CitySheetProps) {
   const { t } = useTranslation();
   const { cities } = useCities();
   return (
-    <PlaceSheet
+    <LocationSheet
       {...props}
       title={t('common.location.chooseCity')}
       searchPlaceholder={t('common.location.searchCities')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetVisibilityProps } from '@/components/ui/Sheet';
 import { useCities } from '@/hooks/useCities';
 
-import { PlaceSheet } from './PlaceSheet';
+import { LocationSheet } from './LocationSheet';
 
 interface DistrictSheetProps extends SheetVisibilityProps {
   cityCode: number | null;
@@ -18,7 +18,7 @@ export function DistrictSheet({ cityCode, nullLabel, ...props }: DistrictSheetPr
   const { getCity } = useCities();
   const districts = getCity(cityCode)?.districts ?? [];
   return (
-    <PlaceSheet
+    <LocationSheet
       {...props}
       title={t('common.location.chooseDistrict')}
       searchPlaceholder={t('common.location.searchDistricts')}

@@ -6,11 +6,7 @@ import { useCities } from '@/hooks/useCities';
 
 import { CitySheet } from './CitySheet';
 import { DistrictSheet } from './DistrictSheet';
-
-export interface LocationValue {
-  cityCode: number | null;
-  district: string | null;
-}
+import { changeCity, type LocationValue } from './locationValue';
 
 interface LocationFieldsProps {
   value: LocationValue;
@@ -20,7 +16,7 @@ interface LocationFieldsProps {
   cityError?: string;
 }
 
-/** The city and district fields with their sheets. Changing the city clears the district. */
+/** The city and district fields with their sheets. */
 export function LocationFields({
   value,
   onChange,
@@ -58,9 +54,7 @@ export function LocationFields({
         onClose={closeSheet}
         allowAll={allowAll}
         value={value.cityCode}
-        onSelect={(cityCode) =>
-          onChange({ cityCode, district: cityCode === value.cityCode ? value.district : null })
-        }
+        onSelect={(cityCode) => onChange(changeCity(value, cityCode))}
       />
       <DistrictSheet
         open={openSheet === 'district'}

@@ -11,7 +11,7 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useCities } from '@/hooks/useCities';
 import { compareTurkish, matchesSearchQuery } from '@/utils/text';
 
-interface PlaceSheetProps<Value> extends SheetVisibilityProps {
+interface LocationSheetProps<Value> extends SheetVisibilityProps {
   title: string;
   searchPlaceholder: string;
   options: Option<Value>[];
@@ -21,8 +21,8 @@ interface PlaceSheetProps<Value> extends SheetVisibilityProps {
   onSelect: (value: Value | null) => void;
 }
 
-/** A searchable list of place names in Turkish alphabetical order. */
-export function PlaceSheet<Value extends string | number>({
+/** A searchable list of cities or districts in Turkish alphabetical order. */
+export function LocationSheet<Value extends string | number>({
   open,
   onClose,
   title,
@@ -31,7 +31,7 @@ export function PlaceSheet<Value extends string | number>({
   nullLabel,
   value,
   onSelect,
-}: PlaceSheetProps<Value>) {
+}: LocationSheetProps<Value>) {
   const { t } = useTranslation();
   const { query } = useCities();
   const [searchText, setSearchText] = useState('');
