@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
-/** Stands in for the text under the photos. `hasCard` leaves out what a card already shows. */
+/** The placeholder of the text under the photos. `hasCard` omits what a cached card provides. */
 export function DetailSkeleton({ hasCard }: { hasCard: boolean }) {
   return (
     <SkeletonGroup className="gap-3.5">

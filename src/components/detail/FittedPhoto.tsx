@@ -5,28 +5,29 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { fitContainer } from 'react-native-zoom-toolkit';
 
 import { resolveServerUrl } from '@/api/serverUrl';
-import { IconText } from '@/components/ui/IconText';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
+interface FittedPhotoProps {
+  url: string;
+  label: string;
+  onError: () => void;
+}
+
 /** A photo whose view has the photo's own aspect ratio, so that a zoomed pan stops at its edges. */
-export function FittedPhoto({ url, label }: { url: string; label: string }) {
+export function FittedPhoto({ url, label, onError }: FittedPhotoProps) {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const windowSize = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
 
   return (
     <View
       className="items-center justify-center"
       style={fitContainer(aspectRatio ?? 1, windowSize)}
     >
-      {hasFailed && (
-        <IconText icon="image-outline" variant="secondary" color="onPrimary">
-          {t('common.loadFailed')}
-        </IconText>
+      {aspectRatio === null && (
+        <ActivityIndicator size="large" color={colors.onPrimary} aria-label={t('common.loading')} />
       )}
-      {!hasFailed && aspectRatio === null && <ActivityIndicator color={colors.onPrimary} />}
       <Image
         source={{ uri: resolveServerUrl(url) }}
         contentFit="contain"
@@ -35,7 +36,7 @@ export function FittedPhoto({ url, label }: { url: string; label: string }) {
         accessible
         accessibilityLabel={label}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onError={() => setHasFailed(true)}
+        onError={onError}
         style={StyleSheet.absoluteFill}
       />
     </View>

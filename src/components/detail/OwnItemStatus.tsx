@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ItemState } from '@/api/generated';
+import { itemStateTones } from '@/components/item/itemStateTones';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/constants/tones';
 
 import type { DisplayedItem } from './useDisplayedItem';
 
-const appearances: Record<ItemState, { tone: Tone; icon: IconName }> = {
-  pending_review: { tone: 'warning', icon: 'time' },
-  active: { tone: 'success', icon: 'checkmark-circle' },
-  rejected: { tone: 'accent', icon: 'alert-circle' },
-  matched: { tone: 'accent', icon: 'swap-horizontal' },
-  traded: { tone: 'neutral', icon: 'checkmark-done' },
-  withdrawn: { tone: 'neutral', icon: 'eye-off' },
+const stateIcons: Record<ItemState, IconName> = {
+  pending_review: 'time',
+  active: 'checkmark-circle',
+  rejected: 'alert-circle',
+  matched: 'swap-horizontal',
+  traded: 'checkmark-done',
+  withdrawn: 'eye-off',
 };
 
 /** Tells the owner what the item's state means, and why it was rejected. */
@@ -34,7 +34,8 @@ export function OwnItemStatus({ item }: { item: DisplayedItem }) {
 
   return (
     <Notice
-      {...appearances[state]}
+      tone={itemStateTones[state]}
+      icon={stateIcons[state]}
       title={`${t(`common.itemState.${state}`)}.`}
       message={getMessage()}
     >

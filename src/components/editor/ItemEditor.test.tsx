@@ -92,27 +92,41 @@ test('a failed photo can be uploaded again on its own', async () => {
   expect(testStore.server.history.post).toHaveLength(2);
 });
 
-test('a denied camera permission is explained and links to the settings', async () => {
-  const testStore = await createStoreWithDraft(0);
-  jest.mocked(testStore.adapters.requestPhotoPermission).mockResolvedValue(false);
-  await renderEditor(testStore);
+describe('a denied camera permission', () => {
+  beforeEach(async () => {
+    const testStore = await createStoreWithDraft(0);
+    jest.mocked(testStore.adapters.requestPhotoPermission).mockResolvedValue(false);
+    await renderEditor(testStore);
+    await pressButton('Camera');
+  });
 
-  await pressButton('Camera');
-  await pressButton('Open Settings');
+  test('is explained in place of the camera', async () => {
+    expect(await screen.findByText(/Denkas needs the camera/)).toBeVisible();
+    expect(launchCameraAsync).not.toHaveBeenCalled();
+  });
 
-  expect(screen.getByText(/Denkas needs the camera/)).toBeVisible();
-  expect(openSettings).toHaveBeenCalled();
-  expect(launchCameraAsync).not.toHaveBeenCalled();
+  test('links to the system settings', async () => {
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
 });
 
-test('a title over the limit is reported and kept', async () => {
+describe('a title over the limit', () => {
   const title = `${'a'.repeat(60)}🚲`;
-  await renderEditor(await createStoreWithDraft(0));
 
-  await userEvent.paste(screen.getByLabelText('Title'), title);
+  beforeEach(async () => {
+    await renderEditor(await createStoreWithDraft(0));
+    await userEvent.paste(screen.getByLabelText('Title'), title);
+  });
 
-  expect(await screen.findByText('Use at most 60 characters.')).toBeVisible();
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
+  test('is reported', async () => {
+    expect(await screen.findByText('Use at most 60 characters.')).toBeVisible();
+  });
+
+  test('is not truncated', () => {
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
+  });
 });
 
 test('signing out deletes the drafts and their files', async () => {

@@ -43,6 +43,13 @@ import { ValueStep } from './ValueStep';
 /** The fields whose errors are visible at the top of their step, also on a small phone. */
 const TOP_FIELDS = new Set<keyof ItemValues>(['photos', 'title', 'band', 'wantedCategoryIds']);
 
+function getSubmitLabelKey(item: ItemDetail | undefined) {
+  if (item === undefined) {
+    return 'editor.publish';
+  }
+  return item.state === 'rejected' ? 'editor.resubmit' : 'editor.saveChanges';
+}
+
 interface ItemEditorProps {
   /** The item to edit. Undefined for a new item. */
   item?: ItemDetail;
@@ -128,7 +135,6 @@ export function ItemEditor({ item, onSaved, onDraftDiscarded }: ItemEditorProps)
 
   const showPreviousStep = stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined;
   useHardwareBack(isFocused && stepIndex > 0, () => showStep(stepIndex - 1));
-  const editSubmitKey = item?.state === 'rejected' ? 'editor.resubmit' : 'editor.saveChanges';
   const [coverUrl = null] = values.photos.map(getPhotoUrl);
 
   return (
@@ -145,9 +151,7 @@ export function ItemEditor({ item, onSaved, onDraftDiscarded }: ItemEditorProps)
         }
         footer={
           <EditorFooter
-            continueLabel={t(
-              isLastStep ? (item ? editSubmitKey : 'editor.publish') : 'common.next',
-            )}
+            continueLabel={t(isLastStep ? getSubmitLabelKey(item) : 'common.next')}
             onContinue={handleContinue}
             onBack={showPreviousStep}
             saveError={isLastStep ? saving.error : null}

@@ -20,14 +20,16 @@ export const STEPS = [
   { name: 'trade', fields: ['wantedCategoryIds', 'auctionEndDate'] },
 ] as const satisfies { name: string; fields: (keyof ItemValues)[] }[];
 
+export type EditedItem = Pick<ItemDetail, 'state' | 'auctionEndsAt'>;
+
 /** An unchanged end stays as saved, except that resubmitting an ended auction needs a new one. */
-function isSavedEndKept(endDate: string, item: ItemDetail | undefined): boolean {
+function isSavedEndKept(endDate: string, item: EditedItem | undefined): boolean {
   const resubmitsEndedAuction = item?.state === 'rejected' && Date.parse(endDate) <= Date.now();
   return endDate === item?.auctionEndsAt && !resubmitsEndedAuction;
 }
 
 /** Parses `ItemValues` into the request body, without `photoKeys`. `item` is set for an edit. */
-export function createItemSchema(t: TFunction, item?: ItemDetail) {
+export function createItemSchema(t: TFunction, item?: EditedItem) {
   const createTextSchema = (max: number) =>
     z
       .string()

@@ -43,7 +43,9 @@ export function FilterSheet({
     setDraft((current) => ({ ...current, ...changes }));
 
   function handleApply() {
-    onApply(draft);
+    // `value` may also hold the list's query, which can change after the sheet has opened.
+    const { cityCode, district, band, condition, mutualFit } = draft;
+    onApply({ cityCode, district, band, condition, mutualFit });
     onClose();
   }
 

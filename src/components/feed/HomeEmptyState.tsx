@@ -35,7 +35,7 @@ export function HomeEmptyState({ filterState, hasActiveItems }: HomeEmptyStatePr
         tone="neutral"
         icon="swap-horizontal"
         message={t('home.empty.title')}
-        actions={actions}
+        actions={actions.length > 0 ? actions : undefined}
       />
     );
   }

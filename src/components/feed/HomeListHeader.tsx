@@ -29,6 +29,15 @@ export function HomeListHeader({
   const { filters, scope, isNarrowed, changeFilters } = filterState;
   const needsFirstItem = activeItems?.length === 0 && inReviewCount !== undefined;
 
+  function getHeading(): string {
+    if (filters.cityCode === null) {
+      return t('home.newEverywhere');
+    }
+    // The name is empty until the cities have loaded.
+    const city = getCityName(filters.cityCode);
+    return city === '' ? t('home.newItems') : t('home.newInCity', { city });
+  }
+
   return (
     <>
       {activeItems && activeItems.length > 0 && (
@@ -41,14 +50,7 @@ export function HomeListHeader({
       {needsFirstItem && !isNarrowed && !hasFeedFailed && (
         <>
           <FirstItemCard inReviewCount={inReviewCount} />
-          <SectionHeading
-            className="mt-1"
-            title={
-              filters.cityCode === null
-                ? t('home.newEverywhere')
-                : t('home.newInCity', { city: getCityName(filters.cityCode) })
-            }
-          />
+          <SectionHeading className="mt-1" title={getHeading()} />
         </>
       )}
       {isNarrowed && (

@@ -51,12 +51,19 @@ it('keeps a trailing space when the query returns', async () => {
   expect(getInput()).toHaveDisplayValue('ayna ');
 });
 
-it('shows a query that was set elsewhere, without reporting it', async () => {
+it('shows a query that was set elsewhere', async () => {
+  await renderSearchBar('ayna');
+
+  await screen.rerenderAsync(createSearchBar('bisiklet'));
+
+  expect(getInput()).toHaveDisplayValue('bisiklet');
+});
+
+it('does not report a query that was set elsewhere', async () => {
   await renderSearchBar('ayna');
 
   await screen.rerenderAsync(createSearchBar('bisiklet'));
   finishTyping();
 
-  expect(getInput()).toHaveDisplayValue('bisiklet');
   expect(onQueryChange).not.toHaveBeenCalled();
 });

@@ -26,7 +26,7 @@ export const NO_SHEET_FILTERS: SheetFilters = {
 
 export const NO_LIST_FILTERS: ListFilters = { ...NO_SHEET_FILTERS, query: '', categoryId: null };
 
-const SHEET_FILTER_NAMES = Object.keys(NO_SHEET_FILTERS) as (keyof SheetFilters)[];
+const SHEET_FILTER_NAMES = ['cityCode', 'district', 'band', 'condition', 'mutualFit'] as const;
 
 export function countSheetFilters(filters: SheetFilters, defaults: SheetFilters): number {
   return SHEET_FILTER_NAMES.filter((name) => filters[name] !== defaults[name]).length;

@@ -13,7 +13,6 @@ import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { formatAge } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 import { BandLabel } from './BandLabel';
 import { BandMeter } from './BandMeter';
@@ -91,13 +90,15 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
             {isNarrow && item.openToAll ? t('item.openToAllShort') : wantedLabel}
           </IconText>
           <View className="flex-row items-center gap-1">
-            <View className="flex-1">
-              <IconText icon="location-outline" numberOfLines={1}>
-                {joinDetails(
-                  item.district ?? getCityName(item.cityCode),
-                  item.publishedAt && formatAge(item.publishedAt, language),
-                )}
+            <View className="flex-1 flex-row items-center gap-[3px]">
+              <IconText icon="location-outline" numberOfLines={1} className="shrink">
+                {item.district ?? getCityName(item.cityCode)}
               </IconText>
+              {item.publishedAt !== null && (
+                <Text variant="caption" color="muted" className="shrink-0">
+                  {`· ${formatAge(item.publishedAt, language)}`}
+                </Text>
+              )}
             </View>
             {!isNarrow && secureTraderBadge}
           </View>

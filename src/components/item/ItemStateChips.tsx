@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ItemCounts, ItemState } from '@/api/generated';
+import type { ItemState } from '@/api/generated';
 import { useCountOwnItemsQuery } from '@/api/items';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { joinDetails } from '@/utils/text';
+
+import { getItemCount } from './getItemCount';
 
 const STATES: readonly ItemState[] = [
   'active',
@@ -13,11 +15,6 @@ const STATES: readonly ItemState[] = [
   'traded',
   'withdrawn',
 ];
-
-/** Returns the total if `state` is undefined. */
-export function getItemCount(counts: ItemCounts, state: ItemState | undefined): number {
-  return counts[state === 'pending_review' ? 'pendingReview' : (state ?? 'total')];
-}
 
 interface ItemStateChipsProps {
   value: ItemState | undefined;

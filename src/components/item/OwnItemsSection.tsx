@@ -11,7 +11,8 @@ import { DividedList } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 
-import { getItemCount, ItemStateChips } from './ItemStateChips';
+import { getItemCount } from './getItemCount';
+import { ItemStateChips } from './ItemStateChips';
 import { OwnItemRow } from './OwnItemRow';
 import { OwnItemsEmptyState } from './OwnItemsEmptyState';
 

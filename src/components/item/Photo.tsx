@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { joinClassNames } from '@/utils/classNames';
 
 interface PhotoProps {
-  /** A server path, or the URI of a local file. `null` shows a placeholder icon. */
+  /** A server path, or the URI of a local file. `null` or a failed load shows an icon. */
   url: string | null | undefined;
   /** A smaller copy, shown while `url` loads. */
   placeholderUrl?: string | null;
@@ -34,6 +34,7 @@ export function Photo({
   children,
 }: PhotoProps) {
   const isMotionReduced = useReducedMotion();
+  const [failedUrl, setFailedUrl] = useState<string>();
   return (
     <View
       className={joinClassNames('items-center justify-center overflow-hidden bg-fill', className)}
@@ -45,6 +46,9 @@ export function Photo({
         }
       }
     >
+      {(!url || url === failedUrl) && (
+        <Icon name="image-outline" size={size ? size * 0.42 : 32} color="muted" />
+      )}
       {url ? (
         <Image
           source={{ uri: resolveServerUrl(url) }}
@@ -56,11 +60,10 @@ export function Photo({
           transition={isMotionReduced ? 0 : 180}
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
+          onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon name="image-outline" size={size ? size * 0.42 : 32} color="muted" />
-      )}
+      ) : null}
       {children}
     </View>
   );

@@ -10,11 +10,11 @@ import { useAppDispatch } from '@/store/hooks';
 
 interface SaveItemButtonProps {
   item: Pick<ItemCard, 'id' | 'ownerId' | 'saved'>;
-  /** `card` floats on a photo. `bar` stands in an action bar. */
+  /** `card` overlays a photo. `bar` is for an action bar. */
   variant?: 'card' | 'bar';
 }
 
-/** The heart. Renders nothing for the user's own item. */
+/** Toggles whether `item` is saved. Renders nothing for the user's own item. */
 export function SaveItemButton({ item, variant = 'card' }: SaveItemButtonProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

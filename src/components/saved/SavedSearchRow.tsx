@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { SavedSearchResponse } from '@/api/generated';
 import { useDeleteSavedSearchMutation, useMarkSearchOpenedMutation } from '@/api/savedSearches';
+import { BandLabel } from '@/components/item/BandLabel';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -21,6 +22,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchResponse }) {
   const [deleteSavedSearch] = useDeleteSavedSearchMutation();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const { icon, name, details } = useSearchDescription(search.filters);
+  const { band } = search.filters;
   const hasNewItems = search.newItemCount > 0;
 
   function openResults() {
@@ -46,6 +48,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchResponse }) {
               <Pill tone="accent" label={formatNewItemCount(search.newItemCount, t)} />
             )}
           </View>
+          {band !== null && <BandLabel band={band} />}
           <Text variant="secondary" color="muted">
             {details}
           </Text>

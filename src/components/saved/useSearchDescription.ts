@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { SearchFilters } from '@/api/generated';
 import { useCategories } from '@/hooks/useCategories';
 import { useCities } from '@/hooks/useCities';
-import { useLanguage } from '@/hooks/useLanguage';
-import { formatBand } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
-/** Names a search by its text or else its category, and lists the remaining filters as details. */
+/** Names a search by its text or else its category, and lists the other filters, except the band. */
 export function useSearchDescription(filters: SearchFilters) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { getCategoryName, getCategoryIcon } = useCategories();
   const { formatLocation } = useCities();
-  const { query, categoryId, cityCode, district, band, condition } = filters;
+  const { query, categoryId, cityCode, district, condition } = filters;
   const categoryName = categoryId === null ? null : getCategoryName(categoryId);
 
   return {
@@ -22,7 +19,6 @@ export function useSearchDescription(filters: SearchFilters) {
     details: joinDetails(
       query !== null && categoryName,
       cityCode === null ? t('common.location.allTurkey') : formatLocation(cityCode, district),
-      band !== null && formatBand(band, language),
       condition && t(`common.condition.${condition}`),
     ),
   };

@@ -1,6 +1,7 @@
 export const home = {
   search: 'Search items',
   changeLocation: 'Change location: {{location}}',
+  newItems: 'New items',
   newInCity: 'New in {{city}}',
   newEverywhere: 'New across Turkey',
   results: 'Results',

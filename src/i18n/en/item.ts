@@ -24,6 +24,8 @@ export const item = {
     label: 'Photo {{position}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
+    loadFailed: 'This photo didn’t load',
+    loadFailedHint: 'Check your connection and try again.',
   },
   gone: {
     title: 'This item is no longer available',

@@ -3,6 +3,7 @@ import type { home as english } from '../en/home';
 export const home: typeof english = {
   search: 'Eşya ara',
   changeLocation: 'Konumu değiştir: {{location}}',
+  newItems: 'Yeni ilanlar',
   newInCity: '{{city}} ilanları',
   newEverywhere: 'Tüm Türkiye’den ilanlar',
   results: 'Sonuçlar',

@@ -27,6 +27,8 @@ export const item: typeof english = {
     label: 'Fotoğraf {{position}} / {{total}}',
     previous: 'Önceki fotoğraf',
     next: 'Sonraki fotoğraf',
+    loadFailed: 'Fotoğraf yüklenemedi',
+    loadFailedHint: 'Bağlantını kontrol edip tekrar dene.',
   },
   gone: {
     title: 'Bu eşya artık yayında değil',

@@ -1,33 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemDetail } from '@/api/generated';
 import { useGetItemQuery } from '@/api/items';
+import { EditorSkeleton } from '@/components/editor/EditorSkeleton';
 import { ItemEditor } from '@/components/editor/ItemEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { showToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/types';
 import { isItemEditable } from '@/utils/tradeStates';
-
-function EditorSkeleton() {
-  return (
-    <SkeletonGroup className="gap-2.5">
-      <Skeleton className="mb-4 h-1 rounded-full" />
-      {['aspect-[2]', 'h-[52px]', 'h-[52px]', 'h-24'].map((sizeClassName, index) => (
-        <Fragment key={index}>
-          <Skeleton className="mt-2 h-3 w-20 rounded-full" />
-          <Skeleton className={`rounded-control ${sizeClassName}`} />
-        </Fragment>
-      ))}
-    </SkeletonGroup>
-  );
-}
 
 export function ItemEditorScreen({ navigation, route }: RootScreenProps<'ItemEditor'>) {
   const { t } = useTranslation();

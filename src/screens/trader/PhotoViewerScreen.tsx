@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 
 import { FittedPhoto } from '@/components/detail/FittedPhoto';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FocusedStatusBar } from '@/components/ui/FocusedStatusBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
@@ -18,6 +19,11 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const { urls, index: initialIndex } = route.params;
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [hasFailedByIndex, setHasFailedByIndex] = useState<Partial<Record<number, boolean>>>({});
+
+  function setHasFailed(index: number, hasFailed: boolean) {
+    setHasFailedByIndex((current) => ({ ...current, [index]: hasFailed }));
+  }
 
   function handleSwipe(direction: SwipeDirection) {
     if (direction === 'down') {
@@ -35,13 +41,38 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         maxScale={MAX_ZOOM_SCALE}
         onIndexChange={setCurrentIndex}
         onSwipe={handleSwipe}
-        renderItem={(url, index) => (
-          <FittedPhoto
-            url={url}
-            label={t('item.photos.label', { position: index + 1, total: urls.length })}
-          />
-        )}
+        renderItem={(url, index) =>
+          hasFailedByIndex[index] ? (
+            <View className="size-full" />
+          ) : (
+            <FittedPhoto
+              url={url}
+              label={t('item.photos.label', { position: index + 1, total: urls.length })}
+              onError={() => setHasFailed(index, true)}
+            />
+          )
+        }
       />
+      {/* The gallery's gesture layer covers its pages, so a button cannot be inside one. */}
+      {hasFailedByIndex[currentIndex] && (
+        <View
+          className="absolute inset-0 justify-center px-8"
+          style={{ pointerEvents: 'box-none' }}
+        >
+          <EmptyState
+            variant="card"
+            tone="warning"
+            icon="image"
+            title={t('item.photos.loadFailed')}
+            message={t('item.photos.loadFailedHint')}
+            action={{
+              label: t('common.retry'),
+              icon: 'refresh',
+              onPress: () => setHasFailed(currentIndex, false),
+            }}
+          />
+        </View>
+      )}
       <View className="absolute left-3.5" style={{ top: insets.top + 4 }}>
         <IconButton
           variant="floating"
