@@ -13,7 +13,8 @@ import {
 } from '../support/editor';
 import { test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { offerNewItem, publishAuction } from '../support/offers';
 import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -96,6 +97,42 @@ test('edit with a pending request', async ({ createTrader, moderator, openApp })
   await pressButton(page, t('editor.saveChanges'));
   await page.getByText(t('editor.impact.leavesFeed')).waitFor();
   await captureScreen(page, 'editor-impact');
+});
+
+test('edit of an auction with an offer', async ({ createTrader, moderator, openApp }) => {
+  const owner = await createTrader();
+  const auction = await publishAuction(owner, moderator);
+  await offerNewItem(await createTrader(), moderator, auction);
+  const page = await openApp(owner, `/editor/${auction.id}`);
+  await advanceToLastStep(page);
+  await page.getByText(t('errors.auction_terms_fixed')).waitFor();
+  await captureScreen(page, 'editor-auction-fixed');
+});
+
+test('edit of a rejected item', async ({ createTrader, moderator, openApp }) => {
+  const owner = await createTrader();
+  const item = await submitItem(owner);
+  await moderator.api.post(`/moderation/items/${item.id}/reject`, {
+    revision: item.revision,
+    reason: 'unclear_photos',
+  });
+  const page = await openApp(owner, `/editor/${item.id}`);
+  await page.getByText(t('item.rejection.unclear_photos')).waitFor();
+  await captureScreen(page, 'editor-rejected');
+});
+
+test('categories while loading and after an error', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), BLANK_PAGE);
+  await forceError(page, '/categories');
+  const finishLoading = await forceLoading(page, '/categories');
+  await page.goto('/editor');
+  const conditionLabel = page.getByText(t('editor.details.condition'), { exact: true });
+  await conditionLabel.waitFor();
+  await captureScreen(page, 'editor-categories-loading', { scrollTo: conditionLabel });
+
+  await finishLoading();
+  await page.getByText(t('errors.service_unavailable')).waitFor();
+  await captureScreen(page, 'editor-categories-error', { scrollTo: conditionLabel });
 });
 
 test('the longest text', async ({ createTrader, openApp }) => {

@@ -5,7 +5,7 @@ import { pressButton, selectRadio } from '../support/controls';
 import { getItemCard, openCitySheet, openFilterSheet, searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { restrictFeedToSeededItems } from '../support/seededFeed';
 import { findCategoryId, publishItem, submitItem } from '../support/trades';
 import { t } from '../support/translations';
@@ -60,13 +60,17 @@ test('Home and Auctions with content', async ({ createTrader, moderator, openApp
   await captureScreen(page, 'home-offline');
 });
 
-test('Home while the next page loads', async ({ createTrader, openApp }) => {
+test('the next page of Home while loading and after an error', async ({
+  createTrader,
+  openApp,
+}) => {
   const page = await openApp(await createTrader());
   await openCitySheet(page);
   await selectRadio(page, t('common.location.allTurkey'));
   await page.getByText(t('home.newEverywhere')).waitFor();
   await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-  await forceLoading(page, '/items');
+  await forceError(page, '/items');
+  const finishLoading = await forceLoading(page, '/items');
 
   await expect(async () => {
     await page.mouse.move(160, 500);
@@ -74,6 +78,11 @@ test('Home while the next page loads', async ({ createTrader, openApp }) => {
     await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 0.5, timeout: 500 });
   }).toPass();
   await captureScreen(page, 'home-loading-more');
+
+  await finishLoading();
+  const errorMessage = page.getByText(t('errors.service_unavailable'));
+  await errorMessage.waitFor();
+  await captureScreen(page, 'home-loading-more-error', { scrollTo: errorMessage });
 });
 
 test('an empty city and the location sheets', async ({ createTrader, openApp }) => {
@@ -85,6 +94,36 @@ test('an empty city and the location sheets', async ({ createTrader, openApp }) 
   await captureScreen(page, 'home-city-sheet');
   await selectRadio(page, 'Afyonkarahisar');
   await captureScreen(page, 'home-district-sheet');
+
+  await page.getByPlaceholder(t('common.location.searchDistricts')).fill('Kadıköy');
+  await page.getByText(t('common.noResults')).waitFor();
+  await captureScreen(page, 'home-district-sheet-no-results');
+});
+
+test('the city sheet while loading and after an error', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader(), BLANK_PAGE);
+  await restrictFeedToSeededItems(page);
+  await forceError(page, '/cities');
+  const finishLoading = await forceLoading(page, '/cities');
+  await page.goto('/');
+  await waitForCards(page);
+  await openCitySheet(page);
+  await captureScreen(page, 'home-city-sheet-loading');
+
+  await finishLoading();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'home-city-sheet-error');
+});
+
+test('an empty range', async ({ createTrader, moderator, openApp }) => {
+  const viewer = await createTrader();
+  await publishItem(viewer, moderator, { title: 'Berjer', photos: ['armchair'] });
+  const page = await openApp(viewer);
+  await openCitySheet(page);
+  await selectRadio(page, 'Artvin');
+  await selectRadio(page, t('common.location.allDistricts'));
+  await page.getByText(t('home.empty.showAllRanges')).waitFor();
+  await captureScreen(page, 'home-empty-range');
 });
 
 test('cards with the longest text', async ({ createTrader, moderator, openApp }) => {

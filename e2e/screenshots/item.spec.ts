@@ -4,11 +4,14 @@ import { addDays } from '@/components/editor/auctionEnd';
 
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
+import { getItemCard } from '../support/feed';
 import { test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
 import { t } from '../support/translations';
+
+const FULL_PHOTO_PATH = /^\/photos\/[^/]+\/full/;
 
 test('item of another trader', async ({ createTrader, moderator, openApp }) => {
   const elif = await createTrader({ displayName: 'Elif', district: 'Kadıköy' });
@@ -42,6 +45,44 @@ test('item of another trader', async ({ createTrader, moderator, openApp }) => {
   await restoreConnection();
   await page.getByText(t('common.offline')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'item-detail-end', { scrollTo: page.getByText(t('item.safetyTip')) });
+});
+
+test('photo viewer while loading and after an error', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const item = await publishItem(await createTrader(), moderator, { photos: ['camera', 'lens'] });
+  const page = await openApp(await createTrader(), BLANK_PAGE);
+  await forceError(page, FULL_PHOTO_PATH);
+  const finishLoading = await forceLoading(page, FULL_PHOTO_PATH);
+  await page.goto(`/items/${item.id}`);
+  await pressButton(page, t('item.photos.open', { position: 1, total: 2 }));
+  await page.getByRole('button', { name: t('item.photos.next') }).waitFor();
+  await captureScreen(page, 'photo-viewer-loading');
+
+  await finishLoading();
+  await page.getByText(t('item.photos.loadFailed')).waitFor();
+  await captureScreen(page, 'photo-viewer-error');
+});
+
+test('item opened from its card', async ({ createTrader, moderator, openApp }) => {
+  const location = { cityCode: 17, district: 'Ayvacık' };
+  const item = await publishItem(await createTrader(location), moderator);
+  const page = await openApp(await createTrader(location));
+  // Another language's run lists the same title in this city.
+  const itemPath = /^\/items\/[^/]+$/;
+  await forceError(page, itemPath);
+  const finishLoading = await forceLoading(page, itemPath);
+  await getItemCard(page, item.title).first().click();
+  const wantedLabel = page.getByText(t('item.wantsInReturn'));
+  await wantedLabel.waitFor();
+  await captureScreen(page, 'item-card-loading', { scrollTo: wantedLabel });
+
+  await finishLoading();
+  const errorMessage = page.getByText(t('errors.service_unavailable'));
+  await errorMessage.waitFor();
+  await captureScreen(page, 'item-card-error', { scrollTo: errorMessage });
 });
 
 test('auction with the longest text', async ({ createTrader, moderator, openApp }) => {
@@ -98,8 +139,12 @@ test('loading, error, gone and unavailable', async ({ createTrader, moderator, o
 
 test('own items', async ({ createTrader, moderator, openApp }) => {
   const [elif, deniz] = [await createTrader(), await createTrader()];
-  await createMatch(elif, deniz, moderator);
-  await submitItem(elif, { title: 'Cruiser kaykay', photos: ['skateboard'], band: 1 });
+  const match = await createMatch(elif, deniz, moderator);
+  const itemInReview = await submitItem(elif, {
+    title: 'Cruiser kaykay',
+    photos: ['skateboard'],
+    band: 1,
+  });
   const rejectedItem = await submitItem(elif, {
     title: longestItem.title,
     photos: ['tent'],
@@ -131,6 +176,14 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   await page.getByText(t('item.rejection.unclear_photos')).waitFor();
   await captureScreen(page, 'item-own-rejected');
 
+  await page.goto(`/items/${itemInReview.id}`);
+  await page.getByText(t('item.status.pending_review')).waitFor();
+  await captureScreen(page, 'item-own-in-review');
+
+  await page.goto(`/items/${match.own.item.id}`);
+  await page.getByText(t('item.status.matched')).waitFor();
+  await captureScreen(page, 'item-own-matched');
+
   await page.goto(`/items/${auction.id}`);
   await page.getByText(t('item.actions.seeOffers')).waitFor();
   await captureScreen(page, 'item-own-auction');
@@ -141,6 +194,7 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
     .getByRole('button', { name: t('item.withdraw.action') })
     .click();
   await page.getByText(t('item.status.withdrawn')).waitFor();
+  await page.getByText(t('item.withdraw.done')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'item-own-withdrawn');
   await pressButton(page, t('item.relist.action'));
   await captureScreen(page, 'item-relist');

@@ -1,7 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { ISTANBUL_CITY_CODE, test } from '../support/fixtures';
-import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { createMatch, findCategoryId, publishItem } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -26,7 +26,7 @@ test('saved items', async ({ createTrader, moderator, openApp }) => {
 
   await forceOffline(page);
   await page.getByText(t('common.offline')).last().waitFor();
-  await captureScreen(page, 'saved-offline');
+  await captureScreen(page, 'saved-items-offline');
 });
 
 test('saved searches', async ({ createTrader, moderator, openApp }) => {
@@ -50,6 +50,12 @@ test('saved searches', async ({ createTrader, moderator, openApp }) => {
   await page.getByText('kaykay', { exact: true }).waitFor();
   await captureScreen(page, 'saved-searches');
 
+  const restoreConnection = await forceOffline(page);
+  await page.getByText(t('common.offline')).last().waitFor();
+  await captureScreen(page, 'saved-searches-offline');
+  await restoreConnection();
+  await page.getByText(t('common.offline')).last().waitFor({ state: 'hidden' });
+
   await pressButton(page, t('saved.searches.deleteNamed', { name: 'kaykay' }));
   await captureScreen(page, 'saved-search-delete');
 
@@ -61,27 +67,29 @@ test('saved searches', async ({ createTrader, moderator, openApp }) => {
   await page.getByPlaceholder(t('home.search')).fill('ahşap');
   await pressButton(page, t('saved.searches.save'));
   await page.getByRole('button', { name: t('saved.searches.saved'), exact: true }).waitFor();
+  await page.getByText(t('saved.searches.savedDetail')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'saved-search-chip');
 });
 
-test('saved states', async ({ createTrader, openApp }) => {
-  const page = await openApp(await createTrader());
-  const restoreError = await forceError(page, '/me/saved-items');
-  const finishLoading = await forceLoading(page, '/me/saved-items');
-  await page.goto('/saved');
-  await page.getByRole('heading', { name: t('saved.title') }).waitFor();
-  await captureScreen(page, 'saved-loading');
+for (const [tab, path] of [
+  ['items', '/me/saved-items'],
+  ['searches', '/me/saved-searches'],
+] as const) {
+  test(`saved ${tab} without content`, async ({ createTrader, openApp }) => {
+    const page = await openApp(await createTrader(), BLANK_PAGE);
+    const restoreResponses = await forceError(page, path);
+    const finishLoading = await forceLoading(page, path);
+    await page.goto(`/saved?tab=${tab}`);
+    await page.getByRole('heading', { name: t('saved.title') }).waitFor();
+    await captureScreen(page, `saved-${tab}-loading`);
 
-  await finishLoading();
-  await page.getByText(t('common.loadFailed')).waitFor();
-  await captureScreen(page, 'saved-error');
+    await finishLoading();
+    await page.getByText(t('common.loadFailed')).waitFor();
+    await captureScreen(page, `saved-${tab}-error`);
 
-  await restoreError();
-  await pressButton(page, t('common.retry'));
-  await page.getByText(t('saved.items.empty')).waitFor();
-  await captureScreen(page, 'saved-items-empty');
-
-  await page.getByRole('tab', { name: t('saved.searches.tab') }).click();
-  await page.getByText(t('saved.searches.empty')).waitFor();
-  await captureScreen(page, 'saved-searches-empty');
-});
+    await restoreResponses();
+    await pressButton(page, t('common.retry'));
+    await page.getByText(t(`saved.${tab}.empty`)).waitFor();
+    await captureScreen(page, `saved-${tab}-empty`);
+  });
+}
