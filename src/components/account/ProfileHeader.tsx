@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Me } from '@/api/generated';
 import { useCountOwnItemsQuery } from '@/api/items';
-import { getItemCount } from '@/components/item/ItemStateChips';
+import { getItemCount } from '@/components/item/getItemCount';
 import { Avatar } from '@/components/ui/Avatar';
 import { GradientHeader } from '@/components/ui/GradientHeader';
 import { Text } from '@/components/ui/Text';
