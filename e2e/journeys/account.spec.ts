@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import type { DataExport, Me } from '@/api/generated';
+import type { DataExport } from '@/api/generated';
 
-import { getSheetButton, pressButton } from '../support/controls';
+import { getHomeTab, getSheetButton, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { forceError, forceOffline } from '../support/networkStates';
+import { fetchMe } from '../support/queries';
 import { waitForStoredSlice } from '../support/storage';
-import { completeTrade, createMatch, publishItem, sendMessage } from '../support/trades';
+import { test } from '../support/tradeFixtures';
+import { publishItem, sendMessage } from '../support/trades';
 import { t } from '../support/translations';
-
-const SINOP_CITY_CODE = 57;
 
 async function deleteAccount(page: Page): Promise<void> {
   await pressButton(page, t('settings.deletion.action'));
@@ -23,25 +23,23 @@ function readStorage(page: Page): Promise<string> {
 }
 
 test('check 12: deleting the account signs out and removes the items', async ({
-  createTrader,
+  createResident,
   moderator,
   openApp,
 }) => {
-  const owner = await createTrader({ cityCode: SINOP_CITY_CODE });
-  const { title } = await publishItem(owner, moderator, { title: 'Sinop kotrası maketi' });
-  const viewerPage = await openApp(await createTrader({ cityCode: SINOP_CITY_CODE }));
-  await publishItem(await createTrader({ cityCode: SINOP_CITY_CODE }), moderator, {
-    title: 'Sinop bıçağı standı',
-  });
-  await expect(viewerPage.getByText(title)).toBeVisible();
+  const [owner, viewer] = [await createResident(), await createResident()];
+  const ownerItem = await publishItem(owner, moderator, { title: 'Kotra maketi' });
+  const otherItem = await publishItem(await createResident(), moderator, { title: 'Bıçak standı' });
+  const viewerPage = await openApp(viewer);
+  await expect(viewerPage.getByText(ownerItem.title)).toBeVisible();
   const ownerPage = await openApp(owner, '/profile');
 
   await deleteAccount(ownerPage);
 
   await expect(ownerPage.getByText(t('onboarding.signIn.title'))).toBeVisible();
   await viewerPage.reload();
-  await expect(viewerPage.getByText('Sinop bıçağı standı')).toBeVisible();
-  await expect(viewerPage.getByText(title)).toBeHidden();
+  await expect(viewerPage.getByText(otherItem.title)).toBeVisible();
+  await expect(viewerPage.getByText(ownerItem.title)).toBeHidden();
 });
 
 test('deleting the account clears its data from the phone', async ({ createTrader, openApp }) => {
@@ -66,15 +64,10 @@ test('a failed deletion keeps the user signed in', async ({ createTrader, openAp
   await expect(page.getByText(t('settings.deletion.title'))).toBeVisible();
 });
 
-test('the partner’s open chat shows a deleted user', async ({
-  createTrader,
-  moderator,
-  openApp,
-}) => {
-  const [elif, deniz] = [await createTrader({ displayName: 'Elif' }), await createTrader()];
-  const match = await createMatch(elif, deniz, moderator);
-  await sendMessage(elif, match.id, 'Yarın uygun musun?');
-  const page = await openApp(deniz, `/chats/${match.id}`);
+test('the partner’s open chat shows a deleted user', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
+  await sendMessage(elif, matchId, 'Yarın uygun musun?');
+  const page = await openApp(deniz, chatPath);
   await expect(page.getByText('Elif').filter({ visible: true }).first()).toBeVisible();
 
   await elif.api.send('DELETE', '/me');
@@ -128,7 +121,7 @@ test('leaving an edited profile asks first', async ({ createTrader, openApp }) =
   await pressButton(page, t('common.back'));
   await pressButton(page, t('profile.edit.discard'));
 
-  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
+  await expect(getHomeTab(page)).toBeVisible();
 });
 
 test('a language chosen offline reaches the server later', async ({ createTrader, openApp }) => {
@@ -142,7 +135,7 @@ test('a language chosen offline reaches the server later', async ({ createTrader
   await expect(page.getByRole('heading', { name: 'Ayarlar' })).toBeVisible();
   await restoreConnection();
 
-  await expect.poll(async () => (await trader.api.get<Me>('/me')).language).toBe('tr');
+  await expect.poll(async () => (await fetchMe(trader)).language).toBe('tr');
 });
 
 test('the dark theme survives a restart', async ({ createTrader, openApp }) => {
@@ -166,7 +159,7 @@ test('switching a topic off mutes it on the server', async ({ createTrader, open
   await page.getByRole('switch', { name: t('settings.notifications.messages.label') }).click();
 
   await expect
-    .poll(async () => (await trader.api.get<Me>('/me')).mutedNotificationTopics)
+    .poll(async () => (await fetchMe(trader)).mutedNotificationTopics)
     .toEqual(['messages']);
 });
 
@@ -193,14 +186,8 @@ test('signing out ends the session on the server', async ({ createTrader, openAp
   await expect.poll(() => trader.api.get('/me').catch(String)).toContain('returned 401');
 });
 
-test('trade history shows the cash that the user received', async ({
-  createTrader,
-  moderator,
-  openApp,
-}) => {
-  const [elif, deniz] = [await createTrader({ displayName: 'Elif' }), await createTrader()];
-  await completeTrade(elif, deniz, (await createMatch(elif, deniz, moderator)).id);
-  const page = await openApp(elif, '/profile');
+test('trade history shows the cash that the user received', async ({ completedTrade, openApp }) => {
+  const page = await openApp(completedTrade.deniz, '/profile');
 
   await page.getByRole('button', { name: t('profile.history.title') }).click();
 

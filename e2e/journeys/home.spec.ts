@@ -2,15 +2,17 @@ import { pressButton, selectRadio } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { getItemCard, openCitySheet, openFilterSheet, searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
-import { forceLoading, forceOffline } from '../support/networkStates';
+import { BLANK_PAGE, forceLoading, forceOffline } from '../support/networkStates';
+import { blockSocket } from '../support/socket';
 import { waitForStoredCache } from '../support/storage';
 import { approveItem, publishItem, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
-// The tests share a database, so each one that reads the feed has a city of its own.
-
-test('check 1: a new user sees the empty state and Add item', async ({ createTrader, openApp }) => {
-  const page = await openApp(await createTrader({ cityCode: 61 }));
+test('check 1: a new user sees the empty state and Add item', async ({
+  createResident,
+  openApp,
+}) => {
+  const page = await openApp(await createResident());
 
   await expect(page.getByRole('heading', { name: t('home.firstItem.title') })).toBeVisible();
   await pressButton(page, t('navigation.addItem'));
@@ -19,12 +21,12 @@ test('check 1: a new user sees the empty state and Add item', async ({ createTra
 });
 
 test('check 3: an approved item appears for another user in the city', async ({
-  createTrader,
+  createResident,
   moderator,
   openApp,
 }) => {
-  const item = await submitItem(await createTrader({ cityCode: 62 }), { title: 'Yeşil çadır' });
-  const page = await openApp(await createTrader({ cityCode: 62 }));
+  const item = await submitItem(await createResident(), { title: 'Yeşil çadır' });
+  const page = await openApp(await createResident());
   await expect(page.getByText(t('home.empty.title'))).toBeVisible();
 
   await approveItem(moderator, item);
@@ -33,12 +35,12 @@ test('check 3: an approved item appears for another user in the city', async ({
   await expect(getItemCard(page, item.title)).toBeVisible();
 });
 
-test('the in-review card gives way to the item’s chip on approval', async ({
-  createTrader,
+test('approval replaces the in-review card with the item’s chip', async ({
+  createResident,
   moderator,
   openApp,
 }) => {
-  const owner = await createTrader({ cityCode: 63 });
+  const owner = await createResident();
   const item = await submitItem(owner);
   const page = await openApp(owner);
   const cardTitle = page.getByText(t('home.inReview.title', { count: 1 }));
@@ -50,15 +52,12 @@ test('the in-review card gives way to the item’s chip on approval', async ({
   await expect(cardTitle).toBeHidden();
 });
 
-test('search ignores Turkish case and covers every range', async ({
-  createTrader,
+test('search finds an item of any value range in any Turkish spelling', async ({
+  createResident,
   moderator,
   openApp,
 }) => {
-  const [owner, viewer] = [
-    await createTrader({ cityCode: 64 }),
-    await createTrader({ cityCode: 64 }),
-  ];
+  const [owner, viewer] = [await createResident(), await createResident()];
   await publishItem(viewer, moderator, { band: 0 });
   const mirror = await publishItem(owner, moderator, { title: 'İkinci El Işıklı Ayna', band: 4 });
   const lamp = await publishItem(owner, moderator, { title: 'Masa lambası', band: 0 });
@@ -74,14 +73,11 @@ test('search ignores Turkish case and covers every range', async ({
 });
 
 test('a chip narrows Home to what one own item can be offered for', async ({
-  createTrader,
+  createResident,
   moderator,
   openApp,
 }) => {
-  const [owner, viewer] = [
-    await createTrader({ cityCode: 65 }),
-    await createTrader({ cityCode: 65 }),
-  ];
+  const [owner, viewer] = [await createResident(), await createResident()];
   await publishItem(viewer, moderator, { title: 'Kaykay', band: 0 });
   await publishItem(viewer, moderator, { title: 'Tablet', band: 4 });
   await publishItem(owner, moderator, { title: 'Masa lambası', band: 1 });
@@ -96,14 +92,14 @@ test('a chip narrows Home to what one own item can be offered for', async ({
 });
 
 test('the filter sheet applies and counts its filters', async ({
-  createTrader,
+  createResident,
   moderator,
   openApp,
 }) => {
-  const owner = await createTrader({ cityCode: 66 });
+  const owner = await createResident();
   await publishItem(owner, moderator, { title: 'Yeni klavye', condition: 'new' });
   await publishItem(owner, moderator, { title: 'Eski klavye', condition: 'worn' });
-  const page = await openApp(await createTrader({ cityCode: 66 }));
+  const page = await openApp(await createResident());
 
   await selectRadio(await openFilterSheet(page), t('common.condition.worn'));
   await pressButton(page, t('home.filters.apply'));
@@ -114,50 +110,56 @@ test('the filter sheet applies and counts its filters', async ({
 });
 
 test('the location picker shows another city’s district', async ({
+  city,
+  createResident,
   createTrader,
   moderator,
   openApp,
 }) => {
-  const [inEregli, inDevrek] = [
-    await createTrader({ cityCode: 67, district: 'Ereğli' }),
-    await createTrader({ cityCode: 67, district: 'Devrek' }),
-  ];
-  await publishItem(inEregli, moderator, { title: 'Olta takımı' });
-  await publishItem(inDevrek, moderator, { title: 'Oyma baston' });
+  const [otherDistrict, chosenDistrict] = city.districts as [string, string];
+  await publishItem(await createResident({ district: otherDistrict }), moderator, {
+    title: 'Olta takımı',
+  });
+  await publishItem(await createResident({ district: chosenDistrict }), moderator, {
+    title: 'Oyma baston',
+  });
   const page = await openApp(await createTrader());
+  const namePrefix = city.name.slice(0, -1).toLocaleUpperCase('tr');
 
   await openCitySheet(page);
-  await page.getByRole('searchbox', { name: t('common.location.searchCities') }).fill('ZONGUL');
-  await selectRadio(page, 'Zonguldak');
-  await selectRadio(page, 'Devrek');
+  await page.getByRole('searchbox', { name: t('common.location.searchCities') }).fill(namePrefix);
+  await selectRadio(page, city.name);
+  await selectRadio(page, chosenDistrict);
 
   await expect(getItemCard(page, 'Oyma baston')).toBeVisible();
   await expect(getItemCard(page, 'Olta takımı')).toBeHidden();
 });
 
 test.describe('a second launch', () => {
-  const TITLE = 'Katlanır bisiklet';
+  const ITEM_TITLE = 'Katlanır bisiklet';
 
   const launchTest = test.extend({
-    page: async ({ createTrader, moderator, openApp }, use) => {
-      await publishItem(await createTrader({ cityCode: 68 }), moderator, { title: TITLE });
-      const page = await openApp(await createTrader({ cityCode: 68 }));
-      await waitForStoredCache(page, TITLE, 'Aksaray', 'Electronics', 'pendingReview');
+    page: async ({ createResident, moderator, openApp }, use) => {
+      await publishItem(await createResident(), moderator, { title: ITEM_TITLE });
+      const page = await openApp(await createResident());
+      await waitForStoredCache(page, ITEM_TITLE, 'listCities(', 'Electronics', 'pendingReview');
       await use(page);
     },
   });
 
-  launchTest('renders Home before any response arrives', async ({ page }) => {
+  launchTest('renders Home before any response arrives', async ({ city, page }) => {
     await forceLoading(page, /./);
     await page.reload();
 
-    await expect(getItemCard(page, TITLE).first()).toBeVisible();
-    await expect(page.getByText(t('home.newInCity', { city: 'Aksaray' }))).toBeVisible();
+    await expect(getItemCard(page, ITEM_TITLE)).toBeVisible();
+    await expect(page.getByText(t('home.newInCity', { city: city.name }))).toBeVisible();
   });
 
-  launchTest('makes no request twice', async ({ page }) => {
+  launchTest('makes no request twice', async ({ city, page }) => {
+    // Ends the first launch, whose late requests would count as duplicates.
+    await page.goto(BLANK_PAGE);
     // A socket that connects late causes a resync, which repeats the requests by design.
-    await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    await blockSocket(page);
     const paths: string[] = [];
     page.on('request', (request) => {
       if (request.resourceType() === 'xhr') {
@@ -165,9 +167,9 @@ test.describe('a second launch', () => {
       }
     });
 
-    await page.reload({ waitUntil: 'networkidle' });
+    await page.goto('/', { waitUntil: 'networkidle' });
 
-    await expect.poll(() => paths).toContain('/items?cityCode=68');
+    await expect.poll(() => paths).toContain(`/items?cityCode=${city.code}`);
     expect(paths).toEqual([...new Set(paths)]);
   });
 
@@ -176,6 +178,6 @@ test.describe('a second launch', () => {
     await page.reload();
 
     await expect(page.getByText(t('common.offline'), { exact: true })).toBeVisible();
-    await expect(getItemCard(page, TITLE).first()).toBeVisible();
+    await expect(getItemCard(page, ITEM_TITLE)).toBeVisible();
   });
 });

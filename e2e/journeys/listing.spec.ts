@@ -13,14 +13,20 @@ import {
   UPLOAD_PATH,
 } from '../support/editor';
 import { expect, test, type TestUser } from '../support/fixtures';
-import { forceLoading } from '../support/networkStates';
+import { fetchItem } from '../support/queries';
 import { waitForStoredSlice } from '../support/storage';
-import { approveItem, publishItem, requestTrade, submitItem } from '../support/trades';
+import {
+  approveItem,
+  publishItem,
+  requestTrade,
+  submitItem,
+  withdrawItem,
+} from '../support/trades';
 import { t } from '../support/translations';
 
-async function listOwnItems({ api }: TestUser): Promise<ItemDetail[]> {
-  const { results } = await api.get<ListOwnItemsApiResponse>('/me/items');
-  return Promise.all(results.map(({ id }) => api.get<ItemDetail>(`/items/${id}`)));
+async function fetchOwnItems(owner: TestUser): Promise<ItemDetail[]> {
+  const { results } = await owner.api.get<ListOwnItemsApiResponse>('/me/items');
+  return Promise.all(results.map(({ id }) => fetchItem(owner, id)));
 }
 
 async function fillNewItem(page: Page, title: string): Promise<void> {
@@ -29,13 +35,17 @@ async function fillNewItem(page: Page, title: string): Promise<void> {
   await advanceToLastStep(page);
 }
 
+function rejectItem(moderator: TestUser, { id, revision }: ItemDetail) {
+  return moderator.api.post(`/moderation/items/${id}/reject`, { revision, reason: 'wrong_band' });
+}
+
 test('check 2: a saved item is in review on Profile and absent from other feeds', async ({
-  createTrader,
+  createResident,
   moderator,
   openApp,
 }) => {
-  const [elif, deniz] = [await createTrader({ cityCode: 7 }), await createTrader({ cityCode: 7 })];
-  await publishItem(await createTrader({ cityCode: 7 }), moderator, { title: 'Onaylı kamera' });
+  const [elif, deniz] = [await createResident(), await createResident()];
+  await publishItem(await createResident(), moderator, { title: 'Onaylı kamera' });
   const page = await openApp(elif);
 
   await page.getByRole('tab', { name: t('navigation.addItem') }).click();
@@ -46,7 +56,7 @@ test('check 2: a saved item is in review on Profile and absent from other feeds'
   await expect(page.getByRole('button', { name: 'Kumaş berjer' })).toContainText(
     t('common.itemState.pending_review'),
   );
-  expect(await listOwnItems(elif)).toMatchObject([{ band: 2, photos: [{}, {}] }]);
+  expect(await fetchOwnItems(elif)).toMatchObject([{ band: 2, photos: [{}, {}] }]);
   const otherPage = await openApp(deniz);
   await expect(otherPage.getByText('Onaylı kamera')).toBeVisible();
   await expect(otherPage.getByText('Kumaş berjer')).toBeHidden();
@@ -67,12 +77,12 @@ test('an upload that fails halfway saves no item, and Retry saves exactly one', 
 
   await pressButton(page, t('editor.publish'));
   await expect(page.getByText(t('editor.saveFailed'))).toBeVisible();
-  expect(await listOwnItems(elif)).toEqual([]);
+  expect(await fetchOwnItems(elif)).toEqual([]);
 
   await page.unrouteAll();
   await pressButton(page, t('common.retry'));
   await expect(page.getByText(t('editor.submitted'))).toBeVisible();
-  expect(await listOwnItems(elif)).toMatchObject([{ photos: [{}, {}] }]);
+  expect(await fetchOwnItems(elif)).toMatchObject([{ photos: [{}, {}] }]);
 });
 
 test('the draft and its photo files survive a restart', async ({ createTrader, openApp }) => {
@@ -93,7 +103,7 @@ test('the draft and its photo files survive a restart', async ({ createTrader, o
   await pressButton(page, t('editor.publish'));
 
   await expect(page.getByRole('button', { name: '<b>x</b> {{name}}' })).toBeVisible();
-  const items = await listOwnItems(elif);
+  const items = await fetchOwnItems(elif);
   expect(items).toMatchObject([{ photos: [{}, {}] }]);
   expect(getDayOffset(items[0]?.auctionEndsAt ?? '', Date.now())).toBe(14);
 });
@@ -117,98 +127,62 @@ test('changing the cover warns of the requests that it closes', async ({
   await confirmSheet(page, t('editor.impact.confirm'));
 
   await expect(page.getByText(t('item.status.pending_review'))).toBeVisible();
-  expect(await listOwnItems(elif)).toMatchObject([{ photoKeys: [...item.photoKeys].reverse() }]);
+  expect(await fetchOwnItems(elif)).toMatchObject([{ photoKeys: [...item.photoKeys].reverse() }]);
 });
 
-test('the owner hears of a rejection, resubmits and hears of the approval', async ({
+test('the owner is notified of a rejection with its reason', async ({
   createTrader,
   moderator,
   openApp,
 }) => {
   const elif = await createTrader();
-  const { id, revision } = await submitItem(elif);
-  const page = await openApp(elif, `/items/${id}`);
+  const item = await submitItem(elif);
+  const page = await openApp(elif, `/items/${item.id}`, { socket: 'connected' });
   await page.getByText(t('item.status.pending_review')).waitFor();
 
-  await moderator.api.post(`/moderation/items/${id}/reject`, { revision, reason: 'wrong_band' });
+  await rejectItem(moderator, item);
+
   await expect(page.getByText(t('item.review.rejected'))).toBeVisible();
   await expect(page.getByText(t('item.rejection.wrong_band'))).toBeVisible();
+});
+
+test('the owner of a resubmitted item is notified of its approval', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const elif = await createTrader();
+  const item = await submitItem(elif);
+  await rejectItem(moderator, item);
+  const page = await openApp(elif, `/items/${item.id}`, { socket: 'connected' });
 
   await pressButton(page, t('item.actions.resubmit'));
   await advanceToLastStep(page);
   await pressButton(page, t('editor.resubmit'));
   await page.getByText(t('item.status.pending_review')).waitFor();
-  await approveItem(moderator, await elif.api.get<ItemDetail>(`/items/${id}`));
+  await approveItem(moderator, await fetchItem(elif, item.id));
+
   await expect(page.getByText(t('item.review.approved'))).toBeVisible();
 });
 
-test('the owner withdraws an item and lists it again', async ({
-  createTrader,
-  moderator,
-  openApp,
-}) => {
+test('the owner withdraws an item', async ({ createTrader, moderator, openApp }) => {
   const elif = await createTrader();
   const item = await publishItem(elif, moderator);
   const page = await openApp(elif, `/items/${item.id}`);
 
   await pressButton(page, t('item.withdraw.action'));
   await confirmSheet(page, t('item.withdraw.action'));
+
   await expect(page.getByText(t('item.status.withdrawn'))).toBeVisible();
-
-  await pressButton(page, t('item.relist.action'));
-  await expect(page.getByText(t('item.status.active'))).toBeVisible();
 });
 
-test('a card opens before its detail arrives', async ({ createTrader, moderator, openApp }) => {
-  const elif = await createTrader({ cityCode: 9, displayName: 'Elif' });
-  const item = await publishItem(elif, moderator, { title: 'Aydın kamerası' });
-  const page = await openApp(await createTrader({ cityCode: 9 }));
-  const releaseDetail = await forceLoading(page, `/items/${item.id}`);
-
-  await page.getByRole('button', { name: item.title }).click();
-  await expect(page.getByRole('heading', { name: item.title })).toBeVisible();
-
-  await releaseDetail();
-  await expect(page.getByRole('button', { name: 'Elif' })).toBeVisible();
-});
-
-test('a card leaves Home once its detail shows that the item is gone', async ({
-  createTrader,
-  moderator,
-  openApp,
-}) => {
-  const elif = await createTrader({ cityCode: 10 });
-  const item = await publishItem(elif, moderator, { title: 'Balıkesir kamerası' });
-  const page = await openApp(await createTrader({ cityCode: 10 }));
-  const card = page.getByRole('button', { name: item.title });
-  await card.waitFor();
-  await elif.api.post(`/items/${item.id}/withdraw`);
-
-  await card.click();
-  await pressButton(page, t('item.gone.action'));
-
-  await expect(page.getByText(t('home.empty.title'))).toBeVisible();
-});
-
-test('a swipe shows the next photo, and a tap opens it in the viewer', async ({
-  createTrader,
-  openApp,
-}) => {
+test('the owner lists a withdrawn item again', async ({ createTrader, moderator, openApp }) => {
   const elif = await createTrader();
-  const item = await submitItem(elif, { photos: ['camera', 'lens'] });
+  const item = await publishItem(elif, moderator);
+  await withdrawItem(elif, item);
   const page = await openApp(elif, `/items/${item.id}`);
 
-  const firstPhoto = page.getByRole('button', {
-    name: t('item.photos.open', { position: 1, total: 2 }),
-  });
-  await firstPhoto.hover({ position: { x: 350, y: 220 } });
-  await page.mouse.down();
-  await page.mouse.move(20, 220, { steps: 10 });
-  await page.mouse.up();
-  await expect(page.getByText('2 / 2')).toBeVisible();
+  await pressButton(page, t('item.relist.action'));
 
-  await pressButton(page, t('item.photos.open', { position: 2, total: 2 }));
-  await expect(page.getByRole('button', { name: t('item.photos.next') })).toBeDisabled();
-  await pressButton(page, t('item.photos.previous'));
-  await expect(page.getByText('1 / 2')).toBeVisible();
+  await expect(page.getByText(t('item.status.active'))).toBeVisible();
 });

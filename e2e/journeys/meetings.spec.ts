@@ -1,51 +1,35 @@
 import type { Page } from '@playwright/test';
 
-import type { ItemDetail, MatchResponse, Me } from '@/api/generated';
 import { toIstanbulTime } from '@/utils/dates';
 
 import { previewStorageKeys } from '../../dev/storageKeys';
 import { getSheetButton, pressButton } from '../support/controls';
-import { expect, test as base, type TestUser } from '../support/fixtures';
-import {
-  acceptMeeting,
-  createLockedMatch,
-  fillPlace,
-  getMeetingTime,
-  pickDateTime,
-  proposeMeeting,
-} from '../support/meetings';
-import { forceOffline } from '../support/networkStates';
+import { expect } from '../support/fixtures';
+import { acceptMeeting, fillPlace, pickDateTime, proposeMeeting } from '../support/meetings';
+import { BLANK_PAGE, forceOffline } from '../support/networkStates';
+import { fetchItem, fetchMatch, fetchMe } from '../support/queries';
 import { waitForStoredCache } from '../support/storage';
-import { agreeToPrices, createMatch, setPrice } from '../support/trades';
+import { test } from '../support/tradeFixtures';
+import { agreeToPrices } from '../support/trades';
 import { t } from '../support/translations';
 
-const test = base.extend<{ elif: TestUser; deniz: TestUser; match: MatchResponse }>({
-  elif: async ({ createTrader }, use) => use(await createTrader({ displayName: 'Elif' })),
-  deniz: async ({ createTrader }, use) => use(await createTrader()),
-  match: async ({ elif, deniz, moderator }, use) =>
-    use(await createLockedMatch(elif, deniz, moderator)),
-});
+const REMINDER_LEAD_HOURS = 2;
 
-function readStoredJson(page: Page, key: string): Promise<unknown> {
-  return page.evaluate((name) => JSON.parse(localStorage.getItem(name) ?? 'null') as unknown, key);
+function readReminders(page: Page): Promise<unknown> {
+  return page.evaluate(
+    (key) => JSON.parse(localStorage.getItem(key) ?? 'null') as unknown,
+    previewStorageKeys.reminders,
+  );
 }
 
-function pollReminders(page: Page) {
-  return expect.poll(() => readStoredJson(page, previewStorageKeys.reminders));
-}
-
-test('lock, proposal, counter, accept and both completions trade both items', async ({
-  elif,
-  deniz,
-  moderator,
+test('a trade goes from the price lock through a counter-proposal to completion', async ({
+  pricedTrade,
   openApp,
 }) => {
-  const { id: matchId, own, partner } = await createMatch(elif, deniz, moderator);
-  await setPrice(elif, matchId, 8_000);
-  await setPrice(deniz, matchId, 7_200);
-  await agreeToPrices(deniz, matchId);
-  const elifPage = await openApp(elif, `/chats/${matchId}`);
-  const denizPage = await openApp(deniz, `/chats/${matchId}`);
+  const { deniz, elif, matchId, chatPath } = pricedTrade;
+  const { own, partner } = await agreeToPrices(deniz, matchId);
+  const elifPage = await openApp(elif, chatPath);
+  const denizPage = await openApp(deniz, chatPath);
 
   await pressButton(elifPage, t('chat.steps.agreed'));
   await getSheetButton(elifPage, t('chat.steps.agreed')).click();
@@ -68,11 +52,11 @@ test('lock, proposal, counter, accept and both completions trade both items', as
 
   await expect(elifPage.getByText(t('meeting.unavailable.completed.message'))).toBeVisible();
   for (const [user, item] of [
-    [elif, own.item],
-    [deniz, partner.item],
+    [deniz, own.item],
+    [elif, partner.item],
   ] as const) {
-    expect((await user.api.get<ItemDetail>(`/items/${item.id}`)).state).toBe('traded');
-    expect((await user.api.get<Me>('/me')).completedTrades).toBe(user.completedTrades + 1);
+    expect((await fetchItem(user, item.id)).state).toBe('traded');
+    expect((await fetchMe(user)).completedTrades).toBe(user.completedTrades + 1);
   }
 });
 
@@ -81,14 +65,13 @@ for (const timezoneId of ['Europe/Istanbul', 'America/Los_Angeles', 'Asia/Tokyo'
     test.use({ timezoneId });
 
     test('00:30 on the 13th is stored as 21:30 UTC on the 12th and shown to both as picked', async ({
-      elif,
-      deniz,
-      match,
+      lockedTrade,
       openApp,
     }) => {
+      const { deniz, elif, matchId, chatPath } = lockedTrade;
       const day = toIstanbulTime(Date.now()).add(2, 'months').date(13).locale('en');
-      const elifPage = await openApp(elif, `/chats/${match.id}/meeting-proposal`);
-      const denizPage = await openApp(deniz, `/chats/${match.id}`);
+      const elifPage = await openApp(elif, `${chatPath}/meeting-proposal`);
+      const denizPage = await openApp(deniz, chatPath);
       expect(await elifPage.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone)).toBe(
         timezoneId,
       );
@@ -102,33 +85,43 @@ for (const timezoneId of ['Europe/Istanbul', 'America/Los_Angeles', 'Asia/Tokyo'
         await expect(page.getByTestId('meeting-card')).toContainText(day.format('13 MMM'));
         await expect(page.getByTestId('meeting-card')).toContainText('00:30');
       }
-      const { meeting } = await elif.api.get<MatchResponse>(`/matches/${match.id}`);
+      const { meeting } = await fetchMatch(elif, matchId);
       expect(meeting?.startsAt).toBe(day.format('YYYY-MM-[12T21:30:00Z]'));
     });
   });
 }
 
-test('the form warns about a home and a late hour, and still sends with its pin', async ({
-  elif,
-  match,
+test('the form warns about a home and a late hour without blocking the proposal', async ({
+  lockedTrade,
   openApp,
 }) => {
-  const page = await openApp(elif, `/chats/${match.id}/meeting-proposal`);
+  const { elif, chatPath } = lockedTrade;
+  const page = await openApp(elif, `${chatPath}/meeting-proposal`);
 
   await fillPlace(page, 'Benim evim');
   await pickDateTime(page, 'time', '20:00');
-  await page.getByRole('img', { name: t('meeting.form.pinMapLabel') }).click();
 
   await expect(page.getByText(t('meeting.warnings.privatePlace'))).toBeVisible();
   await expect(page.getByText(t('meeting.warnings.nighttime'))).toBeVisible();
   await pressButton(page, t('meeting.form.send'));
+  await expect(page.getByTestId('meeting-card')).toContainText('Benim evim');
+});
+
+test('a proposal carries the pin that was set on the map', async ({ lockedTrade, openApp }) => {
+  const { elif, matchId, chatPath } = lockedTrade;
+  const page = await openApp(elif, `${chatPath}/meeting-proposal`);
+  await fillPlace(page, 'Taksim Meydanı');
+
+  await page.getByRole('img', { name: t('meeting.form.pinMapLabel') }).click();
+  await pressButton(page, t('meeting.form.send'));
+
   await expect
-    .poll(async () => (await elif.api.get<MatchResponse>(`/matches/${match.id}`)).meeting)
+    .poll(async () => (await fetchMatch(elif, matchId)).meeting)
     .toMatchObject({ lat: expect.closeTo(41, 0), lng: expect.closeTo(29, 0) });
 });
 
-test('the form keeps its draft after it is closed', async ({ elif, match, openApp }) => {
-  const page = await openApp(elif, `/chats/${match.id}/meeting`);
+test('the form keeps its draft after it is closed', async ({ lockedTrade, openApp }) => {
+  const page = await openApp(lockedTrade.elif, `${lockedTrade.chatPath}/meeting`);
   await pressButton(page, t('chat.meeting.suggest'));
   await fillPlace(page, 'Moda Sahili');
 
@@ -138,53 +131,62 @@ test('the form keeps its draft after it is closed', async ({ elif, match, openAp
   await expect(page.getByRole('textbox')).toHaveValue('Moda Sahili');
 });
 
-test('both phones schedule and cancel the reminder without opening the chat', async ({
-  elif,
-  deniz,
-  match,
+test('both phones schedule the reminder without opening the chat', async ({
+  lockedTrade,
   openApp,
 }) => {
+  const { deniz, elif, matchId } = lockedTrade;
   const pages = [await openApp(elif), await openApp(deniz)];
-  const meeting = await acceptMeeting(deniz, await proposeMeeting(elif, match.id));
+
+  const { startsAt } = await acceptMeeting(deniz, await proposeMeeting(elif, matchId));
+
+  const date = toIstanbulTime(startsAt).subtract(REMINDER_LEAD_HOURS, 'hours').toISOString();
   for (const page of pages) {
-    await pollReminders(page).toMatchObject([
-      { date: getMeetingTime(12), data: { path: `chats/${match.id}/meeting` } },
-    ]);
+    await expect
+      .poll(() => readReminders(page))
+      .toMatchObject([{ date, data: { path: `chats/${matchId}/meeting` } }]);
+  }
+});
+
+test('both phones cancel the reminder without opening the chat', async ({
+  scheduledTrade,
+  openApp,
+}) => {
+  const { deniz, elif, meeting } = scheduledTrade;
+  const pages = [await openApp(elif), await openApp(deniz)];
+  for (const page of pages) {
+    await expect.poll(() => readReminders(page)).toEqual([expect.anything()]);
   }
 
   await deniz.api.post(`/meetings/${meeting.id}/cancellation`);
 
   for (const page of pages) {
-    await pollReminders(page).toEqual([]);
+    await expect.poll(() => readReminders(page)).toEqual([]);
   }
 });
 
 test('the meeting opens offline although its chat was never opened', async ({
-  elif,
-  deniz,
-  match,
+  scheduledTrade,
   openApp,
 }) => {
-  await acceptMeeting(deniz, await proposeMeeting(elif, match.id));
+  const { elif, chatPath } = scheduledTrade;
   const page = await openApp(elif);
   await waitForStoredCache(page, 'getMe(', 'getMatch(');
 
   await forceOffline(page);
-  await page.goto(`/chats/${match.id}/meeting`);
+  await page.goto(`${chatPath}/meeting`);
 
   await expect(page.getByText('14:30 · Kadıköy İskelesi')).toBeVisible();
   await expect(page.getByRole('button', { name: t('safety.emergency.call') })).toBeVisible();
 });
 
-test('cancelling a meeting updates the card of the other user and keeps the trade', async ({
-  elif,
-  deniz,
-  match,
+test('cancelling a meeting leaves both users in a trade without one', async ({
+  scheduledTrade,
   openApp,
 }) => {
-  await acceptMeeting(deniz, await proposeMeeting(elif, match.id));
-  const elifPage = await openApp(elif, `/chats/${match.id}/meeting`);
-  const denizPage = await openApp(deniz, `/chats/${match.id}`);
+  const { deniz, elif, chatPath } = scheduledTrade;
+  const elifPage = await openApp(elif, `${chatPath}/meeting`);
+  const denizPage = await openApp(deniz, chatPath);
   await denizPage.getByTestId('meeting-card').waitFor();
 
   await pressButton(elifPage, t('meeting.cancel.action'));
@@ -195,26 +197,29 @@ test('cancelling a meeting updates the card of the other user and keeps the trad
   await expect(elifPage.getByText(t('meeting.day.emptyTitle'))).toBeVisible();
 });
 
-test('a no-show can be reported only after the meeting time', async ({
-  elif,
-  deniz,
-  match,
+test('a no-show cannot be reported before the meeting time', async ({
+  scheduledTrade,
   openApp,
 }) => {
-  await acceptMeeting(deniz, await proposeMeeting(elif, match.id));
-  const page = await openApp(elif, `/chats/${match.id}/meeting`);
-  await page.getByText(t('meeting.checklist.title')).waitFor();
-  await expect(page.getByRole('button', { name: t('meeting.day.reportNoShow') })).toBeHidden();
+  const page = await openApp(scheduledTrade.elif, `${scheduledTrade.chatPath}/meeting`);
 
-  await page.clock.setSystemTime(getMeetingTime(15));
-  await page.reload();
+  await expect(page.getByText(t('meeting.checklist.title'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('meeting.day.reportNoShow') })).toBeHidden();
+});
+
+test('a no-show can be reported after the meeting time', async ({ scheduledTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath, meeting } = scheduledTrade;
+  const page = await openApp(elif, BLANK_PAGE);
+  await page.clock.setSystemTime(toIstanbulTime(meeting.startsAt).add(1, 'hour').toDate());
+  await page.goto(`${chatPath}/meeting`);
+
   await pressButton(page, t('meeting.day.reportNoShow'));
   const complaintRequest = page.waitForRequest('**/complaints');
   await pressButton(page, t('complaints.send'));
 
   expect((await complaintRequest).postDataJSON()).toMatchObject({
     targetUserId: deniz.id,
-    matchId: match.id,
+    matchId,
     reason: 'no_show',
   });
   await expect(page.getByText(t('complaints.sent'))).toBeVisible();

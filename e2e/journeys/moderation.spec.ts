@@ -1,28 +1,43 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ItemDetail, ListCategoriesApiResponse, Me } from '@/api/generated';
+import type { ItemDetail, ListCategoriesApiResponse } from '@/api/generated';
 
 import { confirmSheet, getSheetButton, pressButton } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { expect, test, type TestUser } from '../support/fixtures';
 import { fileComplaint, openQueue, submitReason } from '../support/moderation';
-import { forceLoading } from '../support/networkStates';
+import { BLANK_PAGE, forceLoading } from '../support/networkStates';
+import { fetchItem, fetchMe } from '../support/queries';
 import { approveItem, createMatch, publishItem, sendMessage, submitItem } from '../support/trades';
 import { t } from '../support/translations';
 
-test('a moderator approves one item and rejects the next, and the owner sees why', async ({
+test('approving an item publishes it and advances the queue', async ({
   createTrader,
   moderator,
   openApp,
 }) => {
   const owner = await createTrader();
   const camera = await submitItem(owner, { title: 'Film camera' });
-  const tent = await submitItem(owner, { title: 'Blurred tent', photos: ['tent'] });
-  const page = await openApp(moderator);
+  await submitItem(owner, { title: 'Next tent', photos: ['tent'] });
+  const page = await openApp(moderator, BLANK_PAGE);
+  await openQueue(page, owner);
+  await expect(page.getByRole('heading', { name: 'Film camera' })).toBeVisible();
+
+  await pressButton(page, t('moderation.queue.approve'));
+
+  await expect(page.getByRole('heading', { name: 'Next tent' })).toBeVisible();
+  expect((await fetchItem(owner, camera.id)).state).toBe('active');
+});
+
+test('the owner of a rejected item sees the moderator’s reason and note', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader();
+  const item = await submitItem(owner);
+  const page = await openApp(moderator, BLANK_PAGE);
   await openQueue(page, owner);
 
-  await expect(page.getByRole('heading', { name: 'Film camera' })).toBeVisible();
-  await pressButton(page, t('moderation.queue.approve'));
-  await expect(page.getByRole('heading', { name: 'Blurred tent' })).toBeVisible();
   await pressButton(page, t('moderation.queue.reject'));
   await page.getByLabel(t('common.note')).fill('Take it in daylight.');
   await submitReason(
@@ -32,8 +47,7 @@ test('a moderator approves one item and rejects the next, and the owner sees why
   );
 
   await expect(page.getByText(t('moderation.queue.emptyTitle'))).toBeVisible();
-  expect((await owner.api.get<ItemDetail>(`/items/${camera.id}`)).state).toBe('active');
-  const ownerPage = await openApp(owner, `/items/${tent.id}`);
+  const ownerPage = await openApp(owner, `/items/${item.id}`);
   await expect(ownerPage.getByText(t('item.rejection.unclear_photos'))).toBeVisible();
   await expect(ownerPage.getByText('Take it in daylight.')).toBeVisible();
 });
@@ -46,10 +60,11 @@ test('the next item and its photo are ready before the decision', async ({
   const owner = await createTrader();
   await submitItem(owner);
   const nextItem = await submitItem(owner, { title: 'Next tent', photos: ['tent'] });
-  const page = await openApp(moderator);
-  const photoRequest = page.waitForRequest(new RegExp(`/photos/${nextItem.photoKeys[0]}/full`));
-  await openQueue(page, owner);
-  await photoRequest;
+  const page = await openApp(moderator, BLANK_PAGE);
+  await Promise.all([
+    page.waitForRequest(new RegExp(`/photos/${nextItem.photoKeys[0]}/full`)),
+    openQueue(page, owner),
+  ]);
   await forceLoading(page, '/moderation/items');
 
   await pressButton(page, t('moderation.queue.approve'));
@@ -57,46 +72,41 @@ test('the next item and its photo are ready before the decision', async ({
   await expect(page.getByRole('heading', { name: 'Next tent' })).toBeVisible();
 });
 
-test('the queue says when another moderator decided first', async ({
-  createTrader,
-  moderator,
-  openApp,
-}) => {
-  const owner = await createTrader();
-  const item = await submitItem(owner, { title: 'Contested camera' });
-  const page = await openApp(moderator);
-  await openQueue(page, owner);
-  await page.getByRole('heading', { name: item.title }).waitFor();
-  await approveItem(moderator, item);
+test.describe('an item that changes while the queue shows it', () => {
+  const conflictTest = test.extend<{ owner: TestUser; item: ItemDetail }>({
+    owner: async ({ createTrader }, use) => use(await createTrader()),
+    item: async ({ owner }, use) => use(await submitItem(owner)),
+    page: async ({ item, moderator, openApp, owner }, use) => {
+      const page = await openApp(moderator, BLANK_PAGE, { socket: 'blocked' });
+      await openQueue(page, owner);
+      await page.getByRole('heading', { name: item.title }).waitFor();
+      await use(page);
+    },
+  });
 
-  await pressButton(page, t('moderation.queue.approve'));
+  conflictTest('is reported as decided by another moderator', async ({ item, moderator, page }) => {
+    await approveItem(moderator, item);
 
-  await expect(
-    page.getByText(t('moderation.queue.conflict.approved', { title: item.title })),
-  ).toBeVisible();
+    await pressButton(page, t('moderation.queue.approve'));
+
+    await expect(
+      page.getByText(t('moderation.queue.conflict.approved', { title: item.title })),
+    ).toBeVisible();
+  });
+
+  conflictTest('is shown again with its owner’s edit', async ({ item, owner, page }) => {
+    await owner.api.put(`/items/${item.id}`, { ...item, title: 'Second title' });
+
+    await pressButton(page, t('moderation.queue.approve'));
+
+    await expect(
+      page.getByText(t('moderation.queue.conflict.edited', { title: item.title })),
+    ).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Second title' })).toBeVisible();
+  });
 });
 
-test('the queue shows the new version when the owner edited first', async ({
-  createTrader,
-  moderator,
-  openApp,
-}) => {
-  const owner = await createTrader();
-  const item = await submitItem(owner, { title: 'First title' });
-  const page = await openApp(moderator);
-  await openQueue(page, owner);
-  await page.getByRole('heading', { name: item.title }).waitFor();
-  await owner.api.put(`/items/${item.id}`, { ...item, title: 'Second title' });
-
-  await pressButton(page, t('moderation.queue.approve'));
-
-  await expect(
-    page.getByText(t('moderation.queue.conflict.edited', { title: item.title })),
-  ).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Second title' })).toBeVisible();
-});
-
-test('a moderator reads a reported chat and warns the trader', async ({
+test('a moderator warns a trader on the evidence of a reported chat', async ({
   createTrader,
   moderator,
   openApp,
@@ -116,7 +126,7 @@ test('a moderator reads a reported chat and warns the trader', async ({
   await submitReason(page, t('moderation.reasons.scam'), t('moderation.warn.confirm'));
 
   await expect(page.getByText(text)).toHaveCount(0);
-  expect((await target.api.get<Me>('/me')).warning?.reason).toBe('scam');
+  expect((await fetchMe(target)).warning?.reason).toBe('scam');
 });
 
 test('a moderator rejects a live item from its complaint', async ({
@@ -139,22 +149,29 @@ test('a moderator rejects a live item from its complaint', async ({
   await expect(page.getByText(t('common.itemState.rejected'), { exact: true })).toBeVisible();
 });
 
-test('a moderator grants the badge and dismisses the complaint', async ({
+test('a moderator grants the badge from a complaint', async ({
   createTrader,
   moderator,
   openApp,
 }) => {
-  const [reporter, target] = [await createTrader(), await createTrader()];
-  const complaint = await fileComplaint(reporter, target);
+  const target = await createTrader();
+  const complaint = await fileComplaint(await createTrader(), target);
   const page = await openApp(moderator, `/review/complaints/${complaint.id}`);
 
   await page.getByRole('button', { name: t('moderation.badge.grant.action') }).click();
   await confirmSheet(page, t('moderation.badge.grant.action'));
+
+  expect((await fetchMe(target)).secureTrader).toBe(true);
+});
+
+test('a moderator dismisses a complaint', async ({ createTrader, moderator, openApp }) => {
+  const complaint = await fileComplaint(await createTrader(), await createTrader());
+  const page = await openApp(moderator, `/review/complaints/${complaint.id}`);
+
   await pressButton(page, t('moderation.dismiss.action'));
-  await confirmSheet(page, t('moderation.dismiss.confirm'));
+  await getSheetButton(page, t('moderation.dismiss.confirm')).click();
 
   await expect(page.getByText(t('moderation.dismiss.done'))).toBeVisible();
-  expect((await target.api.get<Me>('/me')).secureTrader).toBe(true);
 });
 
 test('a moderator removes a badge from the trader’s profile', async ({
@@ -175,7 +192,7 @@ test('a moderator removes a badge from the trader’s profile', async ({
   ).click();
   await page.getByText(t('moderation.badge.remove.done')).waitFor();
 
-  expect((await trader.api.get<Me>('/me')).secureTrader).toBe(false);
+  expect((await fetchMe(trader)).secureTrader).toBe(false);
 });
 
 test.describe('categories', () => {

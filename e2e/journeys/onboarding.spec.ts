@@ -1,6 +1,4 @@
-import type { TokenPair } from '@/api/generated';
-
-import { pressButton } from '../support/controls';
+import { getHomeTab, pressButton } from '../support/controls';
 import { createEmail, expect, test } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
 import {
@@ -22,7 +20,7 @@ test('a new user signs in, completes onboarding and reaches Home', async ({ api,
   await pressButton(page, t('common.continue'));
   await acceptSafetyRules(page);
 
-  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
+  await expect(getHomeTab(page)).toBeVisible();
 });
 
 test('a wrong code shows an error', async ({ api, openApp }) => {
@@ -57,21 +55,16 @@ test('a staff-like name returns the user to the name field', async ({ api, openA
 
 test('a phone number signs in to the same account in another spelling', async ({
   api,
+  createTrader,
   openApp,
 }) => {
-  await api.post('/auth/code', { phone: '05012345678' });
-  const code = await api.getSignInCode('05012345678');
-  const tokens = await api.post<TokenPair>('/auth/verify', { identifier: '05012345678', code });
-  const firstPage = await openApp({ tokens });
-  await fillProfile(firstPage, 'Yetkin');
-  await pressButton(firstPage, t('common.continue'));
-  await acceptSafetyRules(firstPage);
-  await firstPage.getByRole('tab', { name: t('navigation.home'), exact: true }).waitFor();
+  await createTrader({ displayName: 'Yetkin' }, '05012345678');
   const page = await openApp(null);
 
   await page.getByLabel(t('onboarding.signIn.phone.label')).fill('+90 (501) 234-56-78');
   await pressButton(page, t('onboarding.signIn.sendCode'));
   await expect(page.getByText('+90 501 234 56 78')).toBeVisible();
+  await expect(page.getByLabel(t('onboarding.code.label'))).toBeFocused();
   await page.keyboard.type(await api.getSignInCode('05012345678'));
   await page.getByRole('tab', { name: t('navigation.profile') }).click();
 
@@ -116,9 +109,9 @@ test('an unreachable server keeps the code for a retry', async ({ api, openApp }
 
 test('the privacy notice opens before sign-in', async ({ openApp }) => {
   const page = await openApp(null);
-  const response = page.context().waitForEvent('response', (candidate) => {
-    return candidate.url().endsWith('/privacy?language=en');
-  });
+  const response = page
+    .context()
+    .waitForEvent('response', (candidate) => candidate.url().endsWith('/privacy?language=en'));
 
   await page.getByText('Privacy notice', { exact: true }).click();
 

@@ -1,17 +1,16 @@
-import type { MatchResponse } from '@/api/generated';
-
 import { confirmAgreement, enterPrice, getPriceField } from '../support/chat';
 import { getSheetButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
+import { fetchMatch } from '../support/queries';
 import { test } from '../support/tradeFixtures';
-import { agreeToPrices, lockPrices, setPrice } from '../support/trades';
+import { agreeToPrices, setPrice } from '../support/trades';
 import { t } from '../support/translations';
 
 test('check 7: with prices of 3,000 and 2,200, one side receives 800 TL and the other pays it', async ({
-  createTrade,
+  trade,
   openApp,
 }) => {
-  const { deniz, elif, chatPath } = await createTrade();
+  const { deniz, elif, chatPath } = trade;
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
 
   await enterPrice(denizPage, '3000');
@@ -22,12 +21,10 @@ test('check 7: with prices of 3,000 and 2,200, one side receives 800 TL and the 
 });
 
 test('check 8: after both agree, neither can edit a price and the summary remains', async ({
-  createTrade,
+  pricedTrade,
   openApp,
 }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
-  await setPrice(deniz, matchId, 8_000);
-  await setPrice(elif, matchId, 7_200);
+  const { deniz, elif, chatPath } = pricedTrade;
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
 
   await confirmAgreement(denizPage);
@@ -46,10 +43,8 @@ test('check 8: after both agree, neither can edit a price and the summary remain
   }
 });
 
-test('check 9: a price change resets Agreed on both sides', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
-  await setPrice(deniz, matchId, 8_000);
-  await setPrice(elif, matchId, 7_200);
+test('check 9: a price change resets Agreed on both sides', async ({ pricedTrade, openApp }) => {
+  const { deniz, elif, chatPath } = pricedTrade;
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
   await confirmAgreement(denizPage);
   await expect(elifPage.getByTestId('price-card-partner')).toContainText(t('prices.status.agreed'));
@@ -63,69 +58,83 @@ test('check 9: a price change resets Agreed on both sides', async ({ createTrade
   await expect(denizPage.getByText('Elif changed their price: 7,200 → 7,500 TL')).toBeVisible();
 });
 
-test('the price field groups digits, previews the difference and names each error', async ({
-  createTrade,
-  openApp,
-}) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
-  await setPrice(elif, matchId, 1_000);
-  const page = await openApp(deniz, chatPath);
-  await pressButton(page, t('prices.enter'));
-  const sheet = page.getByRole('dialog');
-
-  await getPriceField(page).pressSequentially('1234567');
-  await expect(getPriceField(page)).toHaveValue('1,234,567');
-  await expect(sheet).toContainText('Your price is outside its range');
-
-  for (const [text, expectedText] of [
-    ['1.200', 'You receive 200 TL'],
-    ['12,5', t('prices.errors.fractional')],
-    ['1,200', 'You receive 200 TL'],
-    ['0', t('prices.errors.too_low')],
-    ['1 200 TL', 'You receive 200 TL'],
-    ['10.000.001', t('prices.errors.too_high')],
-    ['₺1.200,00', 'You receive 200 TL'],
-  ] as const) {
-    await getPriceField(page).clear();
-    await getPriceField(page).pressSequentially(text);
-    await expect(sheet).toContainText(expectedText);
-  }
-});
-
-test('Agreed on a price that changed just before the tap agrees to nothing', async ({
-  createTrade,
-  openApp,
-}) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
-  await setPrice(deniz, matchId, 8_000);
-  await setPrice(elif, matchId, 7_200);
-  const page = await openApp(deniz, chatPath);
-  await page.route(
-    ({ pathname }) => pathname.endsWith('/agreement'),
-    async (route) => {
-      await setPrice(elif, matchId, 9_000);
-      await route.fallback();
+test.describe('the price field', () => {
+  const priceFieldTest = test.extend({
+    page: async ({ trade: { deniz, elif, matchId, chatPath }, openApp }, use) => {
+      await setPrice(elif, matchId, 1_000);
+      const page = await openApp(deniz, chatPath);
+      await pressButton(page, t('prices.enter'));
+      await use(page);
     },
-  );
-  await pressButton(page, t('prices.agreement.agree'));
+  });
 
-  const conflict = page.waitForResponse((response) => response.status() === 409);
-  await getSheetButton(page, t('prices.agreement.agree')).click();
-  await conflict;
+  priceFieldTest('groups the digits as they are typed', async ({ page }) => {
+    await getPriceField(page).pressSequentially('1234567');
 
-  await expect(page.getByRole('dialog')).toContainText('You pay 1,000 TL');
-  await expect(getSheetButton(page, t('prices.agreement.agree'))).toHaveCount(0);
-  expect((await deniz.api.get<MatchResponse>(`/matches/${matchId}`)).own.agreed).toBe(false);
+    await expect(getPriceField(page)).toHaveValue('1,234,567');
+  });
 
-  await pressButton(page, t('prices.agreement.acknowledge'));
-  await getSheetButton(page, t('prices.agreement.agree')).click();
-  await expect(page.getByText(t('chat.events.own.agreed'))).toBeVisible();
+  priceFieldTest('previews the difference for each notation of a price', async ({ page }) => {
+    const preview = page.getByRole('dialog').getByText('You receive 200 TL');
+
+    for (const text of ['1.200', '1,200', '1 200 TL', '₺1.200,00']) {
+      await getPriceField(page).clear();
+      await expect(preview).toBeHidden();
+      await getPriceField(page).pressSequentially(text);
+      await expect(preview).toBeVisible();
+    }
+  });
+
+  priceFieldTest('says what is wrong with a price', async ({ page }) => {
+    for (const [text, expectedMessage] of [
+      ['1234567', 'Your price is outside its range'],
+      ['12,5', t('prices.errors.fractional')],
+      ['0', t('prices.errors.too_low')],
+      ['10.000.001', t('prices.errors.too_high')],
+    ] as const) {
+      await getPriceField(page).clear();
+      await getPriceField(page).pressSequentially(text);
+      await expect(page.getByRole('dialog')).toContainText(expectedMessage);
+    }
+  });
 });
 
-test('Agreed can be undone before the lock', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
-  await setPrice(deniz, matchId, 8_000);
-  await setPrice(elif, matchId, 8_000);
+test.describe('Agreed on a price that changed just before the tap', () => {
+  const conflictTest = test.extend({
+    page: async ({ pricedTrade: { deniz, elif, matchId, chatPath }, openApp }, use) => {
+      const page = await openApp(deniz, chatPath);
+      await page.route(
+        ({ pathname }) => pathname.endsWith('/agreement'),
+        async (route) => {
+          await setPrice(elif, matchId, 9_000);
+          await route.fallback();
+        },
+      );
+      await pressButton(page, t('prices.agreement.agree'));
+      await Promise.all([
+        page.waitForResponse((response) => response.status() === 409),
+        getSheetButton(page, t('prices.agreement.agree')).click(),
+      ]);
+      await use(page);
+    },
+  });
+
+  conflictTest('agrees to nothing', async ({ page, pricedTrade: { deniz, matchId } }) => {
+    await expect(page.getByRole('dialog')).toContainText('You pay 1,000 TL');
+    await expect(getSheetButton(page, t('prices.agreement.agree'))).toHaveCount(0);
+    expect((await fetchMatch(deniz, matchId)).own.agreed).toBe(false);
+  });
+
+  conflictTest('succeeds once the change is acknowledged', async ({ page }) => {
+    await pressButton(page, t('prices.agreement.acknowledge'));
+    await getSheetButton(page, t('prices.agreement.agree')).click();
+
+    await expect(page.getByText(t('chat.events.own.agreed'))).toBeVisible();
+  });
+});
+
+test('Agreed can be undone before the lock', async ({ pricedTrade, openApp }) => {
+  const { deniz, matchId, chatPath } = pricedTrade;
   await agreeToPrices(deniz, matchId);
   const page = await openApp(deniz, chatPath);
 
@@ -135,9 +144,8 @@ test('Agreed can be undone before the lock', async ({ createTrade, openApp }) =>
   await expect(page.getByText(t('chat.events.own.agreementUndone'))).toBeVisible();
 });
 
-test('a trade is completed once both sides have marked it', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
-  await lockPrices(deniz, elif, matchId);
+test('a trade is completed once both sides have marked it', async ({ lockedTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = lockedTrade;
   const page = await openApp(deniz, chatPath);
 
   await pressButton(page, t('chat.completion.mark'));

@@ -1,10 +1,11 @@
 import { NOTIFICATION_TAP_EVENT } from '../../dev/storageKeys';
 import { getSheetButton, pressButton } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
 import { offerNewItem, publishAuction } from '../support/offers';
 import { waitForStoredCache } from '../support/storage';
-import { createMatch, findCategoryId, publishItem, sendMessage } from '../support/trades';
+import { test } from '../support/tradeFixtures';
+import { findCategoryId, publishItem, sendMessage } from '../support/trades';
 import { t } from '../support/translations';
 
 test('check 4: a band 0 item is not offered for a band 3 item', async ({
@@ -51,8 +52,8 @@ test('check 6: Accept in Messages opens a chat for both users', async ({
   const sender = await createTrader({ displayName: 'Mert' });
   const target = await publishItem(owner, moderator);
   await publishItem(sender, moderator);
-  const ownerPage = await openApp(owner, '/messages');
-  const senderPage = await openApp(sender, `/items/${target.id}`);
+  const ownerPage = await openApp(owner, '/messages', { socket: 'connected' });
+  const senderPage = await openApp(sender, `/items/${target.id}`, { socket: 'connected' });
   await expect(ownerPage.getByText(t('messages.emptyTitle'))).toBeVisible();
 
   await pressButton(senderPage, t('requests.mode.direct.open'));
@@ -76,12 +77,16 @@ test('check 10: choosing one of three offers matches it and declines the others'
   moderator,
   openApp,
 }) => {
-  const [owner, winner, other] = [await createTrader(), await createTrader(), await createTrader()];
+  const [owner, winner, otherBidder] = [
+    await createTrader(),
+    await createTrader(),
+    await createTrader(),
+  ];
   const auction = await publishAuction(owner, moderator);
   await offerNewItem(winner, moderator, auction, { title: 'Bisiklet' });
-  await offerNewItem(other, moderator, auction, { title: 'Tablet' });
-  await offerNewItem(other, moderator, auction, { title: 'Çadır' });
-  const otherPage = await openApp(other, '/sent-requests');
+  await offerNewItem(otherBidder, moderator, auction, { title: 'Tablet' });
+  await offerNewItem(otherBidder, moderator, auction, { title: 'Çadır' });
+  const otherBidderPage = await openApp(otherBidder, '/sent-requests');
   const page = await openApp(owner, '/messages');
 
   await page.getByRole('button', { name: t('messages.auctionOffers', { count: 3 }) }).click();
@@ -90,30 +95,53 @@ test('check 10: choosing one of three offers matches it and declines the others'
   await pressButton(page, t('requests.auction.confirmChoice'));
 
   await expect(page).toHaveURL(/\/chats\//);
-  await expect(otherPage.getByText(t('requests.state.declined'))).toHaveCount(2);
+  await expect(otherBidderPage.getByText(t('requests.state.declined'))).toHaveCount(2);
   await pressButton(page, t('common.back'));
   await expect(page.getByText(t('requests.state.accepted'), { exact: true })).toHaveCount(1);
   await expect(page.getByText(t('requests.state.declined'), { exact: true })).toHaveCount(2);
 });
 
-test('a bidder makes an offer and withdraws it', async ({ createTrader, moderator, openApp }) => {
+test('a bidder’s offer appears on the owner’s open list', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
   const [owner, bidder] = [await createTrader(), await createTrader()];
   const auction = await publishAuction(owner, moderator);
   await publishItem(bidder, moderator, { title: 'Bisiklet' });
   const ownerPage = await openApp(owner, `/auctions/${auction.id}/offers`);
+  await ownerPage.getByText(t('requests.auction.liveTitle')).waitFor();
   const page = await openApp(bidder, `/items/${auction.id}`);
 
   await pressButton(page, t('requests.mode.auction.open'));
   await pressButton(page, t('requests.mode.auction.send'));
+
   await expect(ownerPage.getByRole('radio', { name: 'Bisiklet' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: t('requests.mode.auction.sent'), exact: true }),
+  ).toBeVisible();
+});
+
+test('a withdrawn offer leaves the owner’s open list', async ({
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const [owner, bidder] = [await createTrader(), await createTrader()];
+  const auction = await publishAuction(owner, moderator);
+  await offerNewItem(bidder, moderator, auction, { title: 'Bisiklet' });
+  const ownerPage = await openApp(owner, `/auctions/${auction.id}/offers`);
+  await ownerPage.getByRole('radio', { name: 'Bisiklet' }).waitFor();
+  const page = await openApp(bidder, `/items/${auction.id}`);
 
   await pressButton(page, t('requests.mode.auction.sent'));
   await pressButton(page, t('requests.withdraw.action'));
   await getSheetButton(page, t('requests.withdraw.action'), t('requests.withdraw.title')).click();
+
   await expect(ownerPage.getByText(t('requests.auction.liveTitle'))).toBeVisible();
 });
 
-test('the picker leads to the reverse request, and declining it tells its sender', async ({
+test('a request that is declined through the picker shows as declined to its sender', async ({
   createTrader,
   moderator,
   openApp,
@@ -132,21 +160,20 @@ test('the picker leads to the reverse request, and declining it tells its sender
 });
 
 test('Messages opens offline after a restart, although it was never opened online', async ({
-  createTrader,
+  trade,
   moderator,
   openApp,
 }) => {
-  const [owner, sender] = [await createTrader(), await createTrader({ displayName: 'Mert' })];
-  const match = await createMatch(owner, sender, moderator);
-  await sendMessage(sender, match.id, 'Yarın uygun musun?');
-  await offerNewItem(sender, moderator, await publishItem(owner, moderator));
-  const page = await openApp(owner, '/profile');
+  const { deniz, elif, matchId } = trade;
+  await sendMessage(elif, matchId, 'Yarın uygun musun?');
+  await offerNewItem(elif, moderator, await publishItem(deniz, moderator));
+  const page = await openApp(deniz, '/profile');
   await waitForStoredCache(page, 'getInbox(', 'chats(', 'tradeRequests(');
 
   await forceOffline(page);
   await page.goto('/messages');
 
-  await expect(page.getByText('Mert wants to trade')).toBeVisible();
+  await expect(page.getByText('Elif wants to trade')).toBeVisible();
   await expect(page.getByText('Yarın uygun musun?')).toBeVisible();
 });
 

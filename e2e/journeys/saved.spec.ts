@@ -1,9 +1,10 @@
 import { pressButton } from '../support/controls';
+import { searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
+import { publishItem, withdrawItem } from '../support/trades';
 import { t } from '../support/translations';
-import { publishItem } from '../support/trades';
 
-test('a saved item shows that it is gone, and can be removed', async ({
+test('a saved item shows that it is gone once its owner withdraws it', async ({
   createTrader,
   moderator,
   openApp,
@@ -16,12 +17,22 @@ test('a saved item shows that it is gone, and can be removed', async ({
     pressButton(page, t('saved.items.add')),
   ]);
 
-  await owner.api.post(`/items/${item.id}/withdraw`);
+  await withdrawItem(owner, item);
   await page.goto('/saved');
+
   await expect(page.getByText('Kamp çadırı')).toBeVisible();
   await expect(page.getByText(t('saved.items.gone.unavailable'))).toBeVisible();
+});
+
+test('a saved item that is gone can be removed', async ({ createTrader, moderator, openApp }) => {
+  const [owner, viewer] = [await createTrader(), await createTrader()];
+  const item = await publishItem(owner, moderator);
+  await viewer.api.put(`/me/saved-items/${item.id}`);
+  await withdrawItem(owner, item);
+  const page = await openApp(viewer, '/saved');
 
   await pressButton(page, t('saved.items.remove'));
+
   await expect(page.getByText(t('saved.items.empty'))).toBeVisible();
 });
 
@@ -44,17 +55,18 @@ test('a heart set on the detail shows on the card behind it', async ({
 });
 
 test('a saved search counts a newly approved item until it is opened', async ({
-  createTrader,
+  city,
+  createResident,
   moderator,
   openApp,
 }) => {
   const newItemLabel = t('saved.searches.newCount', { amount: 1 });
-  const page = await openApp(await createTrader());
-  await page.getByPlaceholder(t('home.search')).fill('teleskop');
+  const page = await openApp(await createResident());
+  await searchHome(page, 'teleskop');
   await pressButton(page, t('saved.searches.save'));
   await page.getByRole('button', { name: t('saved.searches.saved'), exact: true }).waitFor();
 
-  await publishItem(await createTrader(), moderator, { title: 'Aynalı teleskop', band: 5 });
+  await publishItem(await createResident(), moderator, { title: 'Aynalı teleskop', band: 5 });
   await page.getByRole('tab', { name: t('navigation.profile') }).click();
   await page.getByRole('button', { name: `${t('profile.saved')} ${newItemLabel}` }).click();
   await page.getByRole('tab', { name: newItemLabel }).click();
@@ -62,7 +74,9 @@ test('a saved search counts a newly approved item until it is opened', async ({
   await expect(page.getByRole('button', { name: 'Aynalı teleskop' })).toBeVisible();
 
   await pressButton(page, t('saved.searches.saved'));
-  await expect(page.getByRole('button', { name: /^teleskop İstanbul/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: new RegExp(`^teleskop ${city.name}`) }),
+  ).toBeVisible();
 });
 
 test('a saved search is deleted after a confirmation', async ({ createTrader, openApp }) => {

@@ -1,3 +1,4 @@
+import { getHomeTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
 import { waitForStoredCache } from '../support/storage';
@@ -11,7 +12,7 @@ test('a launch without a connection stays signed in', async ({ createTrader, ope
   await forceOffline(page);
   await page.reload();
 
-  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
+  await expect(getHomeTab(page)).toBeVisible();
 });
 
 test('an invalid access token is refreshed at launch', async ({ createTrader, openApp }) => {
@@ -19,7 +20,7 @@ test('an invalid access token is refreshed at launch', async ({ createTrader, op
 
   const page = await openApp({ tokens: { ...tokens, accessToken: 'expired' } });
 
-  await expect(page.getByRole('tab', { name: t('navigation.home'), exact: true })).toBeVisible();
+  await expect(getHomeTab(page)).toBeVisible();
 });
 
 test('only a moderator has the Review tab', async ({ createTrader, moderator, openApp }) => {
@@ -27,8 +28,6 @@ test('only a moderator has the Review tab', async ({ createTrader, moderator, op
   const moderatorPage = await openApp(moderator);
 
   await expect(moderatorPage.getByRole('tab', { name: t('navigation.review') })).toBeVisible();
-  await expect(
-    traderPage.getByRole('tab', { name: t('navigation.home'), exact: true }),
-  ).toBeVisible();
+  await expect(getHomeTab(traderPage)).toBeVisible();
   await expect(traderPage.getByRole('tab', { name: t('navigation.review') })).toBeHidden();
 });

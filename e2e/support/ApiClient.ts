@@ -46,10 +46,12 @@ export class ApiClient {
     return (await this.get<{ code: string }>(path)).code;
   }
 
-  async signIn(email: string): Promise<TokenPair> {
+  /** `identifier` is an e-mail address or a phone number. */
+  async signIn(identifier: string): Promise<TokenPair> {
+    const recipient = identifier.includes('@') ? { email: identifier } : { phone: identifier };
     // Workers share the moderator, and the server refuses a new code while another is unused.
-    await expect(() => this.post('/auth/code', { email })).toPass({ timeout: 15_000 });
-    const code = await this.getSignInCode(email);
-    return this.post<TokenPair>('/auth/verify', { identifier: email, code });
+    await expect(() => this.post('/auth/code', recipient)).toPass({ timeout: 15_000 });
+    const code = await this.getSignInCode(identifier);
+    return this.post<TokenPair>('/auth/verify', { identifier, code });
   }
 }

@@ -12,6 +12,7 @@ import type {
 
 import { REPOSITORY_ROOT } from './environment';
 import type { TestUser } from './fixtures';
+import { fetchMatch } from './queries';
 
 const PHOTO_DIRECTORY = path.join(REPOSITORY_ROOT, 'node_modules/demo-photos/assets/images');
 
@@ -89,6 +90,10 @@ export async function publishItem(owner: TestUser, moderator: TestUser, options?
   return approveItem(moderator, await submitItem(owner, options));
 }
 
+export function withdrawItem(owner: TestUser, { id }: ItemDetail) {
+  return owner.api.post<ItemDetail>(`/items/${id}/withdraw`);
+}
+
 export function requestTrade(
   sender: TestUser,
   offeredItem: ItemDetail,
@@ -125,7 +130,7 @@ export function setPrice(user: TestUser, matchId: string, price: number) {
 }
 
 export async function agreeToPrices(user: TestUser, matchId: string) {
-  const { priceVersion } = await user.api.get<MatchResponse>(`/matches/${matchId}`);
+  const { priceVersion } = await fetchMatch(user, matchId);
   return user.api.post<MatchResponse>(`/matches/${matchId}/agreement`, { priceVersion });
 }
 
