@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { registerRootComponent } from 'expo';
@@ -84,6 +85,10 @@ async function openScreen(name: string, params: object) {
   await runPendingWork();
 }
 
+function getStackNames() {
+  return navigationRef.getRootState()?.routes.map(({ name }) => name);
+}
+
 test('the phone entry shows the sign-in screen with its native styles', async () => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example.com';
   jest.requireActual('../index');
@@ -123,6 +128,36 @@ test.each(Object.keys(linking.config!.screens).filter((name) => name !== 'Tabs')
     expect(consoleError).not.toHaveBeenCalled();
   },
 );
+
+test('navigating to an item that is already in the stack returns to it', async () => {
+  await launchSignedIn();
+  await openScreen('ItemDetail', { itemId: 'item-1' });
+  await openScreen('TraderProfile', { userId: 'user-1' });
+
+  await openScreen('ItemDetail', { itemId: 'item-1' });
+
+  expect(getStackNames()).toEqual(['Tabs', 'ItemDetail']);
+});
+
+test('pushing an item that is already in the stack adds a second screen', async () => {
+  await launchSignedIn();
+  await openScreen('ItemDetail', { itemId: 'item-1' });
+  await openScreen('TraderProfile', { userId: 'user-1' });
+
+  act(() => navigationRef.dispatch(StackActions.push('ItemDetail', { itemId: 'item-1' })));
+  await runPendingWork();
+
+  expect(getStackNames()).toEqual(['Tabs', 'ItemDetail', 'TraderProfile', 'ItemDetail']);
+});
+
+test.each(['Chat', 'Meeting'])('the %s of another match opens as a new screen', async (name) => {
+  await launchSignedIn();
+  await openScreen(name, { matchId: 'match-1' });
+
+  await openScreen(name, { matchId: 'match-2' });
+
+  expect(getStackNames()).toEqual(['Tabs', name, name]);
+});
 
 test("the dark theme's variables reach the content of a sheet", async () => {
   const settings = JSON.stringify({ language: 'en', theme: 'dark' });

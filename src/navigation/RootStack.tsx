@@ -32,6 +32,7 @@ import { TraderProfileScreen } from '@/screens/trader/TraderProfileScreen';
 
 import type { AccessLevel } from './accessLevel';
 import { MainTabs } from './MainTabs';
+import { preserveScreenOrder } from './preserveScreenOrder';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -44,7 +45,7 @@ const PHOTO_OPTIONS = { fullScreenGestureEnabled: false };
 /** Registers only the screens that `accessLevel` permits. Each screen draws its own header. */
 export function RootStack({ accessLevel }: { accessLevel: AccessLevel }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={preserveScreenOrder}>
       {accessLevel === 'signedOut' && (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -86,11 +87,20 @@ export function RootStack({ accessLevel }: { accessLevel: AccessLevel }) {
             name="MeetingProposal"
             component={MeetingProposalScreen}
             options={FORM_OPTIONS}
+            getId={({ params }) => params.matchId}
           />
-          <Stack.Screen name="Meeting" component={MeetingScreen} />
+          <Stack.Screen
+            name="Meeting"
+            component={MeetingScreen}
+            getId={({ params }) => params.matchId}
+          />
           <Stack.Screen name="SafetyGuide" component={SafetyGuideScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-          <Stack.Screen name="AuctionOffers" component={AuctionOffersScreen} />
+          <Stack.Screen
+            name="AuctionOffers"
+            component={AuctionOffersScreen}
+            getId={({ params }) => params.itemId}
+          />
           <Stack.Screen name="MyAuctions" component={MyAuctionsScreen} />
           <Stack.Screen
             name="TraderProfile"
@@ -106,7 +116,11 @@ export function RootStack({ accessLevel }: { accessLevel: AccessLevel }) {
       )}
       {accessLevel === 'moderator' && (
         <Stack.Group>
-          <Stack.Screen name="ComplaintReview" component={ComplaintReviewScreen} />
+          <Stack.Screen
+            name="ComplaintReview"
+            component={ComplaintReviewScreen}
+            getId={({ params }) => params.complaintId}
+          />
           <Stack.Screen name="BadgeCandidates" component={BadgeCandidatesScreen} />
           <Stack.Screen name="SuspendedUsers" component={SuspendedUsersScreen} />
           <Stack.Screen name="ManageCategories" component={ManageCategoriesScreen} />
