@@ -31,6 +31,8 @@ export function watchConnectivity(): AppThunk {
 
     AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
+        // iOS reports no network change while the app is in the background.
+        void NetInfo.refresh();
         socketConnection.resume();
       }
     });
