@@ -4,13 +4,13 @@ import { generatedApi, type MeetingResponse, type PlaceCheck, type PlaceQuery } 
 import type { TagType } from './tags';
 
 function getMeetingTags(meeting: MeetingResponse | undefined): TagDescription<TagType>[] {
-  return meeting ? ['Meeting', { type: 'Match', id: meeting.matchId }] : [];
+  return meeting ? ['Meetings', { type: 'Match', id: meeting.matchId }] : [];
 }
 
 export const meetingsApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
-      listUpcomingMeetings: { providesTags: ['Meeting'] },
+      listUpcomingMeetings: { providesTags: ['Meetings'] },
       proposeMeeting: { invalidatesTags: getMeetingTags },
       acceptMeeting: { invalidatesTags: getMeetingTags },
       cancelMeeting: { invalidatesTags: getMeetingTags },

@@ -5,6 +5,7 @@ import type { AppThunk } from '@/store/types';
 
 import { cacheCurrentUser } from './account';
 import { receiveMessage } from './chatHistory';
+import { chatChanged } from './chatListRefresh';
 import { generatedApi, type ItemUpdate, type SocketEvents } from './generated';
 import { cacheMatch } from './matches';
 import { getRatingTags } from './ratings';
@@ -23,21 +24,21 @@ export const itemUpdated = createAction<ItemUpdate>('socket/itemUpdated');
 const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => AppThunk } = {
   'message:new': (message) => (dispatch) => {
     void dispatch(receiveMessage(message));
-    dispatch(invalidateTags(['Matches']));
+    dispatch(chatChanged());
   },
 
   'match:update': (match) => (dispatch) => {
     dispatch(cacheMatch(match));
     if (match.state === 'completed') {
       // The server also sends this event when either user rates the trade.
-      dispatch(invalidateTags(['Meeting', ...getRatingTags(match.id)]));
+      dispatch(invalidateTags(['Meetings', ...getRatingTags(match.id)]));
     }
-    dispatch(invalidateTags(['Matches']));
+    dispatch(chatChanged());
   },
 
   // The `match:update` that follows carries the meeting itself.
   'meeting:update': () => (dispatch) => {
-    dispatch(invalidateTags(['Meeting']));
+    dispatch(invalidateTags(['Meetings']));
   },
 
   'request:new': (request) => (dispatch) => {

@@ -11,7 +11,7 @@ export const TAG_TYPES = [
   'TradeRequests',
   'Match',
   'Matches',
-  'Meeting',
+  'Meetings',
   'Trader',
   'Ratings',
   'Blocks',

@@ -1,5 +1,6 @@
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 
+import { startChatListRefresh } from '@/api/chatListRefresh';
 import { startOfflineChatSync } from '@/api/offlineChats';
 
 import { startLogoutRetries } from './logoutSender';
@@ -11,6 +12,7 @@ import type { AppDispatch, RootState } from './types';
 export function createListeners(): Middleware {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
   startQueueSender(startListening);
+  startChatListRefresh(startListening);
   startOfflineChatSync(startListening);
   startReminderCleanup(startListening);
   startLogoutRetries(startListening);

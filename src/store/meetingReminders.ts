@@ -63,7 +63,7 @@ export function startReminderCleanup(startListening: StartListening): void {
 
 /** Refetches the upcoming meetings, after which `useUpcomingMeetingsSync` schedules them again. */
 export function rescheduleReminders() {
-  return meetingsApi.util.invalidateTags(['Meeting']);
+  return meetingsApi.util.invalidateTags(['Meetings']);
 }
 
 /** Asks for the notification permission once, then has the reminders rescheduled with it. */
