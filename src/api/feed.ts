@@ -30,10 +30,11 @@ export function removeFeedCard(itemId: string): AppThunk {
     for (const arg of feedApi.util.selectCachedArgsForQuery(getState(), 'feed')) {
       dispatch(
         feedApi.util.updateQueryData('feed', arg, ({ pages }) => {
-          for (const page of pages.filter(({ results }) =>
-            results.some(({ id }) => id === itemId),
-          )) {
-            page.results = page.results.filter(({ id }) => id !== itemId);
+          for (const { results } of pages) {
+            const index = results.findIndex(({ id }) => id === itemId);
+            if (index !== -1) {
+              results.splice(index, 1);
+            }
           }
         }),
       );

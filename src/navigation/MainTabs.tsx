@@ -5,6 +5,7 @@ import { TabBar } from '@/components/ui/TabBar';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useMessagesBadge } from '@/hooks/useMessagesBadge';
+import { useMessagesSubscriptions } from '@/hooks/useMessagesSubscriptions';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useUpcomingMeetingsSync } from '@/hooks/useUpcomingMeetingsSync';
 import { ReviewScreen } from '@/screens/moderator/ReviewScreen';
@@ -21,6 +22,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function MainTabs({ navigation }: RootScreenProps<'Tabs'>) {
   const isModerator = useCurrentUser()?.role === 'moderator';
   const messagesBadge = useMessagesBadge();
+  useMessagesSubscriptions();
   usePushRegistration();
   useLanguageSync();
   useNotificationTaps();
