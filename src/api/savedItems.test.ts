@@ -49,13 +49,21 @@ test('every cached copy is saved before the server answers', async () => {
   await write;
 });
 
-test('a failed write rejects and restores the flag', async () => {
+test('a failed write rejects', async () => {
+  const { store, server } = await createStoreWithCachedItem();
+  server.onPut(SAVED_ITEM_PATH).networkError();
+
+  const write = store.dispatch(setItemSaved('camera', true));
+
+  await expect(write).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test('a failed write restores the flag', async () => {
   const testStore = await createStoreWithCachedItem();
   testStore.server.onPut(SAVED_ITEM_PATH).networkError();
 
-  const write = testStore.store.dispatch(setItemSaved('camera', true));
+  await Promise.allSettled([testStore.store.dispatch(setItemSaved('camera', true))]);
 
-  await expect(write).rejects.toMatchObject({ code: 'network_error' });
   expect(selectDetailFlag(testStore)).toBe(false);
 });
 

@@ -1,4 +1,4 @@
-import { getLatestSocket } from '@test/fakeSocket';
+import { type FakeSocket, getLatestSocket } from '@test/fakeSocket';
 import { TOKENS } from '@test/testStore';
 
 import { SocketConnection } from './socketConnection';
@@ -23,7 +23,14 @@ async function openConnection() {
   return { connection, socket: getLatestSocket(), refreshTokens, onEvent };
 }
 
-async function expireToken(socket: ReturnType<typeof getLatestSocket>) {
+function openWithExpiredToken() {
+  const { connection, onEvent } = createConnection();
+  connection.open();
+  getLatestSocket().refusedTokens.add(TOKENS.accessToken);
+  return { connection, onEvent };
+}
+
+async function expireToken(socket: FakeSocket) {
   socket.refusedTokens.add(TOKENS.accessToken);
   socket.disconnect('io server disconnect');
   await jest.advanceTimersByTimeAsync(0);
@@ -35,17 +42,23 @@ test('the first connection causes no resync', async () => {
   expect(onEvent).not.toHaveBeenCalled();
 });
 
-test('a launch with an expired token connects before the first query, without a resync', async () => {
-  const { connection, onEvent } = createConnection();
-  connection.open();
-  getLatestSocket().refusedTokens.add(TOKENS.accessToken);
-  const connectedAfterAttempt = connection
+test('a launch with an expired token connects before the first query', async () => {
+  const { connection } = openWithExpiredToken();
+  const isConnectedAfterAttempt = connection
     .waitForFirstAttempt()
     .then(() => !getLatestSocket().disconnected);
 
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(await connectedAfterAttempt).toBe(true);
+  expect(await isConnectedAfterAttempt).toBe(true);
+});
+
+test('a launch with an expired token causes no resync', async () => {
+  const { connection, onEvent } = openWithExpiredToken();
+
+  await jest.advanceTimersByTimeAsync(0);
+  await connection.waitForFirstAttempt();
+
   expect(onEvent).not.toHaveBeenCalled();
 });
 

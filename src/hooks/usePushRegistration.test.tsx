@@ -1,9 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { signIn } from '@/store/sessionThunks';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { createTestStore, TOKENS } from '@test/testStore';
+import { createSignedInStore } from '@test/testStore';
 
 import { usePushRegistration } from './usePushRegistration';
 
@@ -13,11 +12,10 @@ function Session() {
 }
 
 test('permission granted in the system settings registers the device on return', async () => {
-  const testStore = createTestStore();
+  const testStore = await createSignedInStore();
   const notifications = jest.mocked(testStore.adapters.notifications);
   notifications.getPushToken.mockResolvedValue({ token: 'device-1', platform: 'ios' });
   testStore.server.onPost('/devices').reply(204, '');
-  await testStore.store.dispatch(signIn(TOKENS));
   const addListener = jest.spyOn(AppState, 'addEventListener');
   await renderWithProviders(<Session />, testStore);
 

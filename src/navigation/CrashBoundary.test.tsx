@@ -23,7 +23,6 @@ function renderFailingContent() {
 }
 
 beforeEach(() => {
-  jest.mocked(SplashScreen.hide).mockClear();
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
 });

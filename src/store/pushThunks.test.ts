@@ -1,19 +1,16 @@
 import type { NotificationPermission } from '@/adapters/types';
-import { createTestStore, TOKENS } from '@test/testStore';
+import { createSignedInStore } from '@test/testStore';
 
 import { enablePushOnce, registerPushToken } from './pushThunks';
-import { signIn } from './sessionThunks';
 
 const PUSH_TOKEN = { token: 'device-1', platform: 'android' } as const;
 
 async function setUpDevice(permission: NotificationPermission) {
-  const { store, server, adapters, rehydration } = createTestStore();
+  const { store, server, adapters } = await createSignedInStore();
   const notifications = jest.mocked(adapters.notifications);
   notifications.getPermission.mockResolvedValue(permission);
   notifications.getPushToken.mockResolvedValue(PUSH_TOKEN);
   server.onPost('/devices').reply(204, '');
-  await rehydration;
-  await store.dispatch(signIn(TOKENS));
   const getRegistrations = () => server.history.post.map(({ data }) => JSON.parse(data));
   return { store, server, notifications, getRegistrations };
 }
@@ -26,12 +23,19 @@ test('registration sends the token when permission is granted', async () => {
   expect(getRegistrations()).toEqual([PUSH_TOKEN]);
 });
 
-test('registration without permission neither prompts nor sends', async () => {
-  const { store, notifications, getRegistrations } = await setUpDevice('undetermined');
+test('registration without permission shows no prompt', async () => {
+  const { store, notifications } = await setUpDevice('undetermined');
 
   await store.dispatch(registerPushToken());
 
   expect(notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('registration without permission sends nothing', async () => {
+  const { store, getRegistrations } = await setUpDevice('undetermined');
+
+  await store.dispatch(registerPushToken());
+
   expect(getRegistrations()).toEqual([]);
 });
 

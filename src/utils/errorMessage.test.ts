@@ -1,8 +1,4 @@
-import { i18n } from '@/i18n';
-
 import { getErrorMessage } from './errorMessage';
-
-beforeAll(() => i18n.changeLanguage('en'));
 
 test('a known code is translated', () => {
   expect(getErrorMessage({ status: null, code: 'network_error' })).toMatch(/Check your connection/);

@@ -22,10 +22,15 @@ test('appendFilePart appends a reference to the file', async () => {
   expect(append).toHaveBeenCalledWith('files', file);
 });
 
-test('shareFile shares a cache file that holds the content', async () => {
+test('shareFile shares a file that holds the content', async () => {
   const file = await shareJsonFile();
 
   expect(await file.text()).toBe('{}');
+});
+
+test('shareFile shares from the cache directory with the name and type', async () => {
+  await shareJsonFile();
+
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/cache.*\/data\.json$/), {
     mimeType: 'application/json',
   });

@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  cancelScheduledNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -20,6 +21,23 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const mockedNotifications = jest.mocked(Notifications);
+// The adapter sets the handler on import, and Jest clears the calls before each test.
+const foregroundHandler = mockedNotifications.setNotificationHandler.mock.lastCall![0]!;
+
+function createResponse(request: object) {
+  return { notification: { request } } as Notifications.NotificationResponse;
+}
+
+test.each([
+  ['push', false],
+  ['date', true],
+])('in the foreground, a %s trigger sets shouldShowBanner=%s', async (type, expected) => {
+  const { notification } = createResponse({ trigger: { type } });
+
+  const behavior = await foregroundHandler.handleNotification(notification);
+
+  expect(behavior.shouldShowBanner).toBe(expected);
+});
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -56,10 +74,16 @@ test('scheduleReminder schedules the content under its id for its date', async (
   });
 });
 
+test('cancelReminder cancels the notification with that id', async () => {
+  await notifications.cancelReminder('meeting-1');
+
+  expect(mockedNotifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('meeting-1');
+});
+
 test('subscribeToTaps reports the tap that launched the app', () => {
   const data = { matchId: 'match-1' };
-  const response = { notification: { request: { content: { data } } } };
-  mockedNotifications.getLastNotificationResponse.mockReturnValue(response as never);
+  const response = createResponse({ content: { data } });
+  mockedNotifications.getLastNotificationResponse.mockReturnValue(response);
   const listener = jest.fn();
 
   notifications.subscribeToTaps(listener);
@@ -67,10 +91,30 @@ test('subscribeToTaps reports the tap that launched the app', () => {
   expect(listener).toHaveBeenCalledWith(data);
 });
 
+test('subscribeToTaps reports a tap in a running app', () => {
+  const listener = jest.fn();
+  mockedNotifications.getLastNotificationResponse.mockReturnValue(null);
+  notifications.subscribeToTaps(listener);
+  const [reportResponse] =
+    mockedNotifications.addNotificationResponseReceivedListener.mock.lastCall!;
+
+  reportResponse(createResponse({ content: { data: { path: 'messages' } } }));
+
+  expect(listener.mock.calls).toEqual([[{ path: 'messages' }]]);
+});
+
+test('subscribeToTaps clears a reported tap, so that the next session does not repeat it', () => {
+  mockedNotifications.getLastNotificationResponse.mockReturnValue(createResponse({ content: {} }));
+
+  notifications.subscribeToTaps(jest.fn());
+
+  expect(mockedNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
 test('subscribeToTaps reports the top-level keys of an APNs payload', () => {
   const trigger = { type: 'push', payload: { path: '/chats/match-1' } };
-  const response = { notification: { request: { content: { data: null }, trigger } } };
-  mockedNotifications.getLastNotificationResponse.mockReturnValue(response as never);
+  const response = createResponse({ content: { data: null }, trigger });
+  mockedNotifications.getLastNotificationResponse.mockReturnValue(response);
   const listener = jest.fn();
 
   notifications.subscribeToTaps(listener);
@@ -89,9 +133,14 @@ test.each(['requestPermission', 'getPushToken'] as const)(
   },
 );
 
-test('clearNotifications removes scheduled and delivered notifications', async () => {
+test('clearNotifications cancels the scheduled notifications', async () => {
   await notifications.clearNotifications();
 
   expect(mockedNotifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+});
+
+test('clearNotifications dismisses the delivered notifications', async () => {
+  await notifications.clearNotifications();
+
   expect(mockedNotifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

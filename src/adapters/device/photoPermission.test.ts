@@ -7,10 +7,12 @@ import { requestPhotoPermission } from './photoPermission';
 
 jest.mock('expo-image-picker');
 
-test('each source reports its own permission', async () => {
+test.each([
+  ['camera', false],
+  ['gallery', true],
+] as const)('with only the gallery permitted, the source %s gives %s', async (source, expected) => {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
   jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: true } as never);
 
-  expect(await requestPhotoPermission('camera')).toBe(false);
-  expect(await requestPhotoPermission('gallery')).toBe(true);
+  expect(await requestPhotoPermission(source)).toBe(expected);
 });
