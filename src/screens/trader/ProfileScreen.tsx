@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useNewSavedItemCount } from '@/hooks/useNewSavedItemCount';
+import { useNewSearchResultCount } from '@/hooks/useNewSearchResultCount';
 import type { TabScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -25,7 +25,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
-  const newItemCount = useNewSavedItemCount();
+  const newItemCount = useNewSearchResultCount();
   const newItemsLabel = newItemCount > 0 ? formatNewItemCount(newItemCount, t) : undefined;
   // Refetches on each visit, because a rating can become public without an event.
   const { refetch } = useGetMeQuery(undefined, {

@@ -6,14 +6,14 @@ import { SavedSearchList } from '@/components/saved/SavedSearchList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useNewSavedItemCount } from '@/hooks/useNewSavedItemCount';
+import { useNewSearchResultCount } from '@/hooks/useNewSearchResultCount';
 import type { RootScreenProps } from '@/navigation/types';
 import { joinDetails } from '@/utils/text';
 
 export function SavedScreen({ navigation, route }: RootScreenProps<'Saved'>) {
   const { t } = useTranslation();
   const tab = route.params?.tab ?? 'items';
-  const newItemCount = useNewSavedItemCount();
+  const newItemCount = useNewSearchResultCount();
   const searchesLabel = joinDetails(
     t('saved.searches.tab'),
     newItemCount > 0 && formatNewItemCount(newItemCount, t),

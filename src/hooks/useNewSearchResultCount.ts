@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useListSavedSearchesQuery } from '@/api/savedSearches';
 
 /** Sums the new items of the saved searches. No event reports one, so each visit refetches. */
-export function useNewSavedItemCount(): number {
+export function useNewSearchResultCount(): number {
   const { data } = useListSavedSearchesQuery(undefined, {
     skip: !useIsFocused(),
     refetchOnMountOrArgChange: true,
