@@ -8,6 +8,7 @@ from typing import Any
 
 from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.json_schema import models_json_schema
 from starlette.types import ASGIApp
 
@@ -33,6 +34,7 @@ def create_app(runtime: Runtime) -> FastAPI:
     app.state.runtime = runtime
     app.state.socket_server = SocketServer(runtime)
     app.mount("/socket.io", app.state.socket_server.asgi_app)
+    app.mount("/fonts", StaticFiles(packages=[("denkas.web", "fonts")]))
     return app
 
 

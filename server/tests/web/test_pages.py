@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.support.codes import EMAIL, derive_wrong_code
@@ -35,6 +37,14 @@ def test_page_without_language_parameter_follows_browser(server):
     response = server.http.get("/terms", headers={"Accept-Language": "en-GB,en;q=0.9,tr;q=0.8"})
 
     assert '<html lang="en">' in response.text
+
+
+def test_page_fonts_are_served_by_same_origin(server):
+    font_paths = re.findall(r'url\("(/[^"]+)"\)', server.http.get("/terms").text)
+
+    file_signatures = [server.http.get(path).content[:4] for path in font_paths]
+
+    assert file_signatures == [b"wOF2"] * 3
 
 
 @pytest.mark.parametrize("identifier", [EMAIL, "0501 234 56 78"])
