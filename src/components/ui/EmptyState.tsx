@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Tone } from '@/constants/tones';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { joinClassNames } from '@/utils/classNames';
 
 import { Button, type ButtonProps } from './Button';
@@ -9,9 +10,6 @@ import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
-
-/** Below this window height, the padding shrinks so that the action stays on screen. */
-const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -37,7 +35,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const isCard = variant === 'card';
-  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const content = (
     <>
       <IconCircle icon={icon} tone={tone} size={isCard || isShortWindow ? 60 : 72} />
@@ -60,7 +58,7 @@ export function EmptyState({
     <View
       className={joinClassNames(
         'grow items-center justify-center gap-2',
-        isShortWindow ? 'p-3' : 'px-6 py-12',
+        isShortWindow ? 'px-4 py-3' : 'px-6 py-12',
         className,
       )}
     >

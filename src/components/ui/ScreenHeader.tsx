@@ -9,6 +9,8 @@ import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
+export const HEADER_BAR_HEIGHT = 52;
+
 interface ScreenHeaderProps {
   /** Text, or an element such as the chat partner. */
   title: ReactNode;
@@ -40,7 +42,7 @@ export function ScreenHeader({
       style={{ paddingTop: insets.top }}
     >
       <FocusedStatusBar />
-      <View className="min-h-[52px] flex-row items-center px-1.5">
+      <View className="flex-row items-center px-1.5" style={{ minHeight: HEADER_BAR_HEIGHT }}>
         <IconButton
           icon={leading === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.${leading}`)}
