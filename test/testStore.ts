@@ -25,6 +25,7 @@ export function createFakeAdapters(initialTokens: Tokens | null = null): Adapter
     },
     PinMap: null,
     dateTimePicker: { presentation: 'inline', Picker: () => null },
+    optionPicker: { presentation: 'inline', Picker: () => null },
     appendFilePart: createAsyncMock(),
     draftPhotos: {
       savePhoto: createAsyncMock(),

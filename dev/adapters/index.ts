@@ -6,6 +6,7 @@ import { draftPhotos } from './draftPhotos';
 import { DrawnMap } from './DrawnMap';
 import { readJson, writeJson } from './localJson';
 import { notifications } from './notifications';
+import { OptionList } from './OptionList';
 
 export const previewAdapters: Adapters = {
   tokenStorage: {
@@ -15,6 +16,7 @@ export const previewAdapters: Adapters = {
   },
   PinMap: DrawnMap,
   dateTimePicker: { presentation: 'inline', Picker: DateTimeInput },
+  optionPicker: { presentation: 'inline', Picker: OptionList },
   async appendFilePart(form, fieldName, { uri, name }) {
     const response = await fetch(uri);
     form.append(fieldName, await response.blob(), name);

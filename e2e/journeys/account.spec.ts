@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import type { DataExport, Me } from '@/api/generated';
 
 import { getSheetButton, pressButton } from '../support/controls';
-import { API_URL } from '../support/environment';
+import { getApiUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { forceError, forceOffline } from '../support/networkStates';
 import { waitForStoredSlice } from '../support/storage';
@@ -86,7 +86,7 @@ test('the partner’s open chat shows a deleted user', async ({
 
 test('the web page deletes an account with a code', async ({ api, createTrader, page }) => {
   const trader = await createTrader();
-  await page.goto(`${API_URL}/delete-account`);
+  await page.goto(`${getApiUrl()}/delete-account`);
 
   await page.getByLabel('e-mail address').fill(trader.identifier);
   await pressButton(page, 'Send code');
@@ -134,11 +134,10 @@ test('leaving an edited profile asks first', async ({ createTrader, openApp }) =
 test('a language chosen offline reaches the server later', async ({ createTrader, openApp }) => {
   const trader = await createTrader();
   const page = await openApp(trader, '/settings');
-  const picker = page.getByRole('combobox', { name: t('settings.language.title') });
-  await picker.waitFor();
+  await page.getByRole('button', { name: t('settings.language.title') }).click();
   const restoreConnection = await forceOffline(page);
 
-  await picker.selectOption({ label: 'Türkçe' });
+  await page.getByRole('radio', { name: 'Türkçe' }).click();
   await expect(page.getByRole('heading', { name: 'Ayarlar' })).toBeVisible();
   await restoreConnection();
 
@@ -147,9 +146,9 @@ test('a language chosen offline reaches the server later', async ({ createTrader
 
 test('the dark theme survives a restart', async ({ createTrader, openApp }) => {
   const page = await openApp(await createTrader(), '/settings');
-  const picker = page.getByRole('combobox', { name: t('settings.theme.title') });
+  await page.getByRole('button', { name: t('settings.theme.title') }).click();
 
-  await picker.selectOption({ label: t('settings.theme.dark') });
+  await page.getByRole('radio', { name: t('settings.theme.dark') }).click();
   await waitForStoredSlice(page, 'settings', 'dark');
   await page.reload();
 

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export interface Tokens {
   accessToken: string;
@@ -42,6 +42,19 @@ export interface DateTimePickerAdapter {
   /** A `dialog` opens on mount and closes itself. An `inline` picker needs a container. */
   presentation: 'dialog' | 'inline';
   Picker: ComponentType<DateTimePickerProps>;
+}
+
+export interface OptionPickerProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export interface OptionPickerAdapter {
+  /** An `overlay` covers its parent invisibly and opens a dialog on tap. An `inline` picker needs a container. */
+  presentation: 'overlay' | 'inline';
+  Picker: <Value extends string>(props: OptionPickerProps<Value>) => ReactNode;
 }
 
 export interface LocalFile {
@@ -111,6 +124,7 @@ export interface Adapters {
   /** Null when maps are unavailable: on Android, in a build without a Google Maps key. */
   PinMap: ComponentType<PinMapProps> | null;
   dateTimePicker: DateTimePickerAdapter;
+  optionPicker: OptionPickerAdapter;
   appendFilePart: (form: FormData, fieldName: string, file: LocalFile) => Promise<void>;
   draftPhotos: DraftPhotoStorage;
   /** Resolves to true if the permission is granted. */

@@ -5,6 +5,7 @@ import { dateTimePicker } from './dateTimePicker';
 import { draftPhotos } from './draftPhotos';
 import { appendFilePart, deleteCachedFiles, shareFile } from './files';
 import { notifications } from './notifications';
+import { optionPicker } from './optionPicker';
 import { requestPhotoPermission } from './photoPermission';
 import { isMapAvailable, PinMap } from './PinMap';
 import { tokenStorage } from './tokenStorage';
@@ -14,6 +15,7 @@ export function createDeviceAdapters(): Adapters {
     tokenStorage,
     PinMap: isMapAvailable() ? PinMap : null,
     dateTimePicker,
+    optionPicker,
     appendFilePart,
     draftPhotos,
     requestPhotoPermission,

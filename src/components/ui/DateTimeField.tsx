@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
@@ -7,17 +6,15 @@ import type { DateTimePickerProps } from '@/adapters/types';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatClockTime, formatWeekdayDate, ISTANBUL_TIME_ZONE } from '@/utils/dates';
 
-import { Button } from './Button';
 import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
-import { Sheet } from './Sheet';
+import { WheelSheet } from './WheelSheet';
 
 type DateTimeFieldProps = Pick<FieldProps, 'label' | 'error' | 'className'> &
   Pick<DateTimePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate' | 'onChange'>;
 
 /** Edits the date or the time of `value`, in Istanbul time, with the platform's picker. */
 export function DateTimeField({ label, error, className, ...pickerProps }: DateTimeFieldProps) {
-  const { t } = useTranslation();
   const language = useLanguage();
   const { presentation, Picker } = useAdapters().dateTimePicker;
   const [isOpen, setIsOpen] = useState(false);
@@ -50,14 +47,9 @@ export function DateTimeField({ label, error, className, ...pickerProps }: DateT
       {presentation === 'dialog' ? (
         isOpen && picker
       ) : (
-        <Sheet
-          open={isOpen}
-          onClose={closePicker}
-          title={label}
-          footer={<Button label={t('common.done')} onPress={closePicker} />}
-        >
+        <WheelSheet open={isOpen} onClose={closePicker} title={label}>
           <View className="items-center">{picker}</View>
-        </Sheet>
+        </WheelSheet>
       )}
     </View>
   );

@@ -1,40 +1,22 @@
-import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useAdapters } from '@/adapters/AdaptersContext';
+import type { OptionPickerProps } from '@/adapters/types';
 
-import { Button } from './Button';
-import { MenuRow, type MenuRowProps } from './MenuRow';
-import { Sheet } from './Sheet';
+import type { IconName } from './Icon';
+import { MenuRow } from './MenuRow';
+import { WheelSheet } from './WheelSheet';
 
-interface PickerRowProps<Value> extends Pick<MenuRowProps, 'icon' | 'label'> {
-  options: { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-/** A setting with a few values, chosen with the platform's picker: a wheel on iOS, a dialog on Android. */
+/** A setting with a few values, chosen with the platform's picker. */
 export function PickerRow<Value extends string>({
   icon,
-  label,
-  options,
-  value,
-  onChange,
-}: PickerRowProps<Value>) {
-  const { t } = useTranslation();
-  const colors = useThemeColors();
+  ...pickerProps
+}: OptionPickerProps<Value> & { icon: IconName }) {
+  const { presentation, Picker } = useAdapters().optionPicker;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
-
-  const pickerProps = {
-    accessibilityLabel: label,
-    'aria-label': label,
-    selectedValue: value,
-    onValueChange: (pickedValue: Value) => onChange(pickedValue),
-    children: options.map((option) => <Picker.Item key={option.value} {...option} />),
-  };
+  const [isPressed, setIsPressed] = useState(false);
+  const { label, options, value } = pickerProps;
   const row = (
     <MenuRow
       icon={icon}
@@ -44,26 +26,27 @@ export function PickerRow<Value extends string>({
     />
   );
 
-  if (Platform.OS === 'ios') {
+  if (presentation === 'inline') {
     return (
       <>
         {row}
-        <Sheet
-          open={isSheetOpen}
-          onClose={closeSheet}
-          title={label}
-          footer={<Button label={t('common.done')} onPress={closeSheet} />}
-        >
-          <Picker {...pickerProps} itemStyle={{ color: colors.text }} />
-        </Sheet>
+        <WheelSheet open={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={label}>
+          <Picker {...pickerProps} />
+        </WheelSheet>
       </>
     );
   }
-  // Android's picker opens its own dialog, so it lies over the row, transparent, and takes the tap.
+  // A `Pressable` would become the responder and cancel the native tap. Touch events only observe it.
   return (
-    <View>
-      <View aria-hidden>{row}</View>
-      <Picker {...pickerProps} prompt={label} style={[StyleSheet.absoluteFill, { opacity: 0 }]} />
+    <View
+      onTouchStart={() => setIsPressed(true)}
+      onTouchEnd={() => setIsPressed(false)}
+      onTouchCancel={() => setIsPressed(false)}
+    >
+      <View aria-hidden testID="picker-row" style={{ opacity: isPressed ? 0.6 : 1 }}>
+        {row}
+      </View>
+      <Picker {...pickerProps} />
     </View>
   );
 }

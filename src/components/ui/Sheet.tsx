@@ -87,6 +87,7 @@ function PresentedSheet({ open, onClose, ...contentProps }: SheetProps) {
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      enableContentPanningGesture={contentProps.draggable}
       enableOverDrag={false}
       overDragResistanceFactor={0}
       activeOffsetY={[-16, 16]}

@@ -18,6 +18,8 @@ export interface SheetContentProps {
   footer?: ReactNode;
   /** Keeps the maximum height, for a body whose length changes while the user types. */
   fullHeight?: boolean;
+  /** `false` disables the pan gesture and hides its handle. */
+  draggable?: boolean;
   children?: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function SheetContent({
   header,
   footer,
   fullHeight = false,
+  draggable = true,
   children,
   onClose,
 }: SheetContentProps & { onClose: () => void }) {
@@ -48,7 +51,9 @@ export function SheetContent({
         paddingBottom: Math.max(keyboardHeight > 0 ? 0 : insets.bottom, 16),
       }}
     >
-      <View className="mt-2.5 h-[5px] w-10 self-center rounded-full bg-border" />
+      <View
+        className={`mt-2.5 h-[5px] w-10 self-center rounded-full ${draggable ? 'bg-border' : ''}`}
+      />
       {title ? (
         <View className="gap-0.5 px-4">
           <Text variant="subtitle" role="heading">
