@@ -1,5 +1,5 @@
 import { pressButton, selectRadio } from '../support/controls';
-import { API_URL } from '../support/environment';
+import { getApiUrl } from '../support/environment';
 import { getItemCard, openCitySheet, openFilterSheet, searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { forceLoading, forceOffline } from '../support/networkStates';
@@ -161,7 +161,7 @@ test.describe('a second launch', () => {
     const paths: string[] = [];
     page.on('request', (request) => {
       if (request.resourceType() === 'xhr') {
-        paths.push(request.url().replace(API_URL, ''));
+        paths.push(request.url().replace(getApiUrl(), ''));
       }
     });
 

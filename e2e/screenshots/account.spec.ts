@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
-import { API_URL } from '../support/environment';
+import { getApiUrl } from '../support/environment';
 import { test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
@@ -155,7 +155,7 @@ test('settings', async ({ createTrader, openApp }) => {
 test('web pages', async ({ api, createTrader, page }) => {
   const { identifier } = await createTrader();
   for (const path of ['terms', 'privacy', 'delete-account']) {
-    await page.goto(`${API_URL}/${path}?language=${getLanguage()}`);
+    await page.goto(`${getApiUrl()}/${path}?language=${getLanguage()}`);
     await captureScreen(page, `web-${path}`);
   }
 

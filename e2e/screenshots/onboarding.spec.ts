@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
-import { API_URL } from '../support/environment';
+import { getApiUrl } from '../support/environment';
 import { createEmail, test } from '../support/fixtures';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { enterWrongCodesUntilLocked, fillProfile, requestEmailCode } from '../support/onboarding';
@@ -31,7 +31,7 @@ test('crash', async ({ createTrader, openApp }) => {
   await page.evaluate(() => {
     console.error = () => undefined;
   });
-  await page.route(`${API_URL}/me/trades?*`, async (route) =>
+  await page.route(`${getApiUrl()}/me/trades?*`, async (route) =>
     route.fulfill({ response: await route.fetch(), json: { results: [{}], nextCursor: null } }),
   );
   await page.getByRole('button', { name: t('profile.history.title') }).click();

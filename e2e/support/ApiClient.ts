@@ -2,7 +2,7 @@ import { expect, type APIRequestContext } from '@playwright/test';
 
 import type { TokenPair } from '@/api/generated';
 
-import { API_URL } from './environment';
+import { getApiUrl } from './environment';
 
 type RequestOptions = Pick<
   NonNullable<Parameters<APIRequestContext['fetch']>[1]>,
@@ -17,7 +17,7 @@ export class ApiClient {
   ) {}
 
   async send<Result = void>(method: string, path: string, options: RequestOptions = {}) {
-    const response = await this.context.fetch(API_URL + path, {
+    const response = await this.context.fetch(getApiUrl() + path, {
       ...options,
       method,
       headers: this.accessToken ? { Authorization: `Bearer ${this.accessToken}` } : {},

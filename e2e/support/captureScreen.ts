@@ -9,6 +9,13 @@ import { isVariantSelected } from './variants';
 
 // Sheets and lists animate from JavaScript, which gives no signal when it has finished.
 const ANIMATION_DURATION_MS = 500;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+
+/** A media query reports its change in the next frame, and React renders before the page is idle. */
+async function waitForRender(): Promise<void> {
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+}
 
 function haveImagesLoaded(): boolean {
   return Array.from(document.images).every((image) => image.complete || image.loading === 'lazy');
@@ -44,16 +51,19 @@ export async function captureScreen(
   { scrollTo }: CaptureOptions = {},
 ): Promise<void> {
   for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
-    for (const colorScheme of ['light', 'dark'] as const) {
-      const variant = `${getLanguage()}-${colorScheme}-${viewport.width}`;
-      if (!isVariantSelected(variant)) {
-        continue;
-      }
-      await resizeViewport(page, viewport);
+    const getVariant = (colorScheme: string) => `${getLanguage()}-${colorScheme}-${viewport.width}`;
+    const colorSchemes = COLOR_SCHEMES.filter((scheme) => isVariantSelected(getVariant(scheme)));
+    if (colorSchemes.length === 0) {
+      continue;
+    }
+    await resizeViewport(page, viewport);
+    await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await page.waitForFunction(haveImagesLoaded);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    for (const colorScheme of colorSchemes) {
+      const variant = getVariant(colorScheme);
       await page.emulateMedia({ colorScheme });
-      await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-      await page.waitForFunction(haveImagesLoaded);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.evaluate(waitForRender);
       await page.screenshot({ path: getOutputPath(variant, name) });
       expect.soft(await page.evaluate(findLayoutDefects), `${variant}/${name}`).toEqual([]);
     }

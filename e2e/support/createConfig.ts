@@ -3,8 +3,6 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import {
-  API_PORT,
-  API_URL,
   getDatabaseUrl,
   PHONE_VIEWPORT,
   PREVIEW_PORT,
@@ -34,14 +32,39 @@ interface SuiteOptions {
   projects: Project[];
 }
 
-/** Configures a suite that runs the exported preview against the API on a database of its own. */
-export function createConfig({ name, isSeeded, timeout, projects }: SuiteOptions) {
-  const databaseName = `denkas_${name}_${API_PORT}`;
-  const resetFlag = process.env.E2E_KEEP_DATABASE ? '' : '--reset';
+function addApiServer(project: Project, port: number, { name, isSeeded }: SuiteOptions): Project {
+  const apiUrl = `http://127.0.0.1:${port}`;
+  const databaseName = `denkas_${name}_${port}`;
+  return {
+    ...project,
+    metadata: { apiUrl },
+    webServer: {
+      name: 'api',
+      command: [
+        `${POETRY_RUN} python -m dev.prepare --reset ${isSeeded ? '' : '--no-seed'}`,
+        `${POETRY_RUN} uvicorn --factory dev.api:create_development_app --port ${port} --log-level warning`,
+      ].join(' && '),
+      cwd: REPOSITORY_ROOT,
+      env: {
+        DATABASE_URL: getDatabaseUrl(databaseName),
+        PHOTO_DIRECTORY: path.join(REPOSITORY_ROOT, 'server/var', databaseName),
+      },
+      url: `${apiUrl}/health/ready`,
+      timeout: 300_000,
+    },
+  };
+}
 
+/**
+ * Configures a suite that runs the exported preview. Each project has its own API and database, so
+ * that no list shows the rows that the same test created in another project.
+ */
+export function createConfig(suite: SuiteOptions) {
   return defineConfig({
-    projects,
-    timeout,
+    projects: suite.projects.map((project, index) =>
+      addApiServer(project, PREVIEW_PORT + 1 + index, suite),
+    ),
+    timeout: suite.timeout,
     expect: { timeout: 15_000 },
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
@@ -56,27 +79,11 @@ export function createConfig({ name, isSeeded, timeout, projects }: SuiteOptions
       screenshot: 'only-on-failure',
       launchOptions: { executablePath: findChromium() },
     },
-    webServer: [
-      {
-        name: 'api',
-        command: [
-          `${POETRY_RUN} python -m dev.prepare ${resetFlag} ${isSeeded ? '' : '--no-seed'}`,
-          `${POETRY_RUN} uvicorn --factory dev.api:create_development_app --port ${API_PORT} --log-level warning`,
-        ].join(' && '),
-        cwd: REPOSITORY_ROOT,
-        env: {
-          DATABASE_URL: getDatabaseUrl(databaseName),
-          PHOTO_DIRECTORY: path.join(REPOSITORY_ROOT, 'server/var', databaseName),
-        },
-        url: `${API_URL}/health/ready`,
-        timeout: 300_000,
-      },
-      {
-        name: 'preview',
-        command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
-        cwd: REPOSITORY_ROOT,
-        url: PREVIEW_URL,
-      },
-    ],
+    webServer: {
+      name: 'preview',
+      command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      cwd: REPOSITORY_ROOT,
+      url: PREVIEW_URL,
+    },
   });
 }

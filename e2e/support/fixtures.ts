@@ -6,7 +6,7 @@ import { HAS_SIGNED_IN_KEY } from '@/store/storageKeys';
 
 import { previewStorageKeys } from '../../dev/storageKeys';
 import { ApiClient } from './ApiClient';
-import { API_URL, PREVIEW_URL } from './environment';
+import { getApiUrl, PREVIEW_URL } from './environment';
 import { emulateTextScale } from './textScale';
 import { getLanguage } from './translations';
 
@@ -53,7 +53,7 @@ function collectErrors(context: BrowserContext, errors: string[]): void {
 
 function createStorageState(tokens: TokenPair | undefined) {
   const entries = {
-    [previewStorageKeys.serverUrl]: API_URL,
+    [previewStorageKeys.serverUrl]: getApiUrl(),
     ...(tokens && {
       [previewStorageKeys.tokens]: JSON.stringify(tokens),
       [HAS_SIGNED_IN_KEY]: 'true',

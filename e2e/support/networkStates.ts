@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-import { API_URL } from './environment';
+import { getApiUrl } from './environment';
 
 /** Pass to `openApp` to force a state before the app's first request. */
 export const BLANK_PAGE = 'about:blank';
@@ -14,10 +14,11 @@ async function interceptRequests(
   path: PathMatcher,
   handler: (route: Route) => Promise<void>,
 ): Promise<Restore> {
+  const apiUrl = getApiUrl();
   let isActive = true;
   await page.route(
     ({ origin, pathname }) =>
-      origin === API_URL && (typeof path === 'string' ? pathname === path : path.test(pathname)),
+      origin === apiUrl && (typeof path === 'string' ? pathname === path : path.test(pathname)),
     (route) => (isActive ? handler(route) : route.fallback()),
   );
   return () => {
