@@ -1,6 +1,6 @@
 import { colorScheme, vars } from 'nativewind';
 import { type ReactNode, useEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme, View, type ViewProps } from 'react-native';
 
 import { getColorVariableName, type ThemeColors, themeColors } from '@/constants/colors';
 import { ColorSchemeContext } from '@/hooks/useThemeColors';
@@ -37,6 +37,15 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
       <View className="flex-1 bg-background" style={colorVariables[scheme]}>
         {children}
       </View>
+    </ColorSchemeContext>
+  );
+}
+
+/** Renders its children in the light colours in both schemes, for surfaces on the gradient. */
+export function LightSchemeView({ style, ...props }: ViewProps) {
+  return (
+    <ColorSchemeContext value="light">
+      <View {...props} style={[colorVariables.light, style]} />
     </ColorSchemeContext>
   );
 }
