@@ -5,10 +5,5 @@ from typing import Annotated
 from pydantic import Field
 
 BANDS = range(6)
-MAX_BAND_DISTANCE = 1
 
 Band = Annotated[int, Field(ge=BANDS[0], le=BANDS[-1])]
-
-
-def are_bands_compatible(first_band: int, second_band: int) -> bool:
-    return abs(first_band - second_band) <= MAX_BAND_DISTANCE

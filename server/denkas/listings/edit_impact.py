@@ -2,9 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, literal, select
 
 from denkas.items.access import lock_own_item
+from denkas.items.deadlines import get_effective_state
+from denkas.items.fit import build_category_predicate
 from denkas.items.models import Item, ItemState
 from denkas.listings.lifecycle import check_editable
 from denkas.listings.schemas import EditImpact, ItemForm
@@ -14,7 +16,7 @@ from denkas.trade_requests.models import TradeRequest
 from denkas.users.models import User
 
 # A change to one of these makes the item something other than what was offered.
-OFFERED_FIELDS = {"photo_keys", "title", "description", "condition", "category_id", "band"}
+_OFFERED_FIELDS = {"photo_keys", "title", "description", "condition", "category_id", "band"}
 _TEXT_FIELDS = {"title", "description"}
 
 
@@ -27,26 +29,32 @@ def is_review_required(form: ItemForm, changed_fields: set[str]) -> bool:
     return "photo_keys" in changed_fields or any(map(detect_safety_signal, changed_texts))
 
 
+def build_invalidated_request_predicate(
+    item: Item, form: ItemForm, changed_fields: set[str]
+) -> ColumnElement[bool]:
+    """Be true for the requests that saving `form` closes, if they are pending."""
+    if changed_fields & _OFFERED_FIELDS:
+        return TradeRequest.involves_items([item.id])
+    is_category_accepted = build_category_predicate(
+        TradeRequest.offered_snapshot["category_id"].astext,
+        literal(form.open_to_all),
+        literal(form.wanted_category_ids, Item.wanted_category_ids.type),
+    )
+    return (TradeRequest.target_item_id == item.id) & ~is_category_accepted
+
+
 async def assess_edit(
     transaction: Transaction, owner: User, item_id: UUID, form: ItemForm
 ) -> EditImpact:
     item = await lock_own_item(transaction, owner, item_id)
     check_editable(item)
     changed_fields = find_changed_fields(item, form)
-    pending_requests = await transaction.session.scalars(
-        select(TradeRequest).where(
-            TradeRequest.involves_items([item.id]), TradeRequest.is_pending_at(transaction.now)
-        )
+    count_statement = select(func.count()).where(
+        build_invalidated_request_predicate(item, form, changed_fields),
+        TradeRequest.is_pending_at(transaction.now),
     )
-
-    def would_close(request: TradeRequest) -> bool:
-        if changed_fields & OFFERED_FIELDS:
-            return True
-        if request.target_item_id != item.id or form.open_to_all:
-            return False
-        return request.offered_snapshot["category_id"] not in form.wanted_category_ids
-
+    is_active = get_effective_state(item, transaction.now) == ItemState.ACTIVE
     return EditImpact(
-        closed_request_count=sum(map(would_close, pending_requests)),
-        leaves_feed=item.state == ItemState.ACTIVE and is_review_required(form, changed_fields),
+        closed_request_count=(await transaction.session.scalars(count_statement)).one(),
+        leaves_feed=is_active and is_review_required(form, changed_fields),
     )

@@ -11,8 +11,8 @@ from denkas.items.deadlines import check_auction_end, get_effective_state
 from denkas.items.models import Item, ItemMode, ItemState
 from denkas.items.state import set_item_state
 from denkas.runtime import Transaction
-from denkas.trade_requests.closing import close_item_requests
-from denkas.trade_requests.models import CloseReason
+from denkas.trade_requests.closing import close_requests
+from denkas.trade_requests.models import CloseReason, TradeRequest
 from denkas.trade_requests.relisting import notify_expired_bidders
 from denkas.users.access import lock_users
 from denkas.users.models import User
@@ -47,7 +47,9 @@ async def submit_for_review(transaction: Transaction, item: Item) -> None:
 async def deactivate_item(transaction: Transaction, item: Item, state: ItemState) -> None:
     """Set a state other than `active`, in which an item has no pending requests."""
     item.relists_without_review = item.state == ItemState.ACTIVE
-    await close_item_requests(transaction, item, CloseReason.ITEM_UNAVAILABLE)
+    await close_requests(
+        transaction, TradeRequest.involves_items([item.id]), CloseReason.ITEM_UNAVAILABLE
+    )
     await set_item_state(transaction, item, state)
 
 

@@ -10,7 +10,11 @@ from denkas.items.access import lock_items
 from denkas.items.deadlines import check_auction_end, has_auction_ended
 from denkas.items.models import Item, ItemState
 from denkas.items.state import set_item_state
-from denkas.listings.edit_impact import OFFERED_FIELDS, find_changed_fields, is_review_required
+from denkas.listings.edit_impact import (
+    build_invalidated_request_predicate,
+    find_changed_fields,
+    is_review_required,
+)
 from denkas.listings.lifecycle import (
     check_editable,
     check_review_limit,
@@ -20,7 +24,7 @@ from denkas.listings.lifecycle import (
 from denkas.listings.schemas import ItemForm
 from denkas.photos.service import attach_photos
 from denkas.runtime import Transaction
-from denkas.trade_requests.closing import close_item_requests, close_mismatched_requests
+from denkas.trade_requests.closing import close_requests
 from denkas.trade_requests.models import CloseReason, TradeRequest
 from denkas.users.access import lock_users
 from denkas.users.models import User
@@ -73,10 +77,8 @@ async def _edit_item(transaction: Transaction, item: Item, form: ItemForm) -> No
     for name, value in form:
         setattr(item, name, value)
     await attach_photos(transaction, item)
-    if changed_fields & OFFERED_FIELDS:
-        await close_item_requests(transaction, item, CloseReason.ITEM_CHANGED)
-    elif "wanted_category_ids" in changed_fields:
-        await close_mismatched_requests(transaction, item)
+    is_invalidated = build_invalidated_request_predicate(item, form, changed_fields)
+    await close_requests(transaction, is_invalidated, CloseReason.ITEM_CHANGED)
 
     needs_review = is_review_required(form, changed_fields)
     if needs_review:

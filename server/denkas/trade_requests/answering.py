@@ -4,6 +4,7 @@ from uuid import UUID
 
 from denkas.errors import ApiError, ErrorCode
 from denkas.items.access import lock_items
+from denkas.items.fit import load_fits
 from denkas.items.models import Item, ItemState
 from denkas.items.state import set_item_state
 from denkas.matches.models import Match
@@ -35,7 +36,8 @@ async def accept_request(transaction: Transaction, recipient: User, request_id: 
     await transaction.session.refresh(request)
     offered, target = items[request.offered_item_id], items[request.target_item_id]
     check_pending(request, transaction.now)
-    check_item_pair(offered, target, transaction.now)
+    fits = await load_fits(transaction, [offered], target)
+    check_item_pair(offered, target, fits[offered.id], transaction.now)
 
     match = await _open_match(transaction, offered, target, request.note)
     request.state = RequestState.ACCEPTED

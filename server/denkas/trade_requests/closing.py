@@ -5,8 +5,6 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, select
 
 from denkas.database import lock_rows
-from denkas.items.fit import accepts_category
-from denkas.items.models import Item
 from denkas.notifications.service import queue_push
 from denkas.realtime.events import publish_event
 from denkas.runtime import Transaction
@@ -71,17 +69,6 @@ async def close_requests(
 ) -> None:
     for request in await lock_pending_requests(transaction, condition):
         await close_request(transaction, request, reason)
-
-
-async def close_item_requests(transaction: Transaction, item: Item, reason: CloseReason) -> None:
-    await close_requests(transaction, TradeRequest.involves_items([item.id]), reason)
-
-
-async def close_mismatched_requests(transaction: Transaction, item: Item) -> None:
-    """Close the requests for `item` whose offered category it no longer accepts."""
-    for request in await lock_pending_requests(transaction, TradeRequest.target_item_id == item.id):
-        if not accepts_category(item, request.offered_snapshot["category_id"]):
-            await close_request(transaction, request, CloseReason.ITEM_CHANGED)
 
 
 async def expire_requests(transaction: Transaction) -> None:

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from denkas.errors import ApiError, NotFoundError
 from denkas.items.access import get_visible_item
 from denkas.items.deadlines import build_state_predicate
+from denkas.items.fit import load_fits
 from denkas.items.models import Item, ItemState
 from denkas.items.snapshots import present_snapshot
 from denkas.pagination import Page, fetch_page
@@ -67,11 +68,12 @@ async def list_offer_options(
     target = await get_visible_item(transaction, user, target_item_id)
     own_items = await _list_active_items(transaction, user)
     earlier_requests = await list_recent_requests(transaction, [item.id for item in own_items])
+    fits = await load_fits(transaction, own_items, target)
     options = []
     for item in own_items:
         refusal_code = None
         try:
-            check_new_request(item, target, earlier_requests, transaction.now)
+            check_new_request(item, target, fits[item.id], earlier_requests, transaction.now)
         except ApiError as refusal:
             refusal_code = refusal.code
         summary = present_snapshot(item.id, item.take_snapshot())

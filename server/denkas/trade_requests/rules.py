@@ -4,9 +4,8 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from denkas.errors import ApiError, ErrorCode
-from denkas.items.bands import are_bands_compatible
 from denkas.items.deadlines import get_effective_state, has_auction_ended
-from denkas.items.fit import accepts_category
+from denkas.items.fit import MAX_BAND_DISTANCE, ItemFit
 from denkas.items.models import Item, ItemState
 from denkas.trade_requests.models import CloseReason, TradeRequest
 
@@ -14,18 +13,18 @@ MAX_PENDING_REQUESTS_PER_ITEM = 3
 DECLINE_COOLDOWN = timedelta(days=7)
 
 
-def check_item_pair(offered: Item, target: Item, now: datetime) -> None:
+def check_item_pair(offered: Item, target: Item, fit: ItemFit, now: datetime) -> None:
     if offered.owner_id == target.owner_id:
         raise ApiError(ErrorCode.OWN_ITEM, f"Target item {target.id} is the sender's own.")
     for item in (offered, target):
         if get_effective_state(item, now) != ItemState.ACTIVE:
             raise ApiError(ErrorCode.ITEM_UNAVAILABLE, f"Item {item.id} is not available.")
-    if not are_bands_compatible(offered.band, target.band):
+    if not fit.is_band_compatible:
         raise ApiError(
             ErrorCode.BAND_INCOMPATIBLE,
-            f"Bands {offered.band} and {target.band} differ by more than 1.",
+            f"Bands {offered.band} and {target.band} differ by more than {MAX_BAND_DISTANCE}.",
         )
-    if not accepts_category(target, offered.category_id):
+    if not fit.is_category_accepted:
         raise ApiError(
             ErrorCode.CATEGORY_MISMATCH,
             f"Category {offered.category_id} is not in the target's wantedCategoryIds.",
@@ -33,10 +32,14 @@ def check_item_pair(offered: Item, target: Item, now: datetime) -> None:
 
 
 def check_new_request(
-    offered: Item, target: Item, earlier_requests: Sequence[TradeRequest], now: datetime
+    offered: Item,
+    target: Item,
+    fit: ItemFit,
+    earlier_requests: Sequence[TradeRequest],
+    now: datetime,
 ) -> None:
     """Check a new request. `earlier_requests` are the offered item's recent ones."""
-    check_item_pair(offered, target, now)
+    check_item_pair(offered, target, fit, now)
     if has_auction_ended(target, now):
         raise ApiError(ErrorCode.AUCTION_ENDED, f"The auction of item {target.id} has ended.")
 

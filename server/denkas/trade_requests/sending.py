@@ -6,6 +6,7 @@ from uuid import UUID
 from denkas.errors import ApiError, ErrorCode, NotFoundError
 from denkas.items.access import lock_items
 from denkas.items.deadlines import AUCTION_CHOICE_WINDOW
+from denkas.items.fit import load_fits
 from denkas.items.models import Item, ItemMode
 from denkas.notifications.service import queue_push
 from denkas.rate_limits.service import RateLimit, enforce_rate_limit
@@ -36,7 +37,8 @@ async def send_request(
         transaction, is_overdue & (TradeRequest.offered_item_id == offered.id), CloseReason.EXPIRED
     )
     earlier_requests = await list_recent_requests(transaction, [offered.id])
-    check_new_request(offered, target, earlier_requests, transaction.now)
+    fits = await load_fits(transaction, [offered], target)
+    check_new_request(offered, target, fits[offered.id], earlier_requests, transaction.now)
 
     request = TradeRequest(
         from_user_id=sender.id,

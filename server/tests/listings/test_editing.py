@@ -117,6 +117,13 @@ def test_assess_edit_reports_impact_without_saving(
     assert list_pending_names(ada, requests) == list(requests)
 
 
+def test_assess_edit_of_expired_auction_reports_no_feed_change(ada, clock, publish_item):
+    item = publish_item(ada, auctionEndsAt=clock.format_future_time(days=2))
+    clock.advance(days=4)
+
+    assert not get_body(assess_edit(ada, item, title="Önce kapora gönder"))["leavesFeed"]
+
+
 def test_assess_edit_of_another_owner_is_not_found(bora, item):
     assert get_refusal(assess_edit(bora, item)) == (404, "not_found")
 
