@@ -1,10 +1,10 @@
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 
 import pytest
 
 from denkas.runtime import get_current_time
 from dev.databases import connect_to_server, get_database_name
-from tests.faults.processes import Cluster
+from tests.faults.cluster import Cluster
 
 
 @pytest.fixture(autouse=True)
@@ -15,9 +15,8 @@ def _use_system_time(clock):
 
 @pytest.fixture
 def cluster(server, tmp_path):
-    cluster = Cluster(server, tmp_path)
-    yield cluster
-    cluster.kill_all()
+    with ExitStack() as exit_stack:
+        yield Cluster(server.runtime.settings, tmp_path, exit_stack)
 
 
 @pytest.fixture

@@ -1,4 +1,5 @@
 from denkas.messages.service import MESSAGE_RATE_LIMIT
+from tests.faults.cluster import route_user
 from tests.support.responses import get_body, get_refusal
 from tests.support.sockets import open_socket
 from tests.support.trades import (
@@ -17,7 +18,7 @@ def test_whole_trade_across_two_apis_and_two_workers_notifies_each_step_once(
     first_api, second_api = cluster.start_api(), cluster.start_api()
     cluster.start_worker()
     cluster.start_worker(with_beat=False)
-    ada, bora = first_api.route_user(ada), second_api.route_user(bora)
+    ada, bora = route_user(ada, first_api), route_user(bora, second_api)
     offered_item, target_item = publish_item(ada), publish_item(bora)
     bora.register_device()
 
@@ -55,6 +56,6 @@ def test_rate_limit_reached_on_one_api_holds_on_another(cluster, clock, ada, mat
     for _ in range(MESSAGE_RATE_LIMIT.max_count):
         get_body(send_message(ada, match, "Selam"))
 
-    response = send_message(api.route_user(ada), match, "Selam")
+    response = send_message(route_user(ada, api), match, "Selam")
 
     assert get_refusal(response) == (429, "rate_limited")
