@@ -4,11 +4,18 @@ from datetime import timedelta
 
 from celery import Celery
 from celery.beat import PersistentScheduler
+from celery.signals import after_task_publish
 from sqlalchemy import text
 
 from denkas.database import build_driver_url
 from denkas.jobs import INTERVAL_BY_JOB, Job, run_job
 from denkas.runtime import Runtime, Transaction
+
+_DELETE_REDUNDANT_MESSAGES = text("""
+    DELETE FROM kombu_message WHERE id NOT IN (
+        SELECT min(id) FROM kombu_message WHERE visible GROUP BY payload::jsonb #>> '{headers,task}'
+    )
+""")
 
 
 class ReconnectingScheduler(PersistentScheduler):
@@ -20,9 +27,12 @@ class ReconnectingScheduler(PersistentScheduler):
     producer = None  # type: ignore[assignment]
 
 
-async def delete_consumed_broker_messages(transaction: Transaction) -> None:
-    """The SQLAlchemy transport only marks a consumed message as invisible."""
-    await transaction.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+async def delete_redundant_broker_messages(transaction: Transaction) -> None:
+    """Keep only the oldest waiting message of each task, whose run also does the others' work.
+
+    The SQLAlchemy transport only marks a consumed message as invisible, and has no length limit.
+    """
+    await transaction.session.execute(_DELETE_REDUNDANT_MESSAGES)
 
 
 def create_worker(runtime: Runtime) -> Celery:
@@ -35,7 +45,12 @@ def create_worker(runtime: Runtime) -> Celery:
     )
     for job, interval in INTERVAL_BY_JOB.items():
         _schedule_job(worker, runtime, job, interval)
-    _schedule_job(worker, runtime, delete_consumed_broker_messages, timedelta(minutes=5))
+
+    # This runs in beat, so the queue stays bounded while no worker runs.
+    @after_task_publish.connect(weak=False)
+    def trim_queue(**_arguments: object) -> None:
+        run_job(runtime, delete_redundant_broker_messages)
+
     return worker
 
 
