@@ -84,7 +84,7 @@ async def relist_item(
         item.auction_ends_at = auction_ends_at
 
     if item.relists_without_review:
-        item.published_at = transaction.now
+        # `published_at` stays, so that relisting does not move the item up the feed.
         await set_item_state(transaction, item, ItemState.ACTIVE)
         if previous_end is not None:
             await notify_expired_bidders(transaction, item, since=previous_end)

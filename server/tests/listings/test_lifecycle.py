@@ -69,6 +69,15 @@ def test_relist_item_withdrawn_while_active_skips_review(ada, bora, publish_item
     assert list_feed_ids(bora) == [item["id"]]
 
 
+def test_relist_item_without_review_keeps_its_feed_position(ada, bora, publish_item):
+    older_item, newer_item = publish_item(ada), publish_item(ada)
+    get_body(withdraw_item(ada, older_item))
+
+    get_body(relist_item(ada, older_item))
+
+    assert list_feed_ids(bora) == [newer_item["id"], older_item["id"]]
+
+
 def test_relist_item_withdrawn_while_in_review_returns_to_review(ada):
     item = submit_item(ada)
     get_body(withdraw_item(ada, item))
