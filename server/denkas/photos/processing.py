@@ -19,6 +19,8 @@ from denkas.photos.pixels import (
 
 MAX_BYTE_COUNT = 20 * 1024 * 1024
 MAX_PIXEL_COUNT = 64_000_000
+# These decoders hold several full-size copies of the pixels at once.
+_MAX_PIXEL_COUNT_BY_FORMAT: dict[str | None, int] = {"WEBP": 16_000_000, "AVIF": 16_000_000}
 FULL_SIDE = 1600
 THUMBNAIL_SIDE = 600
 JPEG_QUALITY = 82
@@ -67,7 +69,7 @@ def process_photo(source: BinaryIO) -> ProcessedPhoto:
     try:
         full = _decode_photo(source)
     except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
-        raise _build_pixel_count_error() from error
+        raise _build_pixel_count_error(MAX_PIXEL_COUNT) from error
     except _DECODE_ERRORS as error:
         raise ApiError(
             ErrorCode.PHOTO_UNREADABLE,
@@ -91,16 +93,17 @@ def _check_byte_count(source: BinaryIO) -> None:
         )
 
 
-def _build_pixel_count_error() -> ApiError:
+def _build_pixel_count_error(max_pixel_count: int) -> ApiError:
     return ApiError(
-        ErrorCode.PHOTO_TOO_MANY_PIXELS, f"The photo has more than {MAX_PIXEL_COUNT} pixels."
+        ErrorCode.PHOTO_TOO_MANY_PIXELS, f"The photo has more than {max_pixel_count} pixels."
     )
 
 
 def _decode_photo(source: BinaryIO) -> Image.Image:
     with Image.open(source, formats=ACCEPTED_FORMATS) as original:
-        if original.width * original.height > MAX_PIXEL_COUNT:
-            raise _build_pixel_count_error()
+        max_pixel_count = _MAX_PIXEL_COUNT_BY_FORMAT.get(original.format, MAX_PIXEL_COUNT)
+        if original.width * original.height > max_pixel_count:
+            raise _build_pixel_count_error(max_pixel_count)
         if original.format == "HEIF":
             photo = decode_heif_downscaled(source, FULL_SIDE)
         else:

@@ -24,8 +24,8 @@ logger = structlog.get_logger()
 
 UPLOAD_RATE_LIMIT = RateLimit("photo_upload", 200, timedelta(hours=1))
 
-# The thread count bounds the memory that decoded images take in one process.
-_processing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo")
+# One photo at a time, because a decoded 48-megapixel PNG or HEIC takes about 230 MB.
+_processing_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photo")
 
 
 async def upload_photos(

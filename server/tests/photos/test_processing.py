@@ -181,6 +181,15 @@ def test_process_photo_over_the_pixel_limit_is_refused_from_its_header(size):
     assert get_error_code(build_png_claiming_size(*size)) == ErrorCode.PHOTO_TOO_MANY_PIXELS
 
 
+@pytest.mark.parametrize(
+    ("image_format", "options"), [("WEBP", {"method": 0}), ("AVIF", {"speed": 10})]
+)
+def test_process_photo_webp_or_avif_over_16_megapixels_is_refused(image_format, options):
+    data = encode_image(Image.new("RGB", (4001, 4000)), image_format, **options)
+
+    assert get_error_code(data) == ErrorCode.PHOTO_TOO_MANY_PIXELS
+
+
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "HEIF", "GIF"])
 def test_process_photo_truncated_file_is_refused(image_format):
     data = encode_image(build_scene(), image_format)
