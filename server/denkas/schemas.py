@@ -13,6 +13,8 @@ _CONTROL_CHARACTERS = re.compile(r"[\x01-\x08\x0b-\x1f\x7f-\x9f\u202a-\u202e\u20
 _INVISIBLE_TEXT = re.compile(
     r"[\s\xad\u115f\u1160\u200b-\u200f\u2060-\u2064\u2800\u3164\ufe00-\ufe0f\ufeff\uffa0]*"
 )
+# A long run of them could push the rest of a text out of a moderator's view.
+_BLANK_LINES = re.compile(rf"\n{_INVISIBLE_TEXT.pattern}\n")
 
 
 class Schema(BaseModel):
@@ -32,7 +34,7 @@ def _clean_text(value: object) -> str:
     if _UNSTORABLE_CHARACTERS.search(value):
         raise ValueError("Text must not contain NUL or an unpaired surrogate")
     text = _CONTROL_CHARACTERS.sub("", value).strip()
-    return "" if _INVISIBLE_TEXT.fullmatch(text) else text
+    return "" if _INVISIBLE_TEXT.fullmatch(text) else _BLANK_LINES.sub("\n\n", text)
 
 
 def _clean_line(value: object) -> str:
