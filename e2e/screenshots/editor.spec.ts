@@ -15,7 +15,13 @@ import { test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { offerNewItem, publishAuction } from '../support/offers';
-import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
+import {
+  createMatch,
+  findCategoryId,
+  publishItem,
+  requestTrade,
+  submitItem,
+} from '../support/trades';
 import { t } from '../support/translations';
 
 test('new item', async ({ createTrader, openApp }) => {
@@ -31,13 +37,15 @@ test('new item', async ({ createTrader, openApp }) => {
   await addPhotos(page, ['armchair', 'chairs', 'sofa']);
   await fillDetails(page, 'Kumaş berjer');
   await getPhotoTile(page, 3, 3).click();
-  await captureScreen(page, 'editor-photo-menu');
+  const stepLabel = page.getByText(t('editor.steps.value'), { exact: true });
+  await captureScreen(page, 'editor-photo-menu', { scrollTo: stepLabel });
   await pressButton(page, t('editor.photos.moveEarlier'));
-  await captureScreen(page, 'editor-item', {
-    scrollTo: page.getByText(t('editor.steps.value'), { exact: true }),
-  });
+  await captureScreen(page, 'editor-item', { scrollTo: stepLabel });
 
   await pressButton(page, t('common.next'));
+  await pressButton(page, t('common.next'));
+  await page.getByText(t('editor.value.required')).waitFor();
+  await captureScreen(page, 'editor-value-error');
   await chooseBand(page, 2);
   await captureScreen(page, 'editor-value');
   await captureScreen(page, 'editor-value-end', { scrollTo: page.getByRole('radio').last() });
@@ -51,7 +59,7 @@ test('new item', async ({ createTrader, openApp }) => {
   });
   await page.getByRole('switch').click();
   await page.getByRole('checkbox').first().click();
-  await captureScreen(page, 'editor-wanted');
+  await captureScreen(page, 'editor-wanted', { scrollTo: stepLabel });
 
   await forceOffline(page);
   await page.reload();
@@ -137,7 +145,8 @@ test('categories while loading and after an error', async ({ createTrader, openA
 
 test('the longest text', async ({ createTrader, openApp }) => {
   const owner = await createTrader();
-  const item = await submitItem(owner, longestItem);
+  const categoryId = await findCategoryId(owner, 'Sports & Outdoors');
+  const item = await submitItem(owner, { ...longestItem, categoryId });
   const page = await openApp(owner, `/editor/${item.id}`);
   await getPhotoTile(page, 6, 6).waitFor();
   await captureScreen(page, 'editor-longest');

@@ -40,6 +40,9 @@ test('Home and Auctions with content', async ({ createTrader, moderator, openApp
 
   await selectRadio(await openFilterSheet(page), t('common.condition.good'));
   await captureScreen(page, 'home-filters');
+  await captureScreen(page, 'home-filters-end', {
+    scrollTo: page.getByText(t('common.location.allDistricts')),
+  });
   await pressButton(page, t('home.filters.apply'));
   await Promise.all([page.waitForResponse(/query=makine/), searchHome(page, 'makine')]);
   await waitForCards(page);
@@ -77,7 +80,7 @@ test('the next page of Home while loading and after an error', async ({
     await page.mouse.wheel(0, 1500);
     await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 0.5, timeout: 500 });
   }).toPass();
-  await captureScreen(page, 'home-loading-more');
+  await captureScreen(page, 'home-loading-more', { scrollTo: page.getByRole('progressbar') });
 
   await finishLoading();
   const errorMessage = page.getByText(t('errors.service_unavailable'));
@@ -131,7 +134,11 @@ test('cards with the longest text', async ({ createTrader, moderator, openApp })
   const [viewer, owner] = [await createTrader(location), await createTrader(location)];
   await publishItem(viewer, moderator, { ...longestItem, photos: ['bicycle'] });
   await publishItem(owner, moderator, { band: 5 });
-  await publishItem(owner, moderator, { ...longestItem, photos: ['tent'] });
+  await publishItem(owner, moderator, {
+    ...longestItem,
+    title: 'Üç kişilik dört mevsim kamp çadırı, iki mat ve uyku tulumu',
+    photos: ['tent'],
+  });
   const page = await openApp(viewer);
   await waitForCards(page);
   await captureScreen(page, 'home-longest');
@@ -139,7 +146,7 @@ test('cards with the longest text', async ({ createTrader, moderator, openApp })
   await page.getByRole('tab', { name: t('navigation.auctions') }).click();
   await Promise.all([
     page.waitForResponse(/query=/),
-    page.getByRole('searchbox', { name: t('home.auctions.search') }).fill('kazıklarıyla'),
+    page.getByRole('searchbox', { name: t('home.auctions.search') }).fill('uyku tulumu'),
   ]);
   await waitForCards(page);
   await captureScreen(page, 'auctions-longest');
@@ -152,8 +159,10 @@ for (const [name, path] of [
   ['home', '/'],
   ['auctions', '/auctions'],
 ] as const) {
-  test(`${name} while loading and after an error`, async ({ createTrader, openApp }) => {
-    const page = await openApp(await createTrader(), '/messages');
+  test(`${name} while loading and after an error`, async ({ createTrader, moderator, openApp }) => {
+    const viewer = await createTrader();
+    await publishItem(viewer, moderator, { title: 'Berjer', photos: ['armchair'] });
+    const page = await openApp(viewer, BLANK_PAGE);
     await forceError(page, '/items');
     const finishLoading = await forceLoading(page, '/items');
     await page.goto(path);

@@ -8,7 +8,13 @@ import { getItemCard } from '../support/feed';
 import { test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
-import { createMatch, publishItem, requestTrade, submitItem } from '../support/trades';
+import {
+  createMatch,
+  findCategoryId,
+  publishItem,
+  requestTrade,
+  submitItem,
+} from '../support/trades';
 import { t } from '../support/translations';
 
 const FULL_PHOTO_PATH = /^\/photos\/[^/]+\/full/;
@@ -70,11 +76,10 @@ test('item opened from its card', async ({ createTrader, moderator, openApp }) =
   const location = { cityCode: 17, district: 'Ayvacık' };
   const item = await publishItem(await createTrader(location), moderator);
   const page = await openApp(await createTrader(location));
-  // Another language's run lists the same title in this city.
-  const itemPath = /^\/items\/[^/]+$/;
+  const itemPath = `/items/${item.id}`;
   await forceError(page, itemPath);
   const finishLoading = await forceLoading(page, itemPath);
-  await getItemCard(page, item.title).first().click();
+  await getItemCard(page, item.title).click();
   const wantedLabel = page.getByText(t('item.wantsInReturn'));
   await wantedLabel.waitFor();
   await captureScreen(page, 'item-card-loading', { scrollTo: wantedLabel });
@@ -88,10 +93,11 @@ test('item opened from its card', async ({ createTrader, moderator, openApp }) =
 test('auction with the longest text', async ({ createTrader, moderator, openApp }) => {
   const owner = await createTrader({
     displayName: 'Abdurrahman Küçükkaraosmanoğlu',
-    cityCode: 46,
-    district: 'Dulkadiroğlu',
+    cityCode: 16,
+    district: 'Mustafakemalpaşa',
   });
-  const item = await publishItem(owner, moderator, longestItem);
+  const categoryId = await findCategoryId(owner, 'Sports & Outdoors');
+  const item = await publishItem(owner, moderator, { ...longestItem, categoryId });
   const page = await openApp(await createTrader(), `/items/${item.id}`);
   const safetyTip = page.getByText(t('item.safetyTip'));
   await safetyTip.waitFor();
@@ -148,6 +154,7 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   const rejectedItem = await submitItem(elif, {
     title: longestItem.title,
     photos: ['tent'],
+    categoryId: await findCategoryId(elif, 'Sports & Outdoors'),
   });
   await moderator.api.post(`/moderation/items/${rejectedItem.id}/reject`, {
     revision: rejectedItem.revision,
@@ -156,6 +163,7 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   });
   const auction = await publishItem(elif, moderator, {
     title: 'Deri kanepe',
+    description: 'Hakiki deri, üç kişilik. Minderleri geçen yıl yenilendi.',
     photos: ['sofa'],
     categoryId: 'furniture',
     band: 3,
@@ -181,8 +189,12 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   await captureScreen(page, 'item-own-in-review');
 
   await page.goto(`/items/${match.own.item.id}`);
-  await page.getByText(t('item.status.matched')).waitFor();
+  await page.getByRole('button', { name: t('requests.openChat') }).waitFor();
   await captureScreen(page, 'item-own-matched');
+
+  await page.goto(`/items/${match.partner.item.id}`);
+  await page.getByText(t('item.ownTrade.matched')).waitFor();
+  await captureScreen(page, 'item-of-partner');
 
   await page.goto(`/items/${auction.id}`);
   await page.getByText(t('item.actions.seeOffers')).waitFor();

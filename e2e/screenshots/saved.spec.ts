@@ -36,18 +36,19 @@ test('saved searches', async ({ createTrader, moderator, openApp }) => {
   const searches = [
     { query: 'az kullanılmış katlanabilir elektrikli şehir bisikleti', band: 4, condition: 'new' },
     { categoryId, cityCode, district: 'Kadıköy', band: 2 },
-    { query: 'kaykay' },
-    { query: 'analog fotoğraf makinesi', cityCode },
+    { query: 'longboard' },
+    { query: 'manuel odaklı objektif', cityCode },
   ];
   for (const filters of searches) {
     await viewer.api.post('/me/saved-searches', filters);
   }
-  await publishItem(owner, moderator);
-  await publishItem(owner, moderator);
-  await publishItem(owner, moderator, { title: 'Ahşap kaykay', photos: ['skateboard'] });
+  for (const title of ['Manuel odaklı objektif, 35 mm', 'Manuel odaklı objektif, 85 mm']) {
+    await publishItem(owner, moderator, { title, photos: ['lens'] });
+  }
+  await publishItem(owner, moderator, { title: 'Akçaağaç longboard', photos: ['skateboard'] });
 
   const page = await openApp(viewer, '/saved?tab=searches');
-  await page.getByText('kaykay', { exact: true }).waitFor();
+  await page.getByText('longboard', { exact: true }).waitFor();
   await captureScreen(page, 'saved-searches');
 
   const restoreConnection = await forceOffline(page);
@@ -56,15 +57,16 @@ test('saved searches', async ({ createTrader, moderator, openApp }) => {
   await restoreConnection();
   await page.getByText(t('common.offline')).last().waitFor({ state: 'hidden' });
 
-  await pressButton(page, t('saved.searches.deleteNamed', { name: 'kaykay' }));
+  await pressButton(page, t('saved.searches.deleteNamed', { name: 'longboard' }));
   await captureScreen(page, 'saved-search-delete');
 
   await page.goto('/profile');
-  await page.getByRole('button', { name: new RegExp(`${t('profile.saved')} \\d`) }).waitFor();
-  await captureScreen(page, 'saved-profile-row');
+  const savedRow = page.getByRole('button', { name: new RegExp(`${t('profile.saved')} \\d`) });
+  await savedRow.waitFor();
+  await captureScreen(page, 'saved-profile-row', { scrollTo: savedRow });
 
   await page.goto('/');
-  await page.getByPlaceholder(t('home.search')).fill('ahşap');
+  await page.getByPlaceholder(t('home.search')).fill('akçaağaç');
   await pressButton(page, t('saved.searches.save'));
   await page.getByRole('button', { name: t('saved.searches.saved'), exact: true }).waitFor();
   await page.getByText(t('saved.searches.savedDetail')).waitFor({ state: 'hidden' });

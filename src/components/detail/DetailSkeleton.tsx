@@ -11,7 +11,9 @@ export function DetailSkeleton({ hasCard }: { hasCard: boolean }) {
           <Skeleton className="h-3 w-2/3 rounded-full" />
           <Skeleton className="h-6 w-5/6 rounded-full" />
           <Skeleton className="h-4 w-1/2 rounded-full" />
-          <Skeleton className="h-9 w-2/5 rounded-full" />
+          <Skeleton className="mt-1 h-3.5 rounded-full" />
+          <Skeleton className="h-3.5 w-3/4 rounded-full" />
+          <Skeleton className="mt-1 h-9 w-2/5 rounded-full" />
         </>
       )}
       <View className="flex-row items-center gap-3">

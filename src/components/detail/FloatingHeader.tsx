@@ -15,27 +15,29 @@ export const FLOATING_HEADER_HEIGHT = 52;
 interface FloatingHeaderProps {
   /** Turns the header into an opaque bar with this title, once the photo has scrolled away. */
   title?: string;
+  /** False over the skeleton, which needs no scrim. */
+  hasPhoto: boolean;
   onOpenMenu?: () => void;
 }
 
 /** The back and overflow buttons over a photo, under a scrim that keeps the status bar legible. */
-export function FloatingHeader({ title, onOpenMenu }: FloatingHeaderProps) {
+export function FloatingHeader({ title, hasPhoto, onOpenMenu }: FloatingHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const isOpaque = title !== undefined;
+  const hasScrim = hasPhoto && !isOpaque;
   const buttonVariant = isOpaque ? 'plain' : 'floating';
 
   return (
     <View className="absolute inset-x-0 top-0" style={styles.passThrough}>
-      <FocusedStatusBar onDarkSurface={!isOpaque} />
-      {isOpaque ? (
-        <View className="absolute inset-0 border-b border-border bg-card" />
-      ) : (
+      <FocusedStatusBar onDarkSurface={hasScrim} />
+      {isOpaque && <View className="absolute inset-0 border-b border-border bg-card" />}
+      {hasScrim && (
         <LinearGradient
           colors={[colors.scrim, 'transparent']}
-          style={[styles.scrim, { height: insets.top + 4 }]}
+          style={[styles.scrim, { height: insets.top + FLOATING_HEADER_HEIGHT }]}
         />
       )}
       <View
@@ -68,5 +70,5 @@ export function FloatingHeader({ title, onOpenMenu }: FloatingHeaderProps) {
 
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.8, pointerEvents: 'none' },
 });

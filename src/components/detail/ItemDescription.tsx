@@ -17,6 +17,7 @@ import { joinDetails } from '@/utils/text';
 
 import { AuctionPanel } from './AuctionPanel';
 import { OwnItemStatus } from './OwnItemStatus';
+import { UnavailableNotice } from './UnavailableNotice';
 import type { DisplayedItem } from './useDisplayedItem';
 
 /** Everything under an item's photos. A card lacks the description, the fit and the owner. */
@@ -44,9 +45,7 @@ export function ItemDescription({ item, isOwner }: { item: DisplayedItem; isOwne
         <BandLabel band={item.band} variant="button" />
       </View>
       {isOwner && <OwnItemStatus item={item} />}
-      {!isOwner && state !== 'active' && (
-        <Notice tone="warning" message={t(`item.unavailable.${state}`)} />
-      )}
+      {!isOwner && state !== 'active' && <UnavailableNotice itemId={item.id} state={state} />}
       <AuctionPanel item={item} isOwner={isOwner} />
       {item.description ? (
         <Text color="muted" selectable>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ConditionChips } from '@/components/item/ConditionChips';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { TextLink } from '@/components/ui/TextLink';
-import { CONDITIONS } from '@/constants/conditions';
 
 import { CategoryField } from './CategoryField';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from './itemSchema';
@@ -28,17 +27,7 @@ export function DetailsFields() {
       />
       <CategoryField />
       <Field label={t('editor.details.condition')} error={conditionField.error}>
-        <ChipRow wrap className="-my-1">
-          {CONDITIONS.map((condition) => (
-            <Chip
-              key={condition}
-              grow
-              label={t(`common.condition.${condition}`)}
-              selected={condition === conditionField.value}
-              onPress={() => conditionField.setValue(condition)}
-            />
-          ))}
-        </ChipRow>
+        <ConditionChips value={conditionField.value} onSelect={conditionField.setValue} />
       </Field>
       <FormTextField
         name="description"

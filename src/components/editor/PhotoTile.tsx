@@ -37,15 +37,15 @@ export function PhotoTile({ url, label, isCover, status, onOpenMenu, onRetry }: 
             <View className="absolute inset-0 justify-center bg-scrim px-3">
               <View className="h-1.5 overflow-hidden rounded-full bg-glass">
                 <View
-                  className="h-full min-w-1.5 rounded-full bg-on-primary"
+                  className="h-full min-w-[15%] rounded-full bg-on-primary"
                   style={{ width: `${status.progress * 100}%` }}
                 />
               </View>
             </View>
           )}
           {hasFailed && (
-            <View className="absolute inset-0 items-start justify-end bg-scrim p-2">
-              <Icon name="refresh" size={26} color="onPrimary" />
+            <View className="absolute inset-0 items-start justify-end bg-scrim p-1.5">
+              <Icon name="refresh" size={22} color="onPrimary" />
             </View>
           )}
           {isCover && !hasFailed && (
@@ -61,7 +61,7 @@ export function PhotoTile({ url, label, isCover, status, onOpenMenu, onRetry }: 
           icon="ellipsis-horizontal"
           label={t('common.moreOptions')}
           onPress={onOpenMenu}
-          className="absolute -right-2.5 -top-2.5"
+          className="absolute -right-1 -top-1"
         />
       )}
     </View>

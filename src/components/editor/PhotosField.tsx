@@ -90,7 +90,7 @@ export function PhotosField({ picker, uploads, getPhotoUrl }: PhotosFieldProps) 
       error={failure ? `${getErrorMessage(failure.error)} ${t('editor.photos.retryHint')}` : error}
     >
       {isEmpty ? (
-        <View className="h-32 flex-row gap-2">{addTiles}</View>
+        <View className="h-24 flex-row gap-2">{addTiles}</View>
       ) : (
         <PhotoGrid tiles={[...photoTiles, ...pendingTiles, ...addTiles]} />
       )}

@@ -9,17 +9,15 @@ interface BandChipsProps {
   /** `null` selects every band. */
   value: number | null;
   onChange: (band: number | null) => void;
-  wrap?: boolean;
   className?: string;
 }
 
-export function BandChips({ value, onChange, ...rowProps }: BandChipsProps) {
+export function BandChips({ value, onChange, className }: BandChipsProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <ChipRow {...rowProps}>
+    <ChipRow className={className}>
       <Chip
-        grow={rowProps.wrap}
         label={t('home.filters.anyValue')}
         selected={value === null}
         onPress={() => onChange(null)}
@@ -27,7 +25,6 @@ export function BandChips({ value, onChange, ...rowProps }: BandChipsProps) {
       {BANDS.map((band) => (
         <Chip
           key={band}
-          grow={rowProps.wrap}
           label={formatBand(band, language)}
           selected={band === value}
           onPress={() => onChange(band)}

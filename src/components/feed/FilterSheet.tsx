@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConditionChips } from '@/components/item/ConditionChips';
 import { LocationFields } from '@/components/location/LocationFields';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { CONDITIONS } from '@/constants/conditions';
 
-import { BandChips } from './BandChips';
+import { BandGrid } from './BandGrid';
 import type { SheetFilters } from './listFilters';
 
 interface FilterSheetProps extends SheetVisibilityProps {
@@ -41,6 +40,11 @@ export function FilterSheet({
 
   const changeDraft = (changes: Partial<SheetFilters>) =>
     setDraft((current) => ({ ...current, ...changes }));
+
+  /** Selecting the current value again removes the filter. */
+  function toggleFilter<Name extends 'band' | 'condition'>(name: Name, option: SheetFilters[Name]) {
+    changeDraft({ [name]: draft[name] === option ? null : option });
+  }
 
   function handleApply() {
     // `value` may also hold the list's query, which can change after the sheet has opened.
@@ -75,21 +79,20 @@ export function FilterSheet({
           onChange={(mutualFit) => changeDraft({ mutualFit })}
         />
       )}
-      <Field label={t('common.band.label')}>
-        <BandChips wrap value={draft.band} onChange={(band) => changeDraft({ band })} />
+      <Field
+        label={t('common.band.label')}
+        labelDetail={draft.band === null ? t('home.filters.any') : undefined}
+      >
+        <BandGrid value={draft.band} onSelect={(band) => toggleFilter('band', band)} />
       </Field>
-      <Field label={t('home.filters.condition')}>
-        <ChipRow wrap>
-          {[null, ...CONDITIONS].map((condition) => (
-            <Chip
-              key={condition}
-              grow
-              label={t(condition ? `common.condition.${condition}` : 'home.filters.anyCondition')}
-              selected={condition === draft.condition}
-              onPress={() => changeDraft({ condition })}
-            />
-          ))}
-        </ChipRow>
+      <Field
+        label={t('home.filters.condition')}
+        labelDetail={draft.condition === null ? t('home.filters.any') : undefined}
+      >
+        <ConditionChips
+          value={draft.condition}
+          onSelect={(condition) => toggleFilter('condition', condition)}
+        />
       </Field>
       <LocationFields allowAll value={draft} onChange={changeDraft} />
     </Sheet>

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ItemState } from '@/api/generated';
 import { useCountOwnItemsQuery } from '@/api/items';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/utils/text';
 
 import { getItemCount } from './getItemCount';
@@ -24,7 +26,15 @@ interface ItemStateChipsProps {
 /** One chip per state in which the user has items. The parent has 16-point gutters. */
 export function ItemStateChips({ value, onChange }: ItemStateChipsProps) {
   const { t } = useTranslation();
-  const { data: counts } = useCountOwnItemsQuery();
+  const { data: counts, isLoading } = useCountOwnItemsQuery();
+  if (isLoading) {
+    return (
+      <View className="flex-row gap-2">
+        <Skeleton className="h-9 w-20 rounded-full" />
+        <Skeleton className="h-9 w-24 rounded-full" />
+      </View>
+    );
+  }
   if (!counts?.total) {
     return null;
   }

@@ -14,7 +14,7 @@ export function OwnItemsEmptyState({ isFiltered, variant }: OwnItemsEmptyStatePr
   return (
     <EmptyState
       variant={variant}
-      icon="cube-outline"
+      icon="cube"
       title={t(isFiltered ? 'item.own.emptyFilter' : 'item.own.empty')}
       message={t('item.own.emptyHint')}
       action={{

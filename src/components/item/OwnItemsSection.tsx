@@ -8,7 +8,7 @@ import { useCountOwnItemsQuery } from '@/api/items';
 import { useOwnItemsInfiniteQuery } from '@/api/ownItems';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Card';
-import { QueryState } from '@/components/ui/QueryState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 
 import { getItemCount } from './getItemCount';
@@ -26,32 +26,40 @@ export function OwnItemsSection() {
   const { data: counts } = useCountOwnItemsQuery();
   const query = useOwnItemsInfiniteQuery({ state });
   const itemCount = counts ? getItemCount(counts, state) : 0;
+  const items = query.currentData?.pages[0]?.results.slice(0, ROW_COUNT);
+
+  function renderItems() {
+    if (items === undefined) {
+      return query.isError && !query.isFetching ? (
+        <ErrorState variant="card" error={query.error} onRetry={query.refetch} />
+      ) : (
+        <ListSkeleton rowCount={ROW_COUNT} />
+      );
+    }
+    if (items.length === 0) {
+      return <OwnItemsEmptyState variant="card" isFiltered={state !== undefined} />;
+    }
+    return (
+      <DividedList>
+        {items.map((item) => (
+          <OwnItemRow key={item.id} item={item} />
+        ))}
+        {itemCount > ROW_COUNT && (
+          <Button
+            variant="text"
+            size="medium"
+            label={t('item.own.seeAll', { total: itemCount })}
+            onPress={() => navigation.navigate('MyItems', { state })}
+          />
+        )}
+      </DividedList>
+    );
+  }
 
   return (
     <View className="gap-3">
       <ItemStateChips value={state} onChange={setState} />
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={ROW_COUNT} />}>
-        {({ pages }) => {
-          const items = pages.flatMap((page) => page.results).slice(0, ROW_COUNT);
-          return items.length === 0 ? (
-            <OwnItemsEmptyState variant="card" isFiltered={state !== undefined} />
-          ) : (
-            <DividedList>
-              {items.map((item) => (
-                <OwnItemRow key={item.id} item={item} />
-              ))}
-              {itemCount > ROW_COUNT && (
-                <Button
-                  variant="text"
-                  size="medium"
-                  label={t('item.own.seeAll', { total: itemCount })}
-                  onPress={() => navigation.navigate('MyItems', { state })}
-                />
-              )}
-            </DividedList>
-          );
-        }}
-      </QueryState>
+      {renderItems()}
     </View>
   );
 }

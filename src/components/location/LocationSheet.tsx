@@ -21,7 +21,7 @@ interface LocationSheetProps<Value> extends SheetVisibilityProps {
   onSelect: (value: Value | null) => void;
 }
 
-/** A searchable list of cities or districts in Turkish alphabetical order. */
+/** Lists cities or districts in Turkish alphabetical order. Search also matches a plate code. */
 export function LocationSheet<Value extends string | number>({
   open,
   onClose,
@@ -36,7 +36,10 @@ export function LocationSheet<Value extends string | number>({
   const { query } = useCities();
   const [searchText, setSearchText] = useState('');
   const matches = options
-    .filter(({ label }) => matchesSearchQuery(label, searchText))
+    .filter(
+      (option) =>
+        matchesSearchQuery(option.label, searchText) || option.value === Number(searchText),
+    )
     .sort((first, second) => compareTurkish(first.label, second.label));
 
   function handleClose() {

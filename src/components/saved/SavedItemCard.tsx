@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import type { ItemCard as ItemCardData, SavedItemResponse } from '@/api/generated';
 import { setItemSaved } from '@/api/savedItems';
 import { ItemCard } from '@/components/item/ItemCard';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { showErrorToast } from '@/components/ui/toast';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/store/hooks';
@@ -64,11 +65,10 @@ function HiddenItemCard({ entry }: { entry: SavedItemResponse }) {
         <Text variant="caption" color="muted" className="grow">
           {t('saved.items.savedOn', { date: formatDate(entry.createdAt, language) })}
         </Text>
-        <Button
+        <TextLink
           label={t('common.remove')}
-          variant="secondary"
-          size="medium"
-          onPress={() => dispatch(setItemSaved(entry.itemId, false))}
+          onPress={() => void dispatch(setItemSaved(entry.itemId, false)).catch(showErrorToast)}
+          className="-mb-2.5 self-start"
         />
       </View>
     </Card>

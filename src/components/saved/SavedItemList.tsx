@@ -16,8 +16,7 @@ export function SavedItemList({ onBrowse }: { onBrowse: () => void }) {
       query={query}
       layout="grid"
       keyExtractor={(entry) => entry.itemId}
-      // The key keeps a recycled cell from showing the pending removal of another entry.
-      renderItem={(entry) => <SavedItemCard key={entry.itemId} entry={entry} />}
+      renderItem={(entry) => <SavedItemCard entry={entry} />}
       skeleton={<ItemGridSkeleton />}
       empty={
         <EmptyState

@@ -40,18 +40,18 @@ export function SavedSearchRow({ search }: { search: SavedSearchResponse }) {
       >
         <IconCircle icon={icon} tone={hasNewItems ? 'accent' : 'neutral'} />
         <View className="flex-1 gap-0.5">
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
+          </Text>
+          {band !== null && <BandLabel band={band} />}
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-            <Text weight="semibold" numberOfLines={2} className="shrink">
-              {name}
+            <Text variant="secondary" color="muted" className="shrink">
+              {details}
             </Text>
             {hasNewItems && (
               <Pill tone="accent" label={formatNewItemCount(search.newItemCount, t)} />
             )}
           </View>
-          {band !== null && <BandLabel band={band} />}
-          <Text variant="secondary" color="muted">
-            {details}
-          </Text>
         </View>
       </Pressable>
       <IconButton

@@ -9,6 +9,10 @@ export const item = {
   openToAllShort: 'Open to all offers',
   mutualFitTitle: 'Mutual fit.',
   mutualFit: 'They take {{ownCategory}}, and your “{{ownTitle}}” wants {{category}}.',
+  ownTrade: {
+    matched: 'You’re trading for this item.',
+    traded: 'You received this item in a trade.',
+  },
   safetyTip: 'Meet in a busy public place, and never send money before you have the item.',
   complain: 'Complain',
   block: 'Block this trader',
@@ -46,8 +50,8 @@ export const item = {
     matched: 'It’s part of an open trade, so it can’t be changed.',
     traded: 'It has a new owner.',
     withdrawn: 'Only you can see it. You can list it again at any time.',
-    pendingRequests_one: 'It’s in {{count}} pending request.',
-    pendingRequests_other: 'It’s in {{count}} pending requests.',
+    pendingRequests_one: '{{count}} request is pending.',
+    pendingRequests_other: '{{count}} requests are pending.',
     moderatorNote: 'Moderator’s note: {{note}}',
   },
   rejection: {
@@ -95,7 +99,7 @@ export const item = {
     title: 'Prohibited items',
     intro: 'We check every listing before it’s published, and reject these.',
     footer: 'Seen one of these on Denkas? Open the item and choose Complain.',
-    weapons: { title: 'Weapons', examples: 'Firearms, air guns, combat knives, ammunition' },
+    weapons: { title: 'Weapons', examples: 'Guns, combat knives and ammunition' },
     drugs: { title: 'Drugs and medicine', examples: 'Prescription or not, and supplements' },
     tobacco: { title: 'Tobacco and alcohol', examples: 'Also e-cigarettes and their liquids' },
     adult: { title: 'Adult goods', examples: 'Sexual products and publications' },
@@ -103,7 +107,7 @@ export const item = {
     food: { title: 'Food', examples: 'Home-made or packaged food and drink' },
     counterfeit: {
       title: 'Counterfeit or stolen goods',
-      examples: 'Replicas, pirated copies, anything that isn’t yours',
+      examples: 'Replicas, pirated copies, others’ property',
     },
     currency: {
       title: 'Currency, gold and gift cards',
@@ -111,7 +115,7 @@ export const item = {
     },
     accounts: {
       title: 'Accounts and services',
-      examples: 'Game or social accounts, subscriptions, labour',
+      examples: 'Online accounts, subscriptions, labour',
     },
     property: {
       title: 'Property and motor vehicles',

@@ -5,7 +5,7 @@ export const saved = {
     add: 'Add to saved',
     remove: 'Remove from saved',
     empty: 'No saved items yet',
-    emptyMessage: 'Tap the heart on an item to keep it here.',
+    emptyMessage: 'Tap the heart on any item you like, and find it again here.',
     browse: 'Browse items',
     savedOn: 'Saved {{date}}',
     gone: {
@@ -29,7 +29,7 @@ export const saved = {
     deleteTitle: 'Delete this search?',
     deleteMessage: '“{{name}}” will no longer bring you new items.',
     empty: 'No saved searches yet',
-    emptyMessage: 'Search on Home and tap Save search. We’ll count the new items for you here.',
+    emptyMessage: 'Save a search on Home, and follow its new items here.',
     startSearch: 'Start a search',
   },
 };

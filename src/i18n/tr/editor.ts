@@ -9,6 +9,7 @@ export const editor: typeof english = {
   submitted: 'Kaydedildi. Fotoğraflarını kontrol ediyoruz.',
   saved: 'Değişiklikler kaydedildi',
   saveFailed: 'Henüz kaydedilmedi.',
+  notEditable: 'Bu ilan düzenlenemez',
   steps: { item: 'Eşya', value: 'Değer', trade: 'Takas' },
   draft: {
     saved: 'Taslak kayıtlı',
@@ -24,7 +25,7 @@ export const editor: typeof english = {
     gallery: 'Galeri',
     cover: 'Kapak',
     hint: 'Varsa kusurları da göster. Konum bilgisi her fotoğraftan silinir.',
-    reorderHint: 'Taşımak, kaldırmak ya da kapak yapmak için fotoğrafa dokun.',
+    reorderHint: 'Taşımak ya da silmek için fotoğrafa dokun.',
     required: 'En az bir fotoğraf ekle.',
     limitReached: 'Bir ilanda en fazla 6 fotoğraf olabilir, kalanları eklemedik.',
     uploadFailed: 'Yüklenemedi',

@@ -12,6 +12,10 @@ export const item: typeof english = {
   mutualFitTitle: 'Karşılıklı uyum.',
   mutualFit:
     'İlan sahibi {{ownCategory}} tekliflerine açık, sen de “{{ownTitle}}” karşılığında {{category}} arıyorsun.',
+  ownTrade: {
+    matched: 'Bu eşya için takasın sürüyor.',
+    traded: 'Bu eşyayı takasla sen aldın.',
+  },
   safetyTip: 'Kalabalık, halka açık bir yerde buluş. Eşyayı almadan asla para gönderme.',
   complain: 'Şikâyet et',
   block: 'Bu kullanıcıyı engelle',
@@ -106,15 +110,15 @@ export const item: typeof english = {
     food: { title: 'Gıda', examples: 'Ev yapımı ya da paketli yiyecek ve içecek' },
     counterfeit: {
       title: 'Sahte ya da çalıntı eşya',
-      examples: 'Replika, korsan kopya, sana ait olmayan her şey',
+      examples: 'Replika, korsan kopya, başkasının eşyası',
     },
     currency: {
       title: 'Para, altın ve hediye kartı',
-      examples: 'Kripto, hediye çeki ve yükleme kodu da dahil',
+      examples: 'Kripto, hediye çeki ve yükleme kodu',
     },
     accounts: {
       title: 'Hesap ve hizmet',
-      examples: 'Oyun ve sosyal medya hesabı, abonelik, işçilik',
+      examples: 'Çevrimiçi hesap, abonelik ve işçilik',
     },
     property: {
       title: 'Gayrimenkul ve motorlu taşıt',

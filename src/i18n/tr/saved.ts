@@ -31,8 +31,7 @@ export const saved: typeof english = {
     deleteTitle: 'Bu arama silinsin mi?',
     deleteMessage: '“{{name}}” araması için artık yeni ilanları görmeyeceksin.',
     empty: 'Henüz kayıtlı araman yok',
-    emptyMessage:
-      'Ana sayfada arama yap ve “Aramayı kaydet”e dokun. Yeni ilanları buradan takip et.',
+    emptyMessage: 'Ana sayfada bir aramayı kaydet, yeni ilanları buradan takip et.',
     startSearch: 'Aramaya başla',
   },
 };

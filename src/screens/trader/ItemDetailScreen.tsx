@@ -5,27 +5,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailSkeleton } from '@/components/detail/DetailSkeleton';
 import { FLOATING_HEADER_HEIGHT, FloatingHeader } from '@/components/detail/FloatingHeader';
+import { ItemActions } from '@/components/detail/ItemActions';
 import { ItemDescription } from '@/components/detail/ItemDescription';
 import { ItemMenu } from '@/components/detail/ItemMenu';
-import { OwnerActions } from '@/components/detail/OwnerActions';
 import { useDisplayedItem } from '@/components/detail/useDisplayedItem';
 import { Photo } from '@/components/item/Photo';
 import { PhotoCarousel } from '@/components/item/PhotoCarousel';
-import { RequestTradeAction } from '@/components/requests/RequestTradeAction';
-import { SaveItemButton } from '@/components/saved/SaveItemButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/utils/errorMessage';
 
 /** How far the text panel's rounded corners reach over the photo. */
 const PANEL_OVERLAP = 24;
-const MAX_PHOTO_HEIGHT_RATIO = 0.45;
+const MAX_PHOTO_HEIGHT_RATIO = 0.42;
 
 export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDetail'>) {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
       <ScrollScreen header={<ScreenHeader title={t('item.title')} />}>
         {isGone ? (
           <EmptyState
-            icon="cube-outline"
+            icon="cube"
             title={t('item.gone.title')}
             message={t('item.gone.message')}
             action={{
@@ -61,25 +60,19 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   const isOwner = item?.ownerId === user?.id;
   const photoHeight = Math.min(width, height * MAX_PHOTO_HEIGHT_RATIO) + PANEL_OVERLAP;
   const photoHiddenOffset = photoHeight - PANEL_OVERLAP - insets.top - FLOATING_HEADER_HEIGHT;
-  const footer = item && (
-    <View className="flex-row gap-2.5">
-      {isOwner ? (
-        <OwnerActions item={item} />
-      ) : (
-        <>
-          <SaveItemButton item={item} variant="bar" />
-          <RequestTradeAction item={item} />
-        </>
-      )}
-    </View>
-  );
 
   return (
     <View className="flex-1">
       <ScrollScreen
         surface="card"
         contentClassName=""
-        footer={footer}
+        footer={
+          item ? (
+            <ItemActions item={item} isOwner={isOwner} />
+          ) : (
+            <Skeleton className="h-[52px] rounded-control" />
+          )
+        }
         onRefresh={query.refetch}
         onScroll={({ nativeEvent }) =>
           setIsPhotoHidden(nativeEvent.contentOffset.y > photoHiddenOffset)
@@ -117,6 +110,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
         </View>
       </ScrollScreen>
       <FloatingHeader
+        hasPhoto={item !== undefined}
         title={isPhotoHidden ? item?.title : undefined}
         onOpenMenu={detail && !isOwner ? () => setIsMenuOpen(true) : undefined}
       />

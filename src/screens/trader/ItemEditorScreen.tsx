@@ -53,8 +53,9 @@ export function ItemEditorScreen({ navigation, route }: RootScreenProps<'ItemEdi
       <QueryState query={query} skeleton={<EditorSkeleton />}>
         {() => (
           <EmptyState
-            icon="lock-closed-outline"
-            title={t(isOwner ? 'errors.item_not_editable' : 'errors.forbidden')}
+            icon="lock-closed"
+            title={t('editor.notEditable')}
+            message={t(isOwner ? 'errors.item_not_editable' : 'errors.forbidden')}
             action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
           />
         )}
