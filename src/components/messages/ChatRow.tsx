@@ -24,7 +24,7 @@ export function ChatRow({ chat: { match, lastMessage, unreadCount } }: { chat: C
   const now = useNow();
   const { own, partner } = match;
   const partnerName = getTraderName(partner.user, t);
-  const status = getChatStatus(match);
+  const status = getChatStatus(match, now);
   const statusLabel = t(`messages.status.${status}`);
   const time = formatTimeOrDay(lastMessage?.createdAt ?? match.createdAt, language, now);
   const isUnread = unreadCount > 0 || own.readSequence === null;
@@ -49,12 +49,12 @@ export function ChatRow({ chat: { match, lastMessage, unreadCount } }: { chat: C
     >
       <ItemPair backUrl={partner.item.thumbnailUrl} frontUrl={own.item.thumbnailUrl} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <TraderName user={partner.user} badge="none" />
             <Pill label={statusLabel} tone={toneByChatStatus[status]} />
           </View>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="pt-1">
             {time}
           </Text>
         </View>

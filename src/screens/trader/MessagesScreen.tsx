@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useChatsInfiniteQuery, useGetInboxQuery } from '@/api/inbox';
 import { useTradeRequestsInfiniteQuery } from '@/api/tradeRequests';
 import { ChatRow } from '@/components/messages/ChatRow';
-import { getChatStatus } from '@/components/messages/chatStatus';
+import { isNewMatch } from '@/components/messages/chatStatus';
 import { IncomingRequests } from '@/components/messages/IncomingRequests';
 import { PushPrompt } from '@/components/messages/PushPrompt';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -33,7 +33,7 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>) {
   const hasContent = hasRequests || chats.length > 0;
 
   // Covers a match that was made while the app was closed.
-  const newMatch = chats.find(({ match }) => getChatStatus(match) === 'newMatch')?.match;
+  const newMatch = chats.find(({ match }) => isNewMatch(match))?.match;
   useEffect(() => {
     if (isFocused && newMatch) {
       dispatch(reportMatch(newMatch));
