@@ -33,7 +33,10 @@ export function Chat({ match, historyQuery }: ChatProps) {
       <Screen
         header={
           <>
-            <ChatHeader match={match} onOpenMenu={() => setOpenSheet('menu')} />
+            {/* Covers the upper edge of the panel's shadow. */}
+            <View className="z-20">
+              <ChatHeader match={match} onOpenMenu={() => setOpenSheet('menu')} />
+            </View>
             <TradePanel match={match} onOpenSheet={setOpenSheet} />
           </>
         }

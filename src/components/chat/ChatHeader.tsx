@@ -38,9 +38,9 @@ export function ChatHeader({ match: { own, partner }, onOpenMenu }: ChatHeaderPr
           <View className="flex-1">
             <TraderName user={user} variant="button" weight="bold" />
             <View className="flex-row items-center gap-1">
-              <ItemTitle title={own.item.title} />
+              <ItemTitle title={own.item.title} className="max-w-[48%]" />
               <Icon name="swap-horizontal" size={12} color="muted" />
-              <ItemTitle title={partner.item.title} />
+              <ItemTitle title={partner.item.title} className="flex-1" />
             </View>
           </View>
         </Pressable>
@@ -49,7 +49,7 @@ export function ChatHeader({ match: { own, partner }, onOpenMenu }: ChatHeaderPr
         <>
           <IconButton
             icon="shield-outline"
-            label={t('chat.safetyGuide')}
+            label={t('safety.guide.title')}
             onPress={() => navigation.navigate('SafetyGuide')}
           />
           <IconButton
@@ -63,9 +63,9 @@ export function ChatHeader({ match: { own, partner }, onOpenMenu }: ChatHeaderPr
   );
 }
 
-function ItemTitle({ title }: { title: string }) {
+function ItemTitle({ title, className }: { title: string; className: string }) {
   return (
-    <Text variant="caption" color="muted" numberOfLines={1} className="max-w-[45%]">
+    <Text variant="caption" color="muted" numberOfLines={1} className={className}>
       {title}
     </Text>
   );

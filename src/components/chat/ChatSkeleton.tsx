@@ -19,23 +19,26 @@ export function MessagesSkeleton() {
 export function ChatSkeleton() {
   return (
     <>
-      <SkeletonGroup className="gap-3 rounded-b-header bg-card p-4">
-        <Skeleton className="h-1 rounded-full" />
-        <View className="flex-row gap-2">
-          <Skeleton className="h-20 flex-1 rounded-control" />
-          <Skeleton className="h-20 flex-1 rounded-control" />
-        </View>
-        <View className="flex-row items-center justify-between">
-          <Skeleton className="h-4 w-2/5 rounded-full" />
-          <Skeleton className="h-11 w-28 rounded-control" />
-        </View>
-      </SkeletonGroup>
+      <View className="rounded-b-header border-b border-border bg-card px-4 pb-3 pt-1">
+        <SkeletonGroup className="gap-2">
+          <Skeleton className="h-1 rounded-full" />
+          <Skeleton className="h-3 w-14 rounded-full" />
+          <View className="flex-row gap-2">
+            <Skeleton className="h-20 flex-1 rounded-control" />
+            <Skeleton className="h-20 flex-1 rounded-control" />
+          </View>
+          <View className="flex-row items-center justify-between">
+            <Skeleton className="h-4 w-2/5 rounded-full" />
+            <Skeleton className="h-11 w-28 rounded-control" />
+          </View>
+        </SkeletonGroup>
+      </View>
       <MessagesSkeleton />
       <ScreenFooter>
-        <View className="flex-row gap-2.5">
+        <SkeletonGroup className="flex-row gap-2.5">
           <Skeleton className="h-[46px] flex-1 rounded-full" />
           <Skeleton className="h-[46px] w-[46px] rounded-full" />
-        </View>
+        </SkeletonGroup>
       </ScreenFooter>
     </>
   );

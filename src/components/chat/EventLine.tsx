@@ -38,10 +38,11 @@ export function EventLine({ message, senderName }: EventLineProps) {
   const language = useLanguage();
   const { icon, color } = getAppearance(message);
   return (
-    <View className="px-3 py-0.5">
+    <View className="py-0.5">
       <Text variant="caption" color={color} className="text-center">
         <Icon name={icon} size={12} color={color} />
         {`\u00A0\u00A0${describeMessage(message, senderName, language)}`}
+        {message.data?.type === 'meeting_changed' && `\n${message.data.meeting.placeName}`}
       </Text>
     </View>
   );

@@ -11,6 +11,9 @@ import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { MarkCompletedButton } from './MarkCompletedButton';
 
+/** The reduced padding keeps each label on one line in a 320-point window. */
+const ACTION_CLASS_NAME = 'flex-1 !px-2';
+
 interface LockedPanelProps {
   match: MatchResponse;
   onShowSummary: () => void;
@@ -19,12 +22,7 @@ interface LockedPanelProps {
 /** The final difference and the next actions of a locked or completed match. */
 export function LockedPanel({ match, onShowSummary }: LockedPanelProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isNarrow = useIsNarrowWindow();
-  const { meeting, own, partner } = match;
-  const hasAcceptedMeeting = meeting?.state === 'accepted';
-  const hasSwapped = own.completed || partner.completed;
-  const meetingLabelKey = hasAcceptedMeeting ? 'open' : meeting ? 'change' : 'suggest';
 
   return (
     <View className="-mt-1">
@@ -45,29 +43,37 @@ export function LockedPanel({ match, onShowSummary }: LockedPanelProps) {
           <Icon name="chevron-forward" size={18} color="muted" />
         )}
       </Pressable>
-      {match.state === 'locked' && (
-        <View className="flex-row gap-2">
-          {!match.readOnly && !own.completed && (
-            <Button
-              label={t(`chat.meeting.${meetingLabelKey}`)}
-              size="medium"
-              variant={hasSwapped || meeting?.state === 'proposed' ? 'secondary' : 'primary'}
-              className="flex-auto"
-              onPress={() =>
-                navigation.navigate(hasAcceptedMeeting ? 'Meeting' : 'MeetingProposal', {
-                  matchId: match.id,
-                })
-              }
-            />
-          )}
-          <MarkCompletedButton
-            match={match}
-            size="medium"
-            variant={hasSwapped ? 'primary' : 'secondary'}
-            className="flex-auto"
-          />
-        </View>
+      {match.state === 'locked' && <LockedActions match={match} />}
+    </View>
+  );
+}
+
+function LockedActions({ match }: { match: MatchResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { meeting, own, partner } = match;
+  const isAwaitingPartner = meeting?.state === 'proposed' && meeting.proposerId === own.user.id;
+  const meetingLabelKey = meeting?.state === 'proposed' ? 'view' : 'open';
+
+  return (
+    <View className="flex-row gap-2">
+      {!match.readOnly && !own.completed && (
+        <Button
+          label={t(`chat.meeting.${meeting ? meetingLabelKey : 'suggest'}`)}
+          size="medium"
+          variant={partner.completed || isAwaitingPartner ? 'secondary' : 'primary'}
+          className={ACTION_CLASS_NAME}
+          onPress={() =>
+            navigation.navigate(meeting ? 'Meeting' : 'MeetingProposal', { matchId: match.id })
+          }
+        />
       )}
+      <MarkCompletedButton
+        match={match}
+        size="medium"
+        variant={partner.completed ? 'primary' : 'secondary'}
+        className={ACTION_CLASS_NAME}
+      />
     </View>
   );
 }

@@ -12,7 +12,10 @@ import { useConnectionGuard } from '@/hooks/useConnectionGuard';
 import { joinClassNames } from '@/utils/classNames';
 import { getTraderName } from '@/utils/traderName';
 
-interface MarkCompletedButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 'className'> {
+interface MarkCompletedButtonProps extends Pick<
+  ButtonProps,
+  'variant' | 'size' | 'icon' | 'className'
+> {
   match: MatchResponse;
 }
 
@@ -30,7 +33,6 @@ export function MarkCompletedButton({ match, ...buttonProps }: MarkCompletedButt
       {isLocked && !match.own.completed && (
         <Button
           label={t('chat.completion.mark')}
-          icon={buttonProps.size === 'medium' ? undefined : 'checkmark-done'}
           onPress={requireConnection(() => setIsConfirming(true))}
           {...buttonProps}
         />
@@ -42,7 +44,13 @@ export function MarkCompletedButton({ match, ...buttonProps }: MarkCompletedButt
             buttonProps.className,
           )}
         >
-          <IconText icon="hourglass-outline" weight="semibold" color="success" numberOfLines={2}>
+          <IconText
+            icon="hourglass-outline"
+            variant="secondary"
+            weight="semibold"
+            color="success"
+            numberOfLines={2}
+          >
             {t('chat.completion.waiting', { name })}
           </IconText>
         </View>

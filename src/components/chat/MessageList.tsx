@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -7,7 +7,7 @@ import { shallowEqual } from 'react-redux';
 import { useLoadOlderMessagesMutation } from '@/api/chatHistory';
 import type { MatchResponse, MessageResponse } from '@/api/generated';
 import { RateTradeCard } from '@/components/ratings/RateTradeCard';
-import { ChatSafetyNotice } from '@/components/safety/ChatSafetyNotice';
+import { MainRulesNotice } from '@/components/safety/MainRulesNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAppSelector } from '@/store/hooks';
 import { hasOlderMessages } from '@/utils/messageHistory';
@@ -19,6 +19,7 @@ import { isCardMessage, MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { QueuedMessageRow } from './QueuedMessageRow';
 import { useBottomAnchor } from './useBottomAnchor';
+import { useFirstUnreadMessage } from './useFirstUnreadMessage';
 import { useReadPosition } from './useReadPosition';
 
 interface MessageListProps {
@@ -26,15 +27,6 @@ interface MessageListProps {
   messages: MessageResponse[];
   /** Must keep its identity between renders, or every row re-renders. */
   onComplain: () => void;
-}
-
-/** Returns the first message that was already waiting, unread, when the chat was opened. */
-function useFirstUnreadMessage({ own }: MatchResponse, messages: MessageResponse[]) {
-  const [{ readSequence, openedAt }] = useState(() => ({ ...own, openedAt: Date.now() }));
-  const message = messages.find(
-    ({ sequence, senderId }) => sequence > (readSequence ?? Infinity) && senderId !== own.user.id,
-  );
-  return message && Date.parse(message.createdAt) < openedAt ? message : undefined;
 }
 
 export function MessageList({ match, messages, onComplain }: MessageListProps) {
@@ -71,8 +63,8 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
     switch (row.type) {
       case 'safetyNotice':
         return (
-          <View className="px-4 pb-1.5 pt-9">
-            <ChatSafetyNotice />
+          <View className="px-4 pb-1.5 pt-8">
+            <MainRulesNotice />
           </View>
         );
       case 'greeting':
@@ -118,6 +110,7 @@ export function MessageList({ match, messages, onComplain }: MessageListProps) {
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'message' ? row.message.kind : row.type)}
+        contentContainerStyle={{ paddingBottom: 6 }}
         {...listProps}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}

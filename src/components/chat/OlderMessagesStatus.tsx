@@ -10,7 +10,7 @@ interface OlderMessagesStatusProps {
   onRetry: () => void;
 }
 
-/** Stands above the oldest loaded message while the server has earlier ones. */
+/** Renders above the oldest loaded message while the server has earlier ones. */
 export function OlderMessagesStatus({ hasFailed, onRetry }: OlderMessagesStatusProps) {
   const { t } = useTranslation();
   const colors = useThemeColors();

@@ -9,6 +9,7 @@ import { PricePanel } from '@/components/price/PricePanel';
 import { Icon } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
 import { StepProgress } from '@/components/ui/StepProgress';
+import { shadows } from '@/constants/shadows';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { joinClassNames } from '@/utils/classNames';
 import { joinDetails } from '@/utils/text';
@@ -40,6 +41,7 @@ export function TradePanel(props: TradePanelProps) {
         'z-10 -mb-6 rounded-b-header border-b border-border bg-card px-4 pb-3',
         isOnline ? 'pt-1' : 'pt-3',
       )}
+      style={shadows.floating}
     >
       <TradePanelContent {...props} />
     </View>

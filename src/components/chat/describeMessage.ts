@@ -2,7 +2,6 @@ import type { MessageResponse } from '@/api/generated';
 import { formatMeetingTime } from '@/components/meeting/meetingTime';
 import { i18n, type Language } from '@/i18n';
 import { formatMoney, formatNumber } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 /**
  * Returns the text of a typed message, or one sentence for a trade event.
@@ -32,12 +31,10 @@ export function describeMessage(
       return t(`${prefix}.${data.agreed ? 'agreed' : 'agreementUndone'}`, { name });
     case 'prices_locked':
       return t('prices.locked.title');
-    case 'meeting_changed': {
-      const { state, startsAt, placeName } = data.meeting;
-      return t(`chat.events.meeting.${state}`, {
-        details: joinDetails(formatMeetingTime(startsAt, language), placeName),
+    case 'meeting_changed':
+      return t(`chat.events.meeting.${data.meeting.state}`, {
+        time: formatMeetingTime(data.meeting.startsAt, language),
       });
-    }
     case 'completion_marked':
       return data.tradeCompleted
         ? t('chat.completion.completed')

@@ -10,7 +10,7 @@ import { checklistEntryChanged } from '@/store/meetingsSlice';
 
 import { listChecklistEntries } from './checklistEntries';
 
-/** The ticks are stored on this phone only. */
+/** The checked entries are stored on this phone only. */
 export function InspectionChecklist({ match }: { match: MatchResponse }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -51,7 +51,7 @@ describe('MeetingDay', () => {
     expect(openURL).toHaveBeenCalledWith('tel:112');
   });
 
-  it('counts a ticked checklist entry', async () => {
+  it('counts a checked checklist entry', async () => {
     await renderMeetingDay();
 
     await userEvent.press(screen.getByRole('checkbox', { name: /matches the photos/ }));

@@ -56,19 +56,21 @@ export function MeetingDay({ match, meeting }: MeetingDayProps) {
       <EmergencyCard />
       <MeetingMap meeting={meeting} />
       {!hasMeetingStarted(meeting, now + REMINDER_LEAD_TIME_MS) && <ReminderStatus />}
-      <Card className="py-1">
-        <MenuRow
-          icon="create-outline"
-          label={t('meeting.day.change')}
-          onPress={() => navigation.navigate('MeetingProposal', { matchId: match.id })}
-        />
-        <MenuRow
-          icon="close"
-          label={t('meeting.cancel.action')}
-          destructive
-          onPress={() => setOpenSheet('cancel')}
-        />
-      </Card>
+      {!match.own.completed && (
+        <Card className="py-1">
+          <MenuRow
+            icon="create-outline"
+            label={t('meeting.day.change')}
+            onPress={() => navigation.navigate('MeetingProposal', { matchId: match.id })}
+          />
+          <MenuRow
+            icon="close"
+            label={t('meeting.cancel.action')}
+            destructive
+            onPress={() => setOpenSheet('cancel')}
+          />
+        </Card>
+      )}
       <CancelMeetingSheet
         meetingId={meeting.id}
         open={openSheet === 'cancel'}

@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import type { MeetingResponse } from '@/api/generated';
 
+import { getMeetingPin } from './meetingPin';
+
 /** The meeting's pin on a read-only map. Empty without a pin or without maps. */
 export function MeetingMap({ meeting }: { meeting: MeetingResponse }) {
   const { t } = useTranslation();
   const { PinMap } = useAdapters();
-  const { lat, lng } = meeting;
-  if (PinMap === null || lat === null || lng === null) {
+  const pin = getMeetingPin(meeting);
+  if (PinMap === null || pin === null) {
     return null;
   }
   return (
@@ -17,8 +19,8 @@ export function MeetingMap({ meeting }: { meeting: MeetingResponse }) {
       {/* The map reads its region only on mount. */}
       <PinMap
         key={meeting.id}
-        center={{ lat, lng }}
-        pin={{ lat, lng }}
+        center={pin}
+        pin={pin}
         accessibilityLabel={t('meeting.mapLabel', { place: meeting.placeName })}
       />
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MatchResponse, MessageResponse } from '@/api/generated';
 import { EventLine } from '@/components/chat/EventLine';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { joinDetails } from '@/utils/text';
 
@@ -15,7 +16,7 @@ interface MeetingMessageProps {
   match: MatchResponse;
 }
 
-/** The card while `message` describes the match's current meeting, and afterwards a record. */
+/** The card while `message` describes the meeting that the viewer has yet to attend, then a record. */
 export function MeetingMessage({ message, match }: MeetingMessageProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -25,12 +26,16 @@ export function MeetingMessage({ message, match }: MeetingMessageProps) {
 
   const { meeting } = message.data;
   const isCurrent = match.meeting?.id === meeting.id && match.meeting.state === meeting.state;
-  if (isCurrent && match.state === 'locked') {
+  if (isCurrent && match.state === 'locked' && !match.own.completed) {
     return <MeetingCard key={meeting.id} match={match} meeting={meeting} />;
   }
   if (meeting.state === 'cancelled') {
     const details = joinDetails(formatMeetingTime(meeting.startsAt, language), meeting.placeName);
-    return <Notice icon="close-circle" title={t('meeting.cancel.record')} message={details} />;
+    return (
+      <Notice icon="close-circle" title={t('meeting.cancel.record')}>
+        <Text variant="secondary">{details}</Text>
+      </Notice>
+    );
   }
   return <EventLine message={message} senderName={null} />;
 }

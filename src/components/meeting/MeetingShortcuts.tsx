@@ -6,20 +6,23 @@ import { useAdapters } from '@/adapters/AdaptersContext';
 import type { MatchResponse, MeetingResponse } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/toast';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { toIstanbulTime } from '@/utils/dates';
 import { formatPriceDifference } from '@/utils/money';
 import { getTraderName } from '@/utils/traderName';
 
+import { getMeetingPin } from './meetingPin';
 import { formatMeetingTime } from './meetingTime';
 
 const EVENT_DURATION_MINUTES = 30;
 const COORDINATE_DECIMALS = 5;
 
-function describePlace({ placeName, lat, lng }: MeetingResponse): string {
-  return lat === null || lng === null
-    ? placeName
-    : `${placeName} (${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)})`;
+function describePlace(meeting: MeetingResponse): string {
+  const pin = getMeetingPin(meeting);
+  return pin === null
+    ? meeting.placeName
+    : `${meeting.placeName} (${pin.lat.toFixed(COORDINATE_DECIMALS)}, ${pin.lng.toFixed(COORDINATE_DECIMALS)})`;
 }
 
 interface MeetingShortcutsProps {
@@ -31,6 +34,7 @@ interface MeetingShortcutsProps {
 export function MeetingShortcuts({ match, meeting }: MeetingShortcutsProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrowWindow();
   const { addCalendarEvent } = useAdapters();
   const name = getTraderName(match.partner.user, t);
 
@@ -70,7 +74,7 @@ export function MeetingShortcuts({ match, meeting }: MeetingShortcutsProps) {
     <View className="flex-row flex-wrap gap-2.5">
       <Button
         label={t('meeting.share.action')}
-        icon="share-social-outline"
+        icon={isNarrow ? undefined : 'share-social-outline'}
         variant="secondary"
         size="medium"
         className="grow"
@@ -78,7 +82,7 @@ export function MeetingShortcuts({ match, meeting }: MeetingShortcutsProps) {
       />
       <Button
         label={t('meeting.calendar.action')}
-        icon="calendar-outline"
+        icon={isNarrow ? undefined : 'calendar-outline'}
         variant="secondary"
         size="medium"
         className="grow"

@@ -35,14 +35,23 @@ export function MeetingSkeleton() {
 }
 
 export function ProposalSkeleton() {
+  const fieldLabel = <Skeleton className="h-3 w-16 rounded-full" />;
   return (
-    <SkeletonGroup className="gap-5">
+    <SkeletonGroup className="gap-3">
       <Skeleton className="h-20 rounded-control" />
+      {fieldLabel}
       <Skeleton className="h-[52px] rounded-control" />
+      <View className="flex-row gap-2">
+        <Skeleton className="h-9 flex-[3] rounded-full" />
+        <Skeleton className="h-9 flex-[2] rounded-full" />
+        <Skeleton className="h-9 flex-[2] rounded-full" />
+      </View>
+      {fieldLabel}
       <View className="flex-row gap-2.5">
         <Skeleton className="h-[52px] flex-[3] rounded-control" />
         <Skeleton className="h-[52px] flex-[2] rounded-control" />
       </View>
+      {fieldLabel}
       <Skeleton className="h-44 rounded-card" />
     </SkeletonGroup>
   );

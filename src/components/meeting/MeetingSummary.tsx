@@ -7,6 +7,7 @@ import { PriceDifference } from '@/components/price/PriceDifference';
 import { Card } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatClockTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -27,6 +28,7 @@ interface MeetingSummaryProps {
 export function MeetingSummary({ match, meeting, now }: MeetingSummaryProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const titleVariant = useIsNarrowWindow() ? 'subtitle' : 'title';
   const difference = match.priceDifference ?? 0;
   return (
     <Card>
@@ -35,7 +37,7 @@ export function MeetingSummary({ match, meeting, now }: MeetingSummaryProps) {
           {formatMeetingDay(meeting.startsAt, language, now)}
         </Text>
         <Text
-          variant={meeting.placeName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={meeting.placeName.length > MAX_TITLE_LENGTH ? 'heading' : titleVariant}
           color="onPrimary"
         >
           {joinDetails(formatClockTime(meeting.startsAt), meeting.placeName)}
@@ -52,7 +54,7 @@ export function MeetingSummary({ match, meeting, now }: MeetingSummaryProps) {
         <View className="flex-1">
           <PriceDifference difference={difference} />
           <Text variant="secondary" color="muted">
-            {t(difference === 0 ? 'meeting.day.noCash' : 'meeting.day.inCash')}
+            {t(difference === 0 ? 'prices.summary.noCash' : 'meeting.day.inCash')}
           </Text>
         </View>
       </View>

@@ -19,10 +19,11 @@ import { requestReminderPermission } from '@/store/meetingReminders';
 import { type MeetingDraft, meetingDraftChanged, meetingDraftSent } from '@/store/meetingsSlice';
 import { getTraderName } from '@/utils/traderName';
 
+import { createDraft, toNewMeeting } from './meetingDraft';
 import { NighttimeWarning } from './MeetingWarnings';
 import { PinField } from './PinField';
 import { PlaceField } from './PlaceField';
-import { createDraft, createProposalSchema, getLatestStart, toNewMeeting } from './proposalSchema';
+import { createProposalSchema, getLatestStart } from './proposalSchema';
 
 interface ProposalFormProps {
   match: MatchResponse;

@@ -21,7 +21,6 @@ interface AgreementSheetProps extends SheetVisibilityProps {
 export function AgreementSheet({ open, onClose, match }: AgreementSheetProps) {
   const { t } = useTranslation();
   const { own, partner, priceDifference } = match;
-  const name = getTraderName(partner.user, t);
   return (
     <Sheet
       open={open}
@@ -38,9 +37,6 @@ export function AgreementSheet({ open, onClose, match }: AgreementSheetProps) {
       <PricedItems match={match} />
       <OutOfBandHint price={own.price} band={own.item.band} owner="own" />
       <OutOfBandHint price={partner.price} band={partner.item.band} owner="partner" />
-      <IconText icon="lock-closed-outline" variant="secondary">
-        {t(partner.agreed ? 'prices.agreement.locks' : 'prices.agreement.waits', { name })}
-      </IconText>
     </Sheet>
   );
 }
@@ -63,7 +59,17 @@ function AgreementActions({ match, onClose }: Omit<AgreementSheetProps, 'open'>)
   return (
     <>
       {seenVersion === match.priceVersion ? (
-        <Button label={t('prices.agreement.agree')} onPress={requireConnection(confirmAgreement)} />
+        <>
+          <IconText icon="lock-closed-outline" variant="secondary">
+            {match.partner.agreed
+              ? t('prices.agreement.locks', { name: getTraderName(match.partner.user, t) })
+              : t('prices.agreement.waits')}
+          </IconText>
+          <Button
+            label={t('prices.agreement.agree')}
+            onPress={requireConnection(confirmAgreement)}
+          />
+        </>
       ) : (
         <>
           <Notice

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { joinClassNames } from '@/utils/classNames';
 
 import { PriceDifference } from './PriceDifference';
 
@@ -17,7 +18,10 @@ export function DifferenceBanner({ difference, detail }: DifferenceBannerProps) 
   return (
     <View
       aria-live="polite"
-      className={`items-center rounded-card p-3 ${isReceiving ? 'bg-success-tint' : 'bg-fill'}`}
+      className={joinClassNames(
+        'items-center rounded-card border p-3',
+        isReceiving ? 'border-success-tint bg-success-tint' : 'border-border bg-background',
+      )}
     >
       <PriceDifference difference={difference} variant="subtitle" className="text-center" />
       <Text variant="secondary" color={isReceiving ? 'success' : 'muted'} className="text-center">

@@ -12,7 +12,8 @@ import { joinClassNames } from '@/utils/classNames';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
-const LONG_PRICE = 100_000;
+/** From this amount, a price is set in smaller type to fit the card. */
+const MIN_LONG_PRICE = 100_000;
 
 interface PriceCardProps {
   side: MatchSideResponse;
@@ -27,7 +28,6 @@ export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: Pric
   const isNarrow = useIsNarrowWindow();
   const title = t(`prices.${owner}`);
   const amount = price === null ? null : formatMoney(price, language);
-  const longPriceVariant = isNarrow ? 'caption' : 'secondary';
   const waitingStatus = onEdit ? 'waitingForOwn' : 'notAgreed';
   const status = t(`prices.status.${agreed ? 'agreed' : amount ? waitingStatus : 'missing'}`);
 
@@ -39,7 +39,8 @@ export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: Pric
       disabled={!onEdit}
       onPress={onEdit}
       className={joinClassNames(
-        'flex-1 justify-between gap-1.5 rounded-control border p-2.5 active:opacity-70',
+        'flex-1 justify-between gap-1.5 rounded-control border py-2.5 active:opacity-70',
+        isNarrow ? 'px-2' : 'px-2.5',
         onEdit ? 'border-accent bg-card' : 'border-border bg-fill',
       )}
     >
@@ -53,7 +54,7 @@ export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: Pric
             {onEdit && <Icon name="pencil" size={14} color="accent" />}
           </View>
           <Text
-            variant={price !== null && price >= LONG_PRICE ? longPriceVariant : 'heading'}
+            variant={price !== null && price >= MIN_LONG_PRICE ? 'secondary' : 'heading'}
             weight="bold"
             color={amount ? 'text' : 'muted'}
             numberOfLines={1}

@@ -6,6 +6,7 @@ import { useUndoAgreementMutation } from '@/api/matches';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useConnectionGuard } from '@/hooks/useConnectionGuard';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { OutOfBandHint } from './OutOfBandHint';
@@ -68,6 +69,7 @@ function PriceAction({ match, onEditPrice, onAgree }: PricePanelProps) {
   const { t } = useTranslation();
   const requireConnection = useConnectionGuard();
   const [undoAgreement] = useUndoAgreementMutation();
+  const isNarrow = useIsNarrowWindow();
   const variant = useIsOnline() ? 'primary' : 'secondary';
 
   if (match.own.price === null) {
@@ -84,7 +86,7 @@ function PriceAction({ match, onEditPrice, onAgree }: PricePanelProps) {
     return (
       <Button
         label={t('prices.agreement.undo')}
-        icon="arrow-undo-outline"
+        icon={isNarrow ? undefined : 'arrow-undo-outline'}
         size="medium"
         variant="secondary"
         onPress={requireConnection(() => undoAgreement({ matchId: match.id }).unwrap())}
@@ -94,7 +96,7 @@ function PriceAction({ match, onEditPrice, onAgree }: PricePanelProps) {
   return (
     <Button
       label={t('prices.agreement.agree')}
-      icon="checkmark"
+      icon={isNarrow ? undefined : 'checkmark'}
       size="medium"
       variant={variant}
       disabled={match.partner.price === null}

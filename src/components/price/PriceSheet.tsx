@@ -51,6 +51,10 @@ function PriceForm({ match, onSaved }: { match: MatchResponse; onSaved: () => vo
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { price, error } = parsePrice(text);
   const isErrorVisible = error !== null && (error !== 'empty' || isSubmitted);
+  const partnerPriceText =
+    partner.price === null
+      ? t('prices.sheet.partnerMissing')
+      : t('prices.sheet.partnerPrice', { price: formatMoney(partner.price, language) });
 
   async function savePrice() {
     setIsSubmitted(true);
@@ -80,16 +84,9 @@ function PriceForm({ match, onSaved }: { match: MatchResponse; onSaved: () => vo
       />
       <OutOfBandHint price={price} band={own.item.band} owner="own" />
       {price !== null && partner.price !== null ? (
-        <DifferenceBanner
-          difference={price - partner.price}
-          detail={t('prices.sheet.partnerPrice', { price: formatMoney(partner.price, language) })}
-        />
+        <DifferenceBanner difference={price - partner.price} detail={partnerPriceText} />
       ) : (
-        <IconText icon="pricetag-outline">
-          {partner.price === null
-            ? t('prices.sheet.partnerMissing')
-            : t('prices.sheet.partnerPrice', { price: formatMoney(partner.price, language) })}
-        </IconText>
+        <IconText icon="pricetag-outline">{partnerPriceText}</IconText>
       )}
       {(own.agreed || partner.agreed) && (
         <IconText icon="refresh-outline">{t('prices.sheet.resetsAgreement')}</IconText>

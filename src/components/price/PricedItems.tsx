@@ -12,16 +12,16 @@ function PricedItem({ side: { item, price }, label }: { side: MatchSideResponse;
   return (
     <View className="flex-row items-center gap-2.5">
       <Photo url={item.thumbnailUrl} size={40} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
-        <View className="min-w-32 flex-1">
-          <Text variant="caption" color="muted">
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text variant="secondary" color="muted">
             {label}
           </Text>
-          <Text numberOfLines={2}>{item.title}</Text>
+          <Text weight="bold" tabular>
+            {price === null ? '–' : formatMoney(price, language)}
+          </Text>
         </View>
-        <Text weight="bold" tabular>
-          {price === null ? '–' : formatMoney(price, language)}
-        </Text>
+        <Text numberOfLines={2}>{item.title}</Text>
       </View>
     </View>
   );

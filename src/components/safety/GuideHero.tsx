@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FeatureRow } from '@/components/ui/FeatureRow';
 import { Card } from '@/components/ui/Card';
+import { FeatureRow } from '@/components/ui/FeatureRow';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 

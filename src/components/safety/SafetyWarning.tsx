@@ -7,11 +7,10 @@ import { Notice } from '@/components/ui/Notice';
 interface SafetyWarningProps {
   signal: SafetySignal;
   onComplain: () => void;
-  className?: string;
 }
 
 /** The warning under a received message or request note. */
-export function SafetyWarning({ signal, onComplain, className }: SafetyWarningProps) {
+export function SafetyWarning({ signal, onComplain }: SafetyWarningProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,7 +23,6 @@ export function SafetyWarning({ signal, onComplain, className }: SafetyWarningPr
         { label: t('complaints.complain'), onPress: onComplain },
         { label: t('safety.tips'), onPress: () => navigation.navigate('SafetyGuide') },
       ]}
-      className={className}
     />
   );
 }

@@ -1,7 +1,6 @@
 export const chat = {
   title: 'Chat',
   openProfile: '{{name}}, open profile',
-  safetyGuide: 'Safety guide',
   steps: { prices: 'Prices', agreed: 'Agreed', meeting: 'Meeting', done: 'Done' },
   menu: {
     viewItem: 'View their item',
@@ -14,8 +13,8 @@ export const chat = {
     send: 'Send',
   },
   readOnly: {
-    cancelled: 'This trade was cancelled, so the chat is closed.',
-    deleted: 'This account was deleted, so the chat is closed.',
+    cancelled: 'Trade cancelled. This chat is closed.',
+    deleted: 'Account deleted. This chat is closed.',
     other: 'This chat is closed to new messages.',
   },
   empty: {
@@ -38,7 +37,7 @@ export const chat = {
   events: {
     own: {
       priceEntered: 'You entered your price: {{price}}',
-      priceChanged: 'You changed your price: {{previousPrice}} → {{price}}',
+      priceChanged: 'You changed your price: {{previousPrice}}\u00A0→\u00A0{{price}}',
       agreed: 'You agreed to these prices',
       agreementUndone: 'You took back your agreement',
       completionMarked: 'You marked the trade as completed',
@@ -46,31 +45,31 @@ export const chat = {
     },
     other: {
       priceEntered: '{{name}} entered a price: {{price}}',
-      priceChanged: '{{name}} changed their price: {{previousPrice}} → {{price}}',
+      priceChanged: '{{name}} changed their price: {{previousPrice}}\u00A0→\u00A0{{price}}',
       agreed: '{{name}} agreed to these prices',
       agreementUndone: '{{name}} took back their agreement',
       completionMarked: '{{name}} marked the trade as completed',
       cancelled: '{{name}} cancelled the trade: {{reason}}',
     },
     meeting: {
-      proposed: 'Meeting suggested: {{details}}',
-      accepted: 'Meeting set: {{details}}',
-      countered: 'Meeting suggestion replaced: {{details}}',
-      cancelled: 'Meeting cancelled: {{details}}',
+      proposed: 'Meeting suggested: {{time}}',
+      accepted: 'Meeting set: {{time}}',
+      countered: 'Meeting suggestion replaced: {{time}}',
+      cancelled: 'Meeting cancelled: {{time}}',
     },
   },
   meeting: {
     suggest: 'Suggest meeting',
     open: 'Your meeting',
-    change: 'Suggest another',
+    view: 'See suggestion',
   },
   completion: {
     mark: 'Mark completed',
     title: 'Have you swapped the items?',
     message:
       'Mark the trade as completed once you have the item and any cash has changed hands. You can’t undo this.',
-    partnerPending: 'The trade is completed when {{name}} marks it too.',
-    partnerMarked: '{{name}} has marked it, so this completes the trade.',
+    partnerPending: '{{name}} needs to confirm too.',
+    partnerMarked: '{{name}} has confirmed, so this completes the trade.',
     confirm: 'Yes, we swapped',
     notYet: 'Not yet',
     waiting: 'Waiting for {{name}} to confirm',

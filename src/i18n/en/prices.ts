@@ -43,7 +43,7 @@ export const prices = {
     title: 'Agree to these prices?',
     notYet: 'Not yet',
     locks: '{{name}} has agreed, so this locks both prices.',
-    waits: 'Prices lock when {{name}} agrees too. You can undo this until then.',
+    waits: 'Prices lock when you have both agreed. Until then, you can undo this.',
     changedTitle: 'The prices have just changed.',
     changedMessage: 'Check the new amounts before you agree.',
     acknowledge: 'I’ve checked the new prices',

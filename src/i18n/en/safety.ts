@@ -140,7 +140,7 @@ export const safety = {
       doesNotMean: 'It isn’t an identity check or a guarantee. The same rules still apply.',
     },
     help: {
-      title: 'If something goes wrong',
+      title: 'If you need help',
       complain: {
         title: 'Complain or block',
         description: 'Both are in the menu of every item and chat. We never say who complained.',

@@ -3,7 +3,6 @@ import type { chat as english } from '../en/chat';
 export const chat: typeof english = {
   title: 'Sohbet',
   openProfile: '{{name}}, profili aç',
-  safetyGuide: 'Güvenlik rehberi',
   steps: { prices: 'Fiyatlar', agreed: 'Anlaşma', meeting: 'Buluşma', done: 'Bitti' },
   menu: {
     viewItem: 'Onun ilanını gör',
@@ -40,7 +39,7 @@ export const chat: typeof english = {
   events: {
     own: {
       priceEntered: 'Fiyatını girdin: {{price}}',
-      priceChanged: 'Fiyatını değiştirdin: {{previousPrice}} → {{price}}',
+      priceChanged: 'Fiyatını değiştirdin: {{previousPrice}}\u00A0→\u00A0{{price}}',
       agreed: 'Bu fiyatları onayladın',
       agreementUndone: 'Onayını geri aldın',
       completionMarked: 'Takası tamamlandı olarak işaretledin',
@@ -48,23 +47,23 @@ export const chat: typeof english = {
     },
     other: {
       priceEntered: '{{name}} fiyatını girdi: {{price}}',
-      priceChanged: '{{name}} fiyatını değiştirdi: {{previousPrice}} → {{price}}',
+      priceChanged: '{{name}} fiyatını değiştirdi: {{previousPrice}}\u00A0→\u00A0{{price}}',
       agreed: '{{name}} bu fiyatları onayladı',
       agreementUndone: '{{name}} onayını geri aldı',
       completionMarked: '{{name}} takası tamamlandı olarak işaretledi',
       cancelled: '{{name}} takası iptal etti: {{reason}}',
     },
     meeting: {
-      proposed: 'Buluşma önerildi: {{details}}',
-      accepted: 'Buluşma ayarlandı: {{details}}',
-      countered: 'Buluşma önerisi değişti: {{details}}',
-      cancelled: 'Buluşma iptal edildi: {{details}}',
+      proposed: 'Buluşma önerildi: {{time}}',
+      accepted: 'Buluşma ayarlandı: {{time}}',
+      countered: 'Buluşma önerisi değişti: {{time}}',
+      cancelled: 'Buluşma iptal edildi: {{time}}',
     },
   },
   meeting: {
     suggest: 'Buluşma öner',
     open: 'Buluşma planı',
-    change: 'Başka öner',
+    view: 'Öneriyi gör',
   },
   completion: {
     mark: 'Takası tamamla',
@@ -94,5 +93,5 @@ export const chat: typeof english = {
       other: 'Başka bir neden',
     },
   },
-  needsConnection: 'Bunun için bağlantı gerekli. Bağlanınca yeniden dene.',
+  needsConnection: 'Bunun için bağlantı gerekli. Bağlanınca tekrar dene.',
 };

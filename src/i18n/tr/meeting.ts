@@ -13,7 +13,7 @@ export const meeting: typeof english = {
     shoppingCentre: {
       label: 'AVM',
       example: 'AVM’nin adı, ana giriş',
-      tip: 'Güvenlik ve kamera var. Girişi ya da katı belirt.',
+      tip: 'Güvenlik ve kamera var. Hangi girişte ya da katta buluşacağınızı yaz.',
     },
     station: {
       label: 'Metro',
@@ -50,12 +50,12 @@ export const meeting: typeof english = {
     placeExample: 'Örn. iskele, ana giriş',
     placeLength: 'Yerin adını {{min}}–{{max}} karakterle yaz.',
     pin: 'Haritada konum',
-    pinHint: 'Konumu işaretlemek için haritaya dokun.',
+    pinHint: 'İşaretlemek için dokun',
     pinMapLabel: 'Buluşma noktasını seçmek için harita',
     removePin: 'İşareti kaldır',
     date: 'Tarih',
     time: 'Saat',
-    timeZoneHint: 'Türkiye saatiyle',
+    timeZoneHint: 'Türkiye saati (GMT+3)',
     timePassed: 'İleri bir saat seç.',
     timeTooFar: 'Önümüzdeki {{count}} gün içinden bir gün seç.',
     send: 'Öneriyi gönder',
@@ -67,7 +67,7 @@ export const meeting: typeof english = {
     },
     completed: {
       title: 'Takas tamamlandı',
-      message: 'İkiniz de takası onayladınız. Güle güle kullan!',
+      message: 'İkiniz de takası onayladınız. Yeni eşyanı güle güle kullan!',
     },
     closed: {
       title: 'Buluşma yok',
@@ -91,7 +91,7 @@ export const meeting: typeof english = {
     open: 'Ayrıntılar',
   },
   cancel: {
-    record: 'Buluşma iptal edildi.',
+    record: 'Buluşma iptal edildi',
     action: 'Buluşmayı iptal et',
     title: 'Buluşma iptal edilsin mi?',
     message: 'Takas ve fiyatlar olduğu gibi kalır. İkiniz de yeni bir buluşma önerebilirsiniz.',
@@ -107,7 +107,6 @@ export const meeting: typeof english = {
     inHours_other: '{{day}}, {{count}} saat sonra',
     withPartner: '{{name}} ile',
     inCash: 'Takas sırasında, nakit',
-    noCash: 'Kimse para ödemeyecek',
     change: 'Yeri ya da saati değiştir',
     noShow: '{{name}} gelmedi mi?',
     noShowHint: 'Önce mesaj yaz. Yanıt gelmezse bize bildir.',

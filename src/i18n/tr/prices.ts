@@ -45,7 +45,7 @@ export const prices: typeof english = {
     title: 'Bu fiyatları onaylıyor musun?',
     notYet: 'Henüz değil',
     locks: '{{name}} onayladı. Sen de onaylayınca fiyatlar kesinleşir.',
-    waits: '{{name}} onayladığında fiyatlar kesinleşir. O zamana kadar geri alabilirsin.',
+    waits: 'İkiniz de onaylayınca fiyatlar kesinleşir. O zamana kadar geri alabilirsin.',
     changedTitle: 'Fiyatlar az önce değişti.',
     changedMessage: 'Onaylamadan önce yeni tutarlara bak.',
     acknowledge: 'Yeni fiyatları gördüm',
@@ -57,6 +57,6 @@ export const prices: typeof english = {
     partnerItem: 'Onun eşyası',
     cash: 'Buluşmada nakit',
     cancelled: 'İptal edildi, ödeme yok',
-    record: 'Denkas bu kaydı saklar, takasın tarafı değildir.',
+    record: 'Denkas kaydı tutar, takasın tarafı değildir.',
   },
 };

@@ -3,10 +3,10 @@ import type { safety as english } from '../en/safety';
 export const safety: typeof english = {
   mainRules: 'Kalabalık bir yerde buluş. Eşyayı teslim almadan asla para gönderme.',
   tips: 'Güvenlik ipuçları',
-  onlyYouSeeThis: 'Bunu yalnızca sen görüyorsun.',
+  onlyYouSeeThis: 'Bunu yalnız sen görürsün.',
   minor: {
     title: 'Bir yetişkinle git.',
-    message: 'Bu takası ailene ya da güvendiğin bir yetişkine anlat, kimseyle yalnız buluşma.',
+    message: 'Takası güvendiğin bir yetişkine anlat, kimseyle yalnız buluşma.',
   },
   emergency: {
     title: 'Bir terslik mi var?',
@@ -72,12 +72,12 @@ export const safety: typeof english = {
   },
   guide: {
     title: 'Güvenlik rehberi',
-    headline: 'Güvenli takasın iki altın kuralı',
+    headline: 'Güvenli takasın iki\u00A0altın\u00A0kuralı',
     firstRule: 'Gündüz, kalabalık bir yerde buluş',
     secondRule: 'Teslim almadan asla para gönderme',
     places: {
       title: 'Nerede buluşmalı?',
-      description: 'Çevrede insan, görevli ve kamera olan bir yer seç.',
+      description: 'İnsan, görevli ve kamera olan bir yer seç.',
       avoid: 'Evde, arabada ya da otoparkta asla buluşma.',
       avoidDetail: 'Yer son anda değişirse başka bir güne ertele.',
       bulky: 'Eşya taşınamayacak kadar büyük mü? Gündüz, binanın önünde buluş ve yanına birini al.',
@@ -144,7 +144,7 @@ export const safety: typeof english = {
       doesNotMean: 'Kimlik doğrulaması ya da garanti değildir. Aynı kurallar yine geçerli.',
     },
     help: {
-      title: 'Bir şey ters giderse',
+      title: 'Yardım gerekirse',
       complain: {
         title: 'Şikâyet et ya da engelle',
         description:

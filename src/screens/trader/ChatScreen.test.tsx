@@ -132,16 +132,29 @@ test.each([
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 
   expect(screen.getByRole('button', { name: 'Send', disabled: isDisabled })).toBeOnTheScreen();
+});
+
+test('a draft over the length limit is kept', async () => {
+  await renderChat([]);
+  const text = 'a'.repeat(1_001);
+
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+
   expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
 });
 
-test('a deleted partner is named Deleted user, and the chat has no composer', async () => {
+test('a deleted partner is named Deleted user', async () => {
   const partner = createMatchSide(PARTNER_ID);
   partner.user = { ...partner.user, displayName: null, isDeleted: true };
 
   await renderChat(createMessages(1, 1), { partner, readOnly: true });
 
   expect(screen.getByText('Deleted user')).toBeOnTheScreen();
+});
+
+test('a read-only chat has no composer', async () => {
+  await renderChat(createMessages(1, 1), { readOnly: true });
+
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 

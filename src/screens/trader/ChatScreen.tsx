@@ -7,6 +7,7 @@ import { useChatHistory } from '@/components/chat/useChatHistory';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
@@ -19,16 +20,19 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>) {
     // A notification can replace `matchId` while the screen stays mounted.
     return <Chat key={matchId} match={match} historyQuery={historyQuery} />;
   }
-  return (
-    <Screen header={<ScreenHeader title={t('chat.title')} />}>
-      {error && !isFetching ? (
+  if (error && !isFetching) {
+    return (
+      <ScrollScreen header={<ScreenHeader title={t('chat.title')} />}>
         <ErrorState
           error={error}
           onRetry={() => Promise.all([refetch(), historyQuery.refetch()])}
         />
-      ) : (
-        <ChatSkeleton />
-      )}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('chat.title')} bordered={false} />}>
+      <ChatSkeleton />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ export function MeetingProposalScreen({ navigation, route }: RootScreenProps<'Me
   if (query.currentData && canArrangeMeeting(query.currentData)) {
     return (
       <ProposalForm
+        key={matchId}
         match={query.currentData}
         header={header}
         onSent={() => navigation.popTo('Chat', { matchId })}

@@ -7,7 +7,7 @@ import { MeetingCard } from '@/components/meeting/MeetingCard';
 import { MeetingDay } from '@/components/meeting/MeetingDay';
 import { MeetingSkeleton } from '@/components/meeting/MeetingSkeleton';
 import { canArrangeMeeting, MeetingUnavailable } from '@/components/meeting/MeetingUnavailable';
-import { MinorNotice } from '@/components/safety/MinorNotice';
+import { MainRulesNotice } from '@/components/safety/MainRulesNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
@@ -43,7 +43,7 @@ export function MeetingScreen({ navigation, route }: RootScreenProps<'Meeting'>)
           }
         />
       }
-      footer={canComplete && <MarkCompletedButton match={match} />}
+      footer={canComplete && <MarkCompletedButton match={match} icon="checkmark-done" />}
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={<MeetingSkeleton />}>
@@ -78,8 +78,8 @@ function MeetingContent({ match, onPropose }: { match: MatchResponse; onPropose:
   }
   return (
     <>
-      <MinorNotice />
-      <MeetingCard match={match} meeting={match.meeting} />
+      <MeetingCard key={match.meeting.id} match={match} meeting={match.meeting} />
+      <MainRulesNotice />
     </>
   );
 }
