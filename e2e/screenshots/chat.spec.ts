@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen } from '../support/captureScreen';
 import { getComposer, getPriceField, typeAndSend } from '../support/chat';
 import { getSheetButton, pressButton } from '../support/controls';
@@ -5,8 +7,23 @@ import { HIGHEST_PRICE, LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { acceptMeeting, proposeMeeting } from '../support/meetings';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { test } from '../support/tradeFixtures';
-import { agreeToPrices, lockPrices, sendMessage, setPrice } from '../support/trades';
+import {
+  agreeToPrices,
+  completeTrade,
+  createMatch,
+  lockPrices,
+  sendMessage,
+  setPrice,
+} from '../support/trades';
 import { t } from '../support/translations';
+
+const MESSAGES_PATH = /^\/matches\/.+\/messages$/;
+
+/** Blurs the field afterwards: it selects its text on focus, which a capture would show. */
+async function fillPrice(page: Page, text: string): Promise<void> {
+  await getPriceField(page).fill(text);
+  await getPriceField(page).blur();
+}
 
 test('negotiation', async ({ createTrade, openApp }) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
@@ -18,16 +35,17 @@ test('negotiation', async ({ createTrade, openApp }) => {
   await typeAndSend(page, 'Yok, yeni temizlendi.');
   await setPrice(elif, matchId, 7_200);
   await pressButton(page, t('prices.enter'));
-  await getPriceField(page).fill('12,5');
+  await fillPrice(page, '12,5');
   await captureScreen(page, 'chat-price-error');
-  await getPriceField(page).fill('12000');
+  await fillPrice(page, '12000');
   await captureScreen(page, 'chat-price-sheet');
 
   await pressButton(page, t('prices.sheet.save'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await setPrice(deniz, matchId, 8_000);
   await sendMessage(elif, matchId, 'Bana uyar. Askısını ve bir makara filmi de eklerim.');
-  await agreeToPrices(elif, matchId);
+  const { lastSequence } = await agreeToPrices(elif, matchId);
+  await elif.api.put(`/matches/${matchId}/read-position`, { sequence: lastSequence });
   await page.getByText(t('chat.events.other.agreed', { name: 'Elif' })).waitFor();
   await captureScreen(page, 'chat-negotiating');
 
@@ -47,7 +65,7 @@ test('lock, meeting and completion', async ({ createTrade, openApp }) => {
   const { deniz, elif, matchId, chatPath } = await createTrade();
   await lockPrices(deniz, elif, matchId);
   await sendMessage(deniz, matchId, 'Harika. Cumartesi?');
-  await sendMessage(elif, matchId, 'Önce 500 TL kapora gönderir misin?');
+  await sendMessage(elif, matchId, 'Hafta içi daha rahat olur. Hemen bir yer öneriyorum.');
   const page = await openApp(deniz, chatPath);
   await getComposer(page).waitFor();
   await captureScreen(page, 'chat-locked');
@@ -83,6 +101,7 @@ test('longest values and cancellation', async ({ createTrade, openApp }) => {
   const page = await openApp(deniz, chatPath);
   await getComposer(page).fill('Uzun bir mesaj. '.repeat(64));
   await captureScreen(page, 'chat-longest');
+  await getComposer(page).clear();
   await pressButton(page, t('prices.hidePanel'));
   await captureScreen(page, 'chat-collapsed');
 
@@ -143,6 +162,7 @@ test('closed chats', async ({ createTrade, openApp }) => {
   await page.getByText(t('chat.status.failed')).waitFor();
   await captureScreen(page, 'chat-cancelled');
 
+  await pressButton(page, t('common.delete'));
   await elif.api.send('DELETE', '/me');
   await page.reload();
   await page.getByText(t('chat.readOnly.deleted')).waitFor();
@@ -161,4 +181,56 @@ test('loading and error', async ({ createTrade, openApp }) => {
   await page.reload();
   await page.getByText(t('errors.service_unavailable')).waitFor();
   await captureScreen(page, 'chat-error');
+});
+
+test('history that is loading or failed', async ({ createTrade, openApp }) => {
+  const { deniz, chatPath } = await createTrade();
+  const page = await openApp(deniz, BLANK_PAGE);
+  await forceError(page, MESSAGES_PATH);
+  const finishLoading = await forceLoading(page, MESSAGES_PATH);
+  await page.goto(chatPath);
+  await page.getByTestId('price-summary').waitFor();
+  await captureScreen(page, 'chat-history-loading');
+
+  await finishLoading();
+  await page.getByText(t('errors.service_unavailable')).waitFor();
+  await captureScreen(page, 'chat-history-error');
+});
+
+test('unread messages', async ({ createTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = await createTrade();
+  await sendMessage(deniz, matchId, 'Pozometresi çalışıyor mu?');
+  await deniz.api.put(`/matches/${matchId}/read-position`, { sequence: 1 });
+  await sendMessage(elif, matchId, 'Evet, pili de yeni.');
+  await sendMessage(elif, matchId, 'Buluşunca denersin.');
+  await setPrice(deniz, matchId, 8_000);
+  const page = await openApp(deniz, chatPath);
+  await page.getByText(t('chat.newMessages')).waitFor();
+  await captureScreen(page, 'chat-unread');
+});
+
+test('chat list in every stage', async ({ createTrader, moderator, openApp }) => {
+  const deniz = await createTrader();
+  async function matchWith(displayName: string) {
+    const partner = await createTrader({ displayName });
+    const { id: matchId } = await createMatch(deniz, partner, moderator);
+    await deniz.api.put(`/matches/${matchId}/read-position`, { sequence: 0 });
+    return { partner, matchId };
+  }
+  const kerem = await matchWith('Kerem');
+  await deniz.api.post(`/matches/${kerem.matchId}/cancellation`, { reason: 'could_not_meet' });
+  const zeynep = await matchWith('Zeynep');
+  await completeTrade(deniz, zeynep.partner, zeynep.matchId);
+  const can = await matchWith('Can');
+  await lockPrices(deniz, can.partner, can.matchId);
+  await acceptMeeting(deniz, await proposeMeeting(can.partner, can.matchId));
+  const mert = await matchWith('Mert');
+  await setPrice(deniz, mert.matchId, 8_000);
+  const elif = await matchWith('Elif');
+  await sendMessage(elif.partner, elif.matchId, 'Merhaba! Kumaşta leke var mı?');
+
+  const page = await openApp(deniz, '/messages');
+  await pressButton(page, t('messages.push.dismiss'));
+  await page.getByText('Elif').waitFor();
+  await captureScreen(page, 'chat-list');
 });

@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { pressButton } from '../support/controls';
+import { confirmSheet, pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import {
@@ -29,25 +29,33 @@ test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
   await captureScreen(page, 'meeting-proposal-loading');
 
   await finishLoading();
+  await page.getByText(t('meeting.form.pinHint')).waitFor();
+  await captureScreen(page, 'meeting-proposal-empty');
+
   await page.getByRole('radio', { name: t('meeting.placeKinds.shoppingCentre.label') }).click();
   await pressButton(page, t('meeting.form.send'));
+  await page.getByRole('alert').waitFor();
   await captureScreen(page, 'meeting-proposal-errors');
 
-  await fillPlace(page, 'Kadıköy İskelesi, ana giriş');
+  await fillPlace(page, 'Akasya AVM, ana giriş');
   await page.getByRole('img', { name: t('meeting.form.pinMapLabel') }).click();
   await captureScreen(page, 'meeting-proposal');
 
+  await page.getByRole('button', { name: `${t('meeting.form.date')}: ` }).click();
+  await captureScreen(page, 'meeting-proposal-date-sheet');
+  await confirmSheet(page, t('common.done'));
+
+  await page.getByRole('radio', { checked: true }).click();
   await fillPlace(page, 'Benim evim');
   await pickDateTime(page, 'time', '20:30');
   await page.getByText(t('meeting.warnings.privatePlace')).waitFor();
-  await captureScreen(page, 'meeting-proposal-warnings');
+  await captureScreen(page, 'meeting-proposal-warnings', {
+    scrollTo: page.getByRole('radio').first(),
+  });
 
   await forceOffline(page);
   await page.getByText(t('common.offline')).last().waitFor();
   await captureScreen(page, 'meeting-proposal-offline');
-
-  await page.getByRole('button', { name: `${t('meeting.form.date')}: ` }).click();
-  await captureScreen(page, 'meeting-proposal-date-sheet');
 });
 
 test('meeting that cannot be arranged', async ({ createTrader, moderator, openApp }) => {
@@ -83,6 +91,12 @@ test('meeting card', async ({ createTrader, moderator, openApp }) => {
   await page.getByText(t('meeting.warnings.nighttime')).waitFor();
   await captureScreen(page, 'meeting-card-received');
 
+  await pressButton(page, t('chat.meeting.view'));
+  await page.getByRole('heading', { name: t('chat.meeting.open') }).waitFor();
+  await captureScreen(page, 'meeting-proposed');
+
+  await pressButton(page, t('meeting.openChat'));
+  await page.getByRole('heading', { name: t('chat.meeting.open') }).waitFor({ state: 'detached' });
   await pressButton(page, t('meeting.card.accept'));
   await page.getByRole('button', { name: t('meeting.card.open') }).waitFor();
   await captureScreen(page, 'meeting-card-accepted');
@@ -93,6 +107,17 @@ test('meeting card', async ({ createTrader, moderator, openApp }) => {
   await pressButton(page, t('meeting.cancel.confirm'));
   await page.getByText(t('meeting.cancel.record')).waitFor();
   await captureScreen(page, 'meeting-cancelled');
+});
+
+test('expired proposal', async ({ createTrader, moderator, openApp }) => {
+  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
+  const match = await createLockedMatch(deniz, elif, moderator);
+  await proposeMeeting(elif, match.id);
+  const page = await openApp(deniz);
+  await page.clock.setSystemTime(getMeetingTime(15));
+  await page.goto(`/chats/${match.id}/meeting`);
+  await page.getByText(t('meeting.card.status.expired')).waitFor();
+  await captureScreen(page, 'meeting-expired');
 });
 
 test('meeting day', async ({ createTrader, moderator, openApp }) => {
@@ -119,10 +144,19 @@ test('meeting day', async ({ createTrader, moderator, openApp }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'meeting-day');
 
-  await page.getByText(t('safety.emergency.title')).evaluate((title) => title.scrollIntoView());
-  await captureScreen(page, 'meeting-day-end');
+  await captureScreen(page, 'meeting-day-end', {
+    scrollTo: page.getByText(t('meeting.cancel.action')),
+  });
 
   await deniz.api.post(`/matches/${match.id}/completion`);
+  await page
+    .getByText(t('chat.completion.waiting', { name: 'Elif' }))
+    .last()
+    .waitFor();
+  await captureScreen(page, 'meeting-day-waiting', {
+    scrollTo: page.getByText(t('meeting.day.inCash')),
+  });
+
   await elif.api.post(`/matches/${match.id}/completion`);
   await page.getByText(t('meeting.unavailable.completed.message')).waitFor();
   await captureScreen(page, 'meeting-completed');

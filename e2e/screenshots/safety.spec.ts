@@ -12,11 +12,14 @@ test('safety guide', async ({ createTrader, openApp }) => {
   await page.getByText(t('safety.guide.headline')).waitFor();
   await captureScreen(page, 'safety-guide');
 
-  for (const section of ['steps', 'tricks', 'badge'] as const) {
-    await page
-      .getByRole('heading', { name: t(`safety.guide.${section}.title`) })
-      .evaluate((heading) => heading.scrollIntoView());
-    await captureScreen(page, `safety-guide-${section}`);
+  for (const [section, centredText] of [
+    ['places', t('safety.guide.places.avoid')],
+    ['steps', t('safety.guide.steps.locks.title')],
+    ['tricks', t('safety.guide.tricks.deposit.advice')],
+    ['badge', t('safety.guide.badge.means')],
+    ['help', t('safety.guide.responsibility')],
+  ] as const) {
+    await captureScreen(page, `safety-guide-${section}`, { scrollTo: page.getByText(centredText) });
   }
 });
 
