@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% block title %}{{ texts.deletion }}{% endblock %}
 {% block content %}
-<p>{{ texts.code_sent }} <strong>{{ identifier }}</strong></p>
+<p>{{ texts.code_sent }} <strong class="identifier">{{ identifier }}</strong></p>
 <form method="post" action="/delete-account/confirmation?language={{ language }}">
   <input type="hidden" name="identifier" value="{{ identifier }}" />
   <label for="code">{{ texts.code_label }}</label>

@@ -119,6 +119,8 @@ h1 {
   margin: 0;
   font-size: 1.5rem;
   line-height: 1.25;
+  letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 
 h2 {
@@ -159,15 +161,19 @@ li + li {
   stroke-linejoin: round;
 }
 
+.identifier {
+  display: block;
+}
+
 .error {
   color: var(--accent);
   font-size: 0.875rem;
-  font-weight: 600;
 }
 
 label {
   display: block;
   margin: 20px 0 6px;
+  text-wrap: balance;
   font-size: 0.875rem;
   font-weight: 600;
 }
@@ -217,6 +223,7 @@ footer {
   flex-wrap: wrap;
   justify-content: center;
   gap: 0 20px;
+  text-underline-offset: 3px;
   padding: 16px;
   font-size: 0.875rem;
 }
