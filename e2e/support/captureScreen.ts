@@ -9,6 +9,7 @@ import { isVariantSelected } from './variants';
 
 // Sheets and lists animate from JavaScript, which gives no signal when it has finished.
 const ANIMATION_DURATION_MS = 500;
+const MAX_SETTLE_ATTEMPTS = 5;
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 /** A media query reports its change in the next frame, and React renders before the page is idle. */
@@ -21,17 +22,33 @@ function haveImagesLoaded(): boolean {
   return Array.from(document.images).every((image) => image.complete || image.loading === 'lazy');
 }
 
+function isSheetAtBottomEdge(): boolean {
+  const sheet = Array.from(document.querySelectorAll('[role="dialog"]')).at(-1);
+  return !sheet || Math.abs(sheet.getBoundingClientRect().bottom - window.innerHeight) < 1;
+}
+
+/** A sheet whose content and container resize together can stop at a stale position. */
+async function settleSheet(page: Page, viewport: ViewportSize): Promise<void> {
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    if (await page.evaluate(isSheetAtBottomEdge)) {
+      return;
+    }
+    // Another resize makes the sheet evaluate its position again.
+    await page.setViewportSize({ ...viewport, height: viewport.height - 1 });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.setViewportSize(viewport);
+  }
+}
+
 async function resizeViewport(page: Page, viewport: ViewportSize): Promise<void> {
   if (page.viewportSize()?.width === viewport.width) {
     return;
   }
-  if (await page.getByRole('dialog').last().isVisible()) {
-    // A sheet whose content and container resize together stops at a stale position. A second
-    // resize after its animation makes it evaluate the position again.
-    await page.setViewportSize({ ...viewport, height: viewport.height - 1 });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-  }
   await page.setViewportSize(viewport);
+  if (await page.getByRole('dialog').last().isVisible()) {
+    await settleSheet(page, viewport);
+  }
 }
 
 function getOutputPath(variant: string, name: string): string {
