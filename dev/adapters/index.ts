@@ -1,4 +1,5 @@
 import type { Adapters, Tokens } from '@/adapters/types';
+import { OptionList } from '@/components/ui/OptionList';
 
 import { previewStorageKeys } from '../storageKeys';
 import { DateTimeInput } from './DateTimeInput';
@@ -6,7 +7,6 @@ import { draftPhotos } from './draftPhotos';
 import { DrawnMap } from './DrawnMap';
 import { readJson, writeJson } from './localJson';
 import { notifications } from './notifications';
-import { OptionList } from './OptionList';
 
 export const previewAdapters: Adapters = {
   tokenStorage: {

@@ -24,7 +24,7 @@ test('a search lists auctions ending soonest first, with offer counts', async ({
 
   await expect(getItemCard(page, 'Gramofon')).toHaveText([
     /Gramofon A.*2 days left.*1 offer/,
-    /Gramofon B.*4 days left.*No offers yet/,
+    /Gramofon B.*4 days left.*No offers/,
   ]);
 });
 

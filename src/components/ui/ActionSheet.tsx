@@ -12,18 +12,21 @@ export type SheetAction = Pick<
 
 interface ActionSheetProps extends SheetVisibilityProps {
   title?: string;
+  cancelLabel?: string;
   /** `false` entries are skipped. The sheet closes before an action's `onPress` runs. */
   actions: readonly (SheetAction | false)[];
 }
 
-export function ActionSheet({ open, onClose, title, actions }: ActionSheetProps) {
+export function ActionSheet({ open, onClose, title, cancelLabel, actions }: ActionSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet
       open={open}
       onClose={onClose}
       title={title}
-      footer={<Button label={t('common.cancel')} variant="secondary" onPress={onClose} />}
+      footer={
+        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+      }
     >
       <View className="-mx-3">
         {actions

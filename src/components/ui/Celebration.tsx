@@ -81,9 +81,9 @@ export function Celebration({ icon, title, message, onDone }: CelebrationProps) 
 function Particle({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const colors = useThemeColors();
   const angle = (index / PARTICLE_COUNT) * 2 * Math.PI;
-  const distance = 170 + (index % 4) * 25;
+  const distance = 165 + (index % 4) * 25;
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: Math.min((1 - progress.get()) * 8, 1),
+    opacity: progress.get(),
     transform: [
       { rotate: `${angle}rad` },
       { translateX: progress.get() * distance },

@@ -14,7 +14,6 @@ interface ChipProps {
   /** Defaults to `radio` if `selected` is set, otherwise to `button`. */
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
-  trailingIcon?: IconName;
   /** A 26-point element, such as a round photo. */
   leading?: ReactNode;
   /** Shares the free width of a wrapping row, in place of a fixed padding. */
@@ -27,7 +26,6 @@ export function Chip({
   selected,
   role = selected === undefined ? 'button' : 'radio',
   icon,
-  trailingIcon,
   leading,
   grow = false,
 }: ChipProps) {
@@ -52,7 +50,6 @@ export function Chip({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </View>
   );
 

@@ -11,7 +11,6 @@ interface ConfirmSheetProps extends SheetVisibilityProps {
   message?: string;
   confirmLabel: string;
   confirmIcon?: IconName;
-  confirmDisabled?: boolean;
   cancelLabel?: string;
   /** The sheet closes when this resolves. A rejection shows an error toast and keeps it open. */
   onConfirm: () => unknown;
@@ -25,7 +24,6 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   confirmIcon,
-  confirmDisabled,
   cancelLabel,
   onConfirm,
   children,
@@ -44,12 +42,7 @@ export function ConfirmSheet({
       title={title}
       footer={
         <>
-          <Button
-            label={confirmLabel}
-            icon={confirmIcon}
-            disabled={confirmDisabled}
-            onPress={handleConfirm}
-          />
+          <Button label={confirmLabel} icon={confirmIcon} onPress={handleConfirm} />
           <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
         </>
       }

@@ -43,7 +43,11 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text variant={isCard ? 'secondary' : 'body'} color="muted" className="text-center">
+        <Text
+          variant={isCard ? 'secondary' : 'body'}
+          color="muted"
+          className="max-w-[300px] text-center"
+        >
           {message}
         </Text>
       ) : null}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ColorToken } from '@/constants/colors';
 import { joinClassNames } from '@/utils/classNames';
 
 import { Icon } from './Icon';
@@ -12,6 +13,7 @@ export interface FieldProps {
   hideLabel?: boolean;
   /** Text at the end of the label row, such as `3 / 6` or `Optional`. */
   labelDetail?: string;
+  labelDetailColor?: ColorToken;
   hint?: string;
   error?: string;
   className?: string;
@@ -22,6 +24,7 @@ export function Field({
   label,
   hideLabel = false,
   labelDetail,
+  labelDetailColor = 'muted',
   hint,
   error,
   className,
@@ -34,7 +37,7 @@ export function Field({
           <Text variant="secondary" weight="semibold" className="shrink">
             {label}
           </Text>
-          <Text variant="secondary" weight="medium" color={error ? 'accent' : 'muted'} tabular>
+          <Text variant="secondary" weight="medium" color={labelDetailColor} tabular>
             {labelDetail}
           </Text>
         </View>

@@ -75,7 +75,7 @@ export function IconButton({
         )}
       </View>
       <View className="absolute -right-0.5 -top-0.5">
-        <CountBadge count={badgeCount} />
+        <CountBadge count={badgeCount} onGradient={variant === 'glass'} />
       </View>
     </Pressable>
   );

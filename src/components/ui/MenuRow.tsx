@@ -43,7 +43,7 @@ export function MenuRow({
       onPress={run}
       className="min-h-[50px] flex-row items-center gap-3 px-3 py-[7px] active:opacity-60"
     >
-      <IconCircle icon={icon} size={36} />
+      <IconCircle icon={icon} tone={destructive ? 'accent' : 'neutral'} size={36} />
       <RowLabel label={label} description={description} color={destructive ? 'accent' : 'text'} />
       {value ? (
         <Text variant="secondary" color="muted" numberOfLines={1} className="max-w-[40%]">

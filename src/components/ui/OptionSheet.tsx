@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
-import { type Option, OptionRow } from './OptionRow';
+import { OptionList } from './OptionList';
+import type { Option } from './OptionRow';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
 
 interface OptionSheetProps<Value> extends SheetVisibilityProps {
@@ -21,19 +20,14 @@ export function OptionSheet<Value extends string | number | null>({
 }: OptionSheetProps<Value>) {
   return (
     <Sheet open={open} onClose={onClose} title={title}>
-      <View role="radiogroup">
-        {options.map((option) => (
-          <OptionRow
-            key={option.value}
-            {...option}
-            selected={option.value === value}
-            onPress={() => {
-              onClose();
-              onSelect(option.value);
-            }}
-          />
-        ))}
-      </View>
+      <OptionList
+        options={options}
+        value={value}
+        onChange={(selectedValue) => {
+          onClose();
+          onSelect(selectedValue);
+        }}
+      />
     </Sheet>
   );
 }

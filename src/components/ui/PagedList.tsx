@@ -85,7 +85,11 @@ export function PagedList<Item>({
       renderItem={({ item, index }) => (
         <View className={getCellClassName(layout, index, items.length)}>{renderItem(item)}</View>
       )}
-      contentContainerStyle={{ padding: LIST_PADDING, paddingBottom: LIST_PADDING + bottomInset }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        padding: LIST_PADDING,
+        paddingBottom: LIST_PADDING + bottomInset,
+      }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -94,7 +98,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       ListHeaderComponent={header ? <View className="gap-3 p-1.5">{header}</View> : null}
       ListEmptyComponent={
-        <View className="p-1.5">
+        <View className="grow p-1.5">
           <QueryState query={query} skeleton={skeleton}>
             {() => empty}
           </QueryState>

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { countCodePoints } from '@/utils/text';
 
 import { Button } from './Button';
-import { type Option, OptionRow } from './OptionRow';
+import { OptionList } from './OptionList';
+import type { Option } from './OptionRow';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
 import { TextField } from './TextField';
 
@@ -37,7 +37,7 @@ export function ReasonSheet<Reason extends string>({
   children,
 }: ReasonSheetProps<Reason>) {
   const { t } = useTranslation();
-  const [chosenReason, setReason] = useState<Reason | null>(null);
+  const [chosenReason, setChosenReason] = useState<Reason | null>(null);
   const reason = chosenReason ?? initialReason ?? null;
   const [noteText, setNoteText] = useState('');
   const noteError =
@@ -51,7 +51,7 @@ export function ReasonSheet<Reason extends string>({
     }
     await onSubmit(reason, noteText.trim());
     onClose();
-    setReason(null);
+    setChosenReason(null);
     setNoteText('');
   }
 
@@ -80,16 +80,7 @@ export function ReasonSheet<Reason extends string>({
         </>
       }
     >
-      <View role="radiogroup">
-        {options.map((option) => (
-          <OptionRow
-            key={option.value}
-            {...option}
-            selected={option.value === reason}
-            onPress={() => setReason(option.value)}
-          />
-        ))}
-      </View>
+      <OptionList options={options} value={reason} onChange={setChosenReason} />
       {children}
     </Sheet>
   );

@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 
 import { joinClassNames } from '@/utils/classNames';
 
-import { Icon, type IconName } from './Icon';
 import { RowLabel } from './RowLabel';
 import { SelectionMark } from './SelectionMark';
 
@@ -12,11 +11,10 @@ interface SelectableCardProps {
   selected: boolean;
   onPress: () => void;
   description?: string;
-  icon?: IconName;
   role?: 'radio' | 'checkbox';
   /** Replaces the selection mark. `null` removes it. */
   trailing?: ReactNode;
-  /** Replaces the visible icon and label. `label` stays the accessible name. */
+  /** Replaces the visible label and description. `label` stays the accessible name. */
   children?: ReactNode;
   disabled?: boolean;
   className?: string;
@@ -27,7 +25,6 @@ export function SelectableCard({
   selected,
   onPress,
   description,
-  icon,
   role = 'radio',
   trailing,
   children,
@@ -51,10 +48,7 @@ export function SelectableCard({
       {children ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <>
-          {icon && <Icon name={icon} size={22} color={selected ? 'accent' : 'text'} />}
-          <RowLabel label={label} description={description} weight="semibold" />
-        </>
+        <RowLabel label={label} description={description} weight="semibold" />
       )}
       {trailing === undefined ? (
         <SelectionMark selected={selected} shape={role === 'radio' ? 'circle' : 'square'} />

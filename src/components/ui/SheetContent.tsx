@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Divider } from './Card';
 import { Text } from './Text';
 
 /** Height of the backdrop that stays visible above the tallest sheet. */
@@ -67,12 +68,28 @@ export function SheetContent({
         </View>
       ) : null}
       {header ? <View className="px-4">{header}</View> : null}
-      {children ? (
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-          <View className="gap-3 px-4">{children}</View>
-        </ScrollView>
-      ) : null}
+      {children ? <SheetBody hasFooter={Boolean(footer)}>{children}</SheetBody> : null}
       {footer ? <View className="gap-3 px-4">{footer}</View> : null}
+    </View>
+  );
+}
+
+/** Draws a divider above the footer while the content overflows. */
+function SheetBody({ hasFooter, children }: { hasFooter: boolean; children: ReactNode }) {
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + 1;
+  return (
+    <View className="shrink grow">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
+        <View className="gap-3 px-4">{children}</View>
+      </ScrollView>
+      {hasFooter && isOverflowing && <Divider className="absolute inset-x-0 bottom-0" />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import Animated, {
 
 import { joinClassNames } from '@/utils/classNames';
 
-import { DividedList } from './Card';
+import { Card, DividedList } from './Card';
 
 /** A placeholder block. `className` gives its size and radius. */
 export function Skeleton({ className }: { className: string }) {
@@ -48,25 +48,45 @@ export function SkeletonGroup({
 interface ListSkeletonProps {
   rowCount?: number;
   thumbnailSize?: number;
+  /** `divided`: rows of a single card. `cards`: one card per row. */
+  layout?: 'divided' | 'cards';
+}
+
+export function ListSkeleton({
+  rowCount = 4,
+  thumbnailSize = 52,
+  layout = 'divided',
+}: ListSkeletonProps) {
+  const rows = Array.from({ length: rowCount }, (_, index) => (
+    <RowSkeleton key={index} thumbnailSize={thumbnailSize} className="px-3 py-2.5" />
+  ));
+  return (
+    <SkeletonGroup className="gap-3">
+      {layout === 'cards' ? (
+        rows.map((row) => <Card key={row.key}>{row}</Card>)
+      ) : (
+        <DividedList>{rows}</DividedList>
+      )}
+    </SkeletonGroup>
+  );
+}
+
+interface RowSkeletonProps {
+  thumbnailSize: number;
   className?: string;
 }
 
-export function ListSkeleton({ rowCount = 4, thumbnailSize = 52, className }: ListSkeletonProps) {
+/** A thumbnail beside two lines of text. */
+export function RowSkeleton({ thumbnailSize, className }: RowSkeletonProps) {
   return (
-    <SkeletonGroup className={className}>
-      <DividedList>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} className="flex-row items-center gap-3 px-3 py-2.5">
-            <View style={{ width: thumbnailSize, height: thumbnailSize }}>
-              <Skeleton className="flex-1 rounded-xl" />
-            </View>
-            <View className="flex-1 gap-2">
-              <Skeleton className="h-3.5 w-3/4 rounded-full" />
-              <Skeleton className="h-3 w-1/2 rounded-full" />
-            </View>
-          </View>
-        ))}
-      </DividedList>
-    </SkeletonGroup>
+    <View className={joinClassNames('flex-row items-center gap-3', className)}>
+      <View style={{ width: thumbnailSize, height: thumbnailSize }}>
+        <Skeleton className="flex-1 rounded-xl" />
+      </View>
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-3.5 w-3/4 rounded-full" />
+        <Skeleton className="h-3 w-1/2 rounded-full" />
+      </View>
+    </View>
   );
 }

@@ -12,7 +12,6 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
   description?: string;
   icon?: IconName;
-  disabled?: boolean;
   /** Replaces the default horizontal padding. */
   className?: string;
 }
@@ -23,7 +22,6 @@ export function SwitchRow({
   onChange,
   description,
   icon,
-  disabled,
   className = 'px-3',
 }: SwitchRowProps) {
   return (
@@ -31,11 +29,9 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       aria-label={label}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       className={joinClassNames(
         'min-h-[52px] flex-row items-center gap-3 py-2 active:opacity-70',
-        disabled && 'opacity-50',
         className,
       )}
     >

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+export interface TextFieldProps extends Omit<FieldProps, 'labelDetailColor'>, TextInputProps {
   value: string;
   /** Shows a counter in code points. Longer text is kept, for validation to report. */
   maxCodePoints?: number;
@@ -33,16 +33,15 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const counter =
-    maxCodePoints === undefined
-      ? undefined
-      : `${countCodePoints(inputProps.value)} / ${maxCodePoints}`;
+  const codePointCount = countCodePoints(inputProps.value);
+  const hasCounter = maxCodePoints !== undefined;
 
   return (
     <Field
       label={label}
       hideLabel={hideLabel}
-      labelDetail={counter ?? labelDetail}
+      labelDetail={hasCounter ? `${codePointCount} / ${maxCodePoints}` : labelDetail}
+      labelDetailColor={hasCounter && codePointCount > maxCodePoints ? 'accent' : 'muted'}
       hint={hint}
       error={error}
       className={className}

@@ -47,8 +47,6 @@ export function TextInput({ value, style, onChangeText, onFocus, ...props }: Tex
           color: colors.text,
           fontFamily: fontFamilies.regular,
           fontSize: typeScale.body.fontSize,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
         },
         style,
       ]}

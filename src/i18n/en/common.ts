@@ -71,7 +71,7 @@ export const common = {
     wants: 'Wants {{categories}}',
     mutualFit: 'Mutual fit',
     category: 'Category',
-    noOffers: 'No offers yet',
+    noOffers: 'No offers',
     offerCount_one: '{{count}} offer',
     offerCount_other: '{{count}} offers',
   },
