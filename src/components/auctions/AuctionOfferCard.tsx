@@ -50,18 +50,19 @@ export function AuctionOfferCard({ offer, selected, onSelect, onDecline }: Aucti
   }
   const band = formatBand(offeredItem.band, language);
   return (
-    <View className="gap-2">
+    <View className="rounded-card border border-border bg-card">
       <SelectableCard
         label={joinDetails(offeredItem.title, band, getTraderName(fromUser, t))}
         selected={selected}
         onPress={onSelect}
+        className="-m-px"
       >
         {row}
       </SelectableCard>
       {selected && (
-        <>
-          <ReceivedNote request={offer} />
-          <View className="-my-2 flex-row flex-wrap justify-between gap-x-4 px-3">
+        <View className="px-3">
+          <ReceivedNote request={offer} className="mt-3" />
+          <View className="flex-row flex-wrap justify-between gap-x-3">
             <TextLink
               label={t('requests.auction.viewItem')}
               onPress={() => navigation.navigate('ItemDetail', { itemId: offeredItem.id })}
@@ -72,7 +73,7 @@ export function AuctionOfferCard({ offer, selected, onSelect, onDecline }: Aucti
             />
             <TextLink label={t('requests.decline.action')} color="muted" onPress={onDecline} />
           </View>
-        </>
+        </View>
       )}
     </View>
   );

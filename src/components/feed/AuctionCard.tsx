@@ -12,14 +12,14 @@ import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { joinDetails } from '@/utils/text';
 
-function usePhotoSize(): number {
+export function useAuctionPhotoSize(): number {
   return useIsNarrowWindow() ? 72 : 100;
 }
 
 export function AuctionCard({ item, onPress }: { item: ItemCard; onPress: () => void }) {
   const { getCityName } = useCities();
   const wantedLabel = useWantedLabel(item);
-  const photoSize = usePhotoSize();
+  const photoSize = useAuctionPhotoSize();
   return (
     <Card onPress={onPress} className="p-2.5">
       <ItemRow item={item} photoSize={photoSize}>
@@ -42,7 +42,7 @@ export function AuctionCard({ item, onPress }: { item: ItemCard; onPress: () => 
 }
 
 export function AuctionListSkeleton() {
-  const photoSize = usePhotoSize();
+  const photoSize = useAuctionPhotoSize();
   return (
     <SkeletonGroup className="gap-3">
       {Array.from({ length: 4 }, (_, index) => (

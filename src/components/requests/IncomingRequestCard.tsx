@@ -31,7 +31,7 @@ export function IncomingRequestCard({ request, onDecline }: IncomingRequestCardP
 
   return (
     <Card className="gap-3 p-3">
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row items-start gap-1.5">
         <RichText
           i18nKey="messages.wantsToTrade"
           values={{ name: getTraderName(request.fromUser, t) }}
@@ -39,7 +39,7 @@ export function IncomingRequestCard({ request, onDecline }: IncomingRequestCardP
           className="shrink"
         />
         {request.fromUser.secureTrader && <SecureTraderBadge iconOnly />}
-        <Text variant="caption" color="muted" className="ml-auto shrink-0 pl-1">
+        <Text variant="caption" color="muted" className="ml-auto shrink-0 pl-1 pt-px">
           {formatTimeLeft(request.expiresAt, language, now)}
         </Text>
       </View>

@@ -106,7 +106,7 @@ export function OfferPickerSheet({
       subtitle={selectedItem && !hasPendingRequest ? t('requests.picker.subtitle') : undefined}
       footer={footer}
     >
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryState query={query} skeleton={<ListSkeleton layout="cards" rowCount={2} />}>
         {() => (
           <>
             {pendingRequests.map((request) => (

@@ -7,9 +7,15 @@ import { ComplaintSheet } from '@/components/complaints/ComplaintSheet';
 import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { joinClassNames } from '@/utils/classNames';
+
+interface ReceivedNoteProps {
+  request: TradeRequestResponse;
+  className?: string;
+}
 
 /** The note of a request as its recipient sees it: with its safety warning, and Complain. */
-export function ReceivedNote({ request }: { request: TradeRequestResponse }) {
+export function ReceivedNote({ request, className }: ReceivedNoteProps) {
   const { t } = useTranslation();
   const [isComplaintOpen, setIsComplaintOpen] = useState(false);
   const { id, note, safetySignal, fromUser } = request;
@@ -17,7 +23,7 @@ export function ReceivedNote({ request }: { request: TradeRequestResponse }) {
     return null;
   }
   return (
-    <View className="gap-2">
+    <View className={joinClassNames('gap-2', className)}>
       <View className="flex-row items-center rounded-control bg-fill pl-3">
         <Text variant="secondary" className="flex-1 py-2.5">
           {note}

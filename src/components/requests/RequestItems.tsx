@@ -33,7 +33,7 @@ export function RequestItems({
   const sideProps = { onPress: onItemPress, isStacked };
 
   return (
-    <View className={isStacked ? 'gap-3' : 'flex-row items-start gap-1.5'}>
+    <View className={isStacked ? 'gap-3' : 'flex-row gap-1.5'}>
       <RequestItem
         label={t('requests.youGet')}
         item={isSender ? targetItem : offeredItem}
@@ -68,7 +68,7 @@ function RequestItem({ label, item, onPress, isStacked }: RequestItemProps) {
       aria-label={joinDetails(label, item.title, formatBand(item.band, language))}
       disabled={!onPress}
       onPress={() => onPress?.(item.id)}
-      className={`flex-row items-start active:opacity-70 ${isStacked ? 'gap-3' : 'flex-1 gap-2'}`}
+      className={`flex-row active:opacity-70 ${isStacked ? 'gap-3' : 'flex-1 gap-2'}`}
     >
       <Photo url={item.thumbnailUrl} size={52} />
       <View className="flex-1 items-start gap-0.5">
@@ -81,7 +81,9 @@ function RequestItem({ label, item, onPress, isStacked }: RequestItemProps) {
         {isStacked ? (
           <BandLabel band={item.band} variant="caption" />
         ) : (
-          <BandMeter band={item.band} />
+          <View className="mt-auto">
+            <BandMeter band={item.band} />
+          </View>
         )}
       </View>
     </Pressable>

@@ -6,6 +6,7 @@ import type { TradeRequestResponse } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
+import { RowSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TraderName } from '@/components/user/TraderName';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -45,6 +46,7 @@ export function SentRequestCard({ request, onWithdraw }: SentRequestCardProps) {
       <RequestItems
         request={request}
         isSender
+        stacked
         onItemPress={(itemId) => navigation.navigate('ItemDetail', { itemId })}
       />
       {note !== null && (
@@ -80,5 +82,22 @@ export function SentRequestCard({ request, onWithdraw }: SentRequestCardProps) {
         />
       )}
     </Card>
+  );
+}
+
+export function SentRequestListSkeleton() {
+  return (
+    <SkeletonGroup className="gap-3">
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index} className="gap-3 p-3">
+          <View className="h-9 flex-row items-center justify-between">
+            <Skeleton className="h-4 w-1/3 rounded-full" />
+            <Skeleton className="h-6 w-16 rounded-full" />
+          </View>
+          <RowSkeleton thumbnailSize={52} />
+          <RowSkeleton thumbnailSize={52} />
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }

@@ -15,7 +15,7 @@ export const requests = {
   },
   picker: {
     title: 'What do you offer?',
-    subtitle: 'Your items that fit this range and the owner’s wishes',
+    subtitle: 'Your items that fit this listing',
     pendingTitle: 'Waiting for an answer',
     youOffered: 'You offered this',
     theyAsked: 'The owner already asked for this',
@@ -42,7 +42,7 @@ export const requests = {
   decline: {
     action: 'Decline',
     title: 'Decline this offer?',
-    message: 'The same offer can’t be sent to you again for 7 days.',
+    message: 'The same offer can’t be sent to you again for 7\u00A0days.',
     done: 'Offer declined',
   },
   state: {
@@ -70,7 +70,7 @@ export const requests = {
   },
   auction: {
     title: 'Your auction',
-    chooseHint: 'Choosing one opens a chat and declines the others.',
+    chooseHint: 'Choosing one opens a chat and declines the\u00A0others.',
     choose: 'Choose this offer',
     chooseTitle: 'Choose this offer?',
     chooseMessage: 'Your auction ends and a chat opens, where you agree on the prices.',
@@ -81,13 +81,13 @@ export const requests = {
     selectFirst: 'Select an offer',
     viewItem: 'View item',
     viewListing: 'View listing',
-    viewTrader: 'Trader profile',
+    viewTrader: 'View profile',
     choosing: 'Time to choose',
     choosingNotice: 'The offers expire on {{deadline}}. Nothing is chosen for you.',
     liveTitle: 'No offers yet',
     liveMessage: 'Offers appear here as they arrive. You can choose one at any time.',
-    endedTitle: 'It ended without offers',
-    endedMessage: 'Set a new end date, or switch the item to direct trade.',
+    endedTitle: 'Ended without offers',
+    endedMessage: 'Set a new end date, or switch to direct trade.',
     editListing: 'Edit listing',
     withdrawnTitle: 'This auction is closed',
     withdrawnMessage: 'List the item again with a new end date to get new offers.',

@@ -24,7 +24,7 @@ export const requests: typeof english = {
     answer: 'Teklifi yanıtla',
     offerAnother: 'Başka bir eşya da teklif edebilirsin',
     note: 'Not ekle (isteğe bağlı)',
-    sentDetail: 'Mesajlar’daki Gönderilen bölümünden izleyebilirsin.',
+    sentDetail: 'Mesajlar’daki Gönderilen bölümünde.',
     emptyTitle: 'Teklif edebileceğin eşya yok',
     emptyOpen: 'Benzer değer aralığında, onaylanmış bir eşyan olmalı.',
     emptyWanted: 'Benzer değer aralığında ve istenen kategoride, onaylanmış bir eşyan olmalı.',

@@ -6,6 +6,10 @@ import type { TradeRequestResponse } from '@/api/generated';
 import { useAuctionOffersInfiniteQuery, useGetOwnAuctionQuery } from '@/api/ownAuctions';
 import { AuctionMenu } from '@/components/auctions/AuctionMenu';
 import { AuctionOfferCard } from '@/components/auctions/AuctionOfferCard';
+import {
+  AuctionOffersSkeleton,
+  OfferListSkeleton,
+} from '@/components/auctions/AuctionOffersSkeleton';
 import { AuctionSummary } from '@/components/auctions/AuctionSummary';
 import { ChooseOfferSheet } from '@/components/auctions/ChooseOfferSheet';
 import { NoAuctionOffers } from '@/components/auctions/NoAuctionOffers';
@@ -16,19 +20,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ListSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useSheetSubject } from '@/hooks/useSheetSubject';
 import type { RootScreenProps } from '@/navigation/types';
-
-const OFFERS_SKELETON = <ListSkeleton rowCount={3} thumbnailSize={72} />;
-const SCREEN_SKELETON = (
-  <View className="gap-3 p-4">
-    <SkeletonGroup>
-      <Skeleton className="h-52 rounded-card" />
-    </SkeletonGroup>
-    {OFFERS_SKELETON}
-  </View>
-);
 
 export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'AuctionOffers'>) {
   const { itemId } = route.params;
@@ -41,7 +34,8 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
 
   const item = auctionQuery.currentData?.item;
   const offers = offersQuery.currentData?.pages.flatMap((page) => page.results) ?? [];
-  const selectedOffer = offers.find((offer) => offer.id === selectedOfferId);
+  const pendingOffers = offers.filter((offer) => offer.state === 'pending');
+  const selectedOffer = pendingOffers.find((offer) => offer.id === selectedOfferId);
   const matchId = offers.find((offer) => offer.matchId !== null)?.matchId;
 
   function renderFooter() {
@@ -51,7 +45,7 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
         <Button label={t('requests.openChat')} icon="chatbubbles-outline" onPress={openChat} />
       );
     }
-    if (offers.some((offer) => offer.state === 'pending')) {
+    if (pendingOffers.length > 0) {
       return (
         <Button
           label={t(selectedOffer ? 'requests.auction.choose' : 'requests.auction.selectFirst')}
@@ -84,7 +78,7 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
           ...auctionQuery,
           refetch: () => Promise.all([auctionQuery.refetch(), offersQuery.refetch()]),
         }}
-        skeleton={SCREEN_SKELETON}
+        skeleton={<AuctionOffersSkeleton />}
       >
         {(auction) => (
           <PagedList
@@ -105,7 +99,7 @@ export function AuctionOffersScreen({ navigation, route }: RootScreenProps<'Auct
                 onPress={() => navigation.navigate('ItemDetail', { itemId })}
               />
             }
-            skeleton={OFFERS_SKELETON}
+            skeleton={<OfferListSkeleton />}
             empty={<NoAuctionOffers auction={auction} />}
           />
         )}

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwnAuctionsInfiniteQuery } from '@/api/ownAuctions';
 import { OwnAuctionCard } from '@/components/auctions/OwnAuctionCard';
+import { AuctionListSkeleton } from '@/components/feed/AuctionCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function MyAuctionsScreen({ navigation }: RootScreenProps<'MyAuctions'>) {
@@ -19,7 +19,7 @@ export function MyAuctionsScreen({ navigation }: RootScreenProps<'MyAuctions'>) 
         query={query}
         keyExtractor={(auction) => auction.item.id}
         renderItem={(auction) => <OwnAuctionCard auction={auction} />}
-        skeleton={<ListSkeleton rowCount={3} thumbnailSize={88} />}
+        skeleton={<AuctionListSkeleton />}
         empty={
           <EmptyState
             icon="hammer-outline"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TradeRequestResponse } from '@/api/generated';
 import { useTradeRequestsInfiniteQuery } from '@/api/tradeRequests';
 import { CloseRequestSheet } from '@/components/requests/CloseRequestSheet';
-import { SentRequestCard } from '@/components/requests/SentRequestCard';
+import { SentRequestCard, SentRequestListSkeleton } from '@/components/requests/SentRequestCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -24,6 +24,7 @@ export function SentRequestsScreen({ navigation }: RootScreenProps<'SentRequests
         renderItem={(request) => (
           <SentRequestCard request={request} onWithdraw={() => withdrawal.openSheet(request)} />
         )}
+        skeleton={<SentRequestListSkeleton />}
         empty={
           <EmptyState
             icon="paper-plane-outline"
