@@ -47,6 +47,7 @@ export function ChatSheets({ match, openSheet, onChange }: ChatSheetsProps) {
     <>
       <ActionSheet
         {...getSheetProps('menu')}
+        cancelLabel={t('common.close')}
         actions={[
           !match.readOnly && {
             icon: 'image-outline',

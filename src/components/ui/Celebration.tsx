@@ -35,7 +35,7 @@ export function Celebration({ icon, title, message, onDone }: CelebrationProps) 
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const handleTimeout = useEffectEvent(onDone);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() * 0.7 }));
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const cardStyle = useAnimatedStyle(() => ({
     opacity: Math.min(progress.get() * 3, 1),
     transform: [{ scale: Math.min(0.7 + progress.get() / 2, 1) }],
