@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,21 +10,17 @@ import { RatingSummary } from '@/components/ratings/RatingSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import type { RootStackParamList } from '@/navigation/types';
 
 interface TraderRatingListProps {
   trader: TraderProfile;
   header: ReactNode;
   onRefresh: () => unknown;
-  onShowItems: () => void;
 }
 
-export function TraderRatingList({
-  trader,
-  header,
-  onRefresh,
-  onShowItems,
-}: TraderRatingListProps) {
+export function TraderRatingList({ trader, header, onRefresh }: TraderRatingListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const query = useTraderRatingsInfiniteQuery(
     { userId: trader.id },
     { refetchOnMountOrArgChange: true },
@@ -49,9 +47,9 @@ export function TraderRatingList({
           title={t('ratings.profile.noRatings')}
           message={t('ratings.profile.noRatingsMessage')}
           action={{
-            label: t('ratings.profile.showItems'),
+            label: t('profile.history.browse'),
             variant: 'tinted',
-            onPress: onShowItems,
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
           }}
         />
       }

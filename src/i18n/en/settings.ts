@@ -10,7 +10,7 @@ export const settings = {
   privacy: 'Privacy notice',
   version: 'Denkas {{version}}',
   support: { action: 'Contact support', noEmailApp: 'Write to us at this address' },
-  download: { action: 'Download my data', description: 'A copy of your data as a JSON file' },
+  download: { action: 'Download my data', description: 'As a single JSON file' },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

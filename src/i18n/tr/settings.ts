@@ -12,7 +12,7 @@ export const settings: typeof english = {
   privacy: 'Aydınlatma metni',
   version: 'Denkas {{version}}',
   support: { action: 'Destek ekibine yaz', noEmailApp: 'Bize bu adresten yazabilirsin' },
-  download: { action: 'Verilerimi indir', description: 'Tüm verilerin tek bir JSON dosyasında' },
+  download: { action: 'Verilerimi indir', description: 'Tek bir JSON dosyası olarak' },
   signOut: {
     action: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
@@ -48,10 +48,10 @@ export const settings: typeof english = {
     requests: { label: 'Teklifler', description: 'Eşyalarına teklif geldiğinde' },
     messages: { label: 'Mesajlar', description: 'Sohbetlerine yeni mesaj geldiğinde' },
     trades: { label: 'Takas gelişmeleri', description: 'Eşleşmeler, fiyatlar ve buluşmalar' },
-    items: { label: 'İlanların', description: 'İnceleme sonuçları ve diğer gelişmeler' },
+    items: { label: 'İlanların', description: 'İnceleme sonuçları ve gelişmeler' },
     saved_searches: {
       label: 'Kayıtlı aramalar',
-      description: 'Aramana uyan yeni bir ilan geldiğinde',
+      description: 'Aramana uyan ilan geldiğinde',
     },
   },
 };

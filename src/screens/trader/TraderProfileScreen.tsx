@@ -87,19 +87,24 @@ function ProfileContent({ trader, tab, onTabChange, onRefresh }: ProfileContentP
     </>
   );
 
-  const listProps = { trader, header, onRefresh };
-  return tab === 'items' ? (
-    <TraderItemList {...listProps} />
-  ) : (
-    <TraderRatingList {...listProps} onShowItems={() => onTabChange('items')} />
-  );
+  const List = tab === 'items' ? TraderItemList : TraderRatingList;
+  return <List trader={trader} header={header} onRefresh={onRefresh} />;
 }
 
 function ProfileSkeleton() {
   return (
     <View className="gap-3 overflow-hidden p-4">
       <SkeletonGroup className="gap-3">
-        <Skeleton className="h-44 rounded-header" />
+        <View className="gap-3.5 rounded-header border border-border bg-card p-4">
+          <View className="flex-row items-center gap-3">
+            <Skeleton className="size-14 rounded-full" />
+            <View className="flex-1 gap-2">
+              <Skeleton className="h-4 w-2/5 rounded-full" />
+              <Skeleton className="h-3 w-3/4 rounded-full" />
+            </View>
+          </View>
+          <Skeleton className="h-[52px] rounded-control" />
+        </View>
         <Skeleton className="h-11 rounded-control" />
       </SkeletonGroup>
       <ItemGridSkeleton rowCount={1} />
