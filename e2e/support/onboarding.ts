@@ -15,7 +15,7 @@ export async function fillProfile(page: Page, displayName: string): Promise<void
   await page.getByRole('button', { name: t('common.location.chooseCity') }).click();
   await page.getByPlaceholder(t('common.location.searchCities')).fill('izmir');
   await page.getByRole('radio', { name: 'İzmir' }).click();
-  await page.getByRole('tab', { name: t('onboarding.profile.adult') }).click();
+  await page.getByRole('radio', { name: t('onboarding.profile.adult') }).click();
 }
 
 export async function acceptSafetyRules(page: Page): Promise<void> {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { LocationFields } from '@/components/location/LocationFields';
+import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 
-import { MAX_DISPLAY_NAME_LENGTH, type useProfileForm } from './useProfileForm';
+import { AGE_GROUPS, MAX_DISPLAY_NAME_LENGTH, type useProfileForm } from './useProfileForm';
 
 export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm> }) {
   const { t } = useTranslation();
@@ -26,14 +27,22 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
         hint={t('onboarding.profile.ageHint')}
         error={form.visibleErrors.ageGroup}
       >
-        <SegmentedControl
-          options={[
-            { value: 'adult', label: t('onboarding.profile.adult') },
-            { value: 'minor', label: t('onboarding.profile.minor') },
-          ]}
-          value={form.values.ageGroup}
-          onChange={(ageGroup) => void form.setFieldValue('ageGroup', ageGroup)}
-        />
+        <View
+          role="radiogroup"
+          aria-label={t('onboarding.profile.age')}
+          className="-my-1 flex-row gap-2"
+        >
+          {AGE_GROUPS.map((ageGroup) => (
+            <View key={ageGroup} className="flex-1">
+              <Chip
+                grow
+                label={t(`onboarding.profile.${ageGroup}`)}
+                selected={form.values.ageGroup === ageGroup}
+                onPress={() => void form.setFieldValue('ageGroup', ageGroup)}
+              />
+            </View>
+          ))}
+        </View>
       </Field>
       <LocationFields
         value={form.values}

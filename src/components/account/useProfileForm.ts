@@ -9,12 +9,13 @@ import { countCodePoints } from '@/utils/text';
 
 const MIN_DISPLAY_NAME_LENGTH = 2;
 export const MAX_DISPLAY_NAME_LENGTH = 30;
+export const AGE_GROUPS = ['adult', 'minor'] as const;
 
 export type Profile = Omit<Onboarding, 'language' | 'acceptsRules'>;
 
 interface ProfileValues extends LocationValue {
   displayName: string;
-  ageGroup: 'adult' | 'minor' | '';
+  ageGroup: (typeof AGE_GROUPS)[number] | '';
 }
 
 interface ProfileFormOptions {
@@ -43,7 +44,7 @@ export function useProfileForm({ initialValues, reservedName, onSubmit }: Profil
       .refine(hasValidLength, { error: lengthError, abort: true })
       .regex(/[\p{L}\p{N}]/u, t('onboarding.profile.nameWithoutLetter')),
     cityCode: z.number({ error: t('onboarding.profile.cityRequired') }),
-    ageGroup: z.enum(['adult', 'minor'], { error: t('onboarding.profile.ageRequired') }),
+    ageGroup: z.enum(AGE_GROUPS, { error: t('onboarding.profile.ageRequired') }),
   });
   const form = useFormik<ProfileValues>({
     initialValues,

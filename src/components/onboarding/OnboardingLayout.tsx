@@ -26,7 +26,9 @@ export function OnboardingLayout({ panel, title, footer, children }: OnboardingL
       <Gradient className="pb-7" style={{ paddingTop: insets.top }}>
         {panel}
       </Gradient>
-      <View className="-mt-7 grow gap-4 rounded-t-sheet bg-card px-4 pb-2 pt-6">
+      <View
+        className={`-mt-7 grow rounded-t-sheet bg-card px-4 pb-2 ${isShortWindow ? 'gap-3 pt-5' : 'gap-4 pt-6'}`}
+      >
         <Text variant="title" role="heading">
           {title}
         </Text>

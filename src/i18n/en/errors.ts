@@ -14,7 +14,7 @@ export const errors: Record<ApiError['code'], string> = {
   forbidden: 'You don’t have permission to do this.',
   onboarding_required: 'Finish setting up your profile first.',
   account_suspended: 'This account is suspended.',
-  email_invalid: 'Enter a valid e-mail address.',
+  email_invalid: 'Enter a valid e-mail address, without Turkish letters such as ı, ş or ğ.',
   phone_invalid: 'Enter a 10-digit mobile number that starts with 5.',
   phone_not_mobile: 'That isn’t a mobile number. Enter one that starts with\u00A05.',
   phone_sign_in_unavailable: 'Phone sign-in isn’t available right now. Use your e-mail.',

@@ -10,22 +10,23 @@ export const onboarding = {
     phone: {
       tab: 'Phone',
       label: 'Mobile number',
-      hint: 'We’ll send a 6-digit code. Other traders never see your number.',
+      hint: 'We’ll send a 6-digit code. Your number stays private.',
     },
     email: {
       tab: 'E-mail',
       label: 'E-mail address',
-      hint: 'We’ll send a 6-digit code. Other traders never see your address.',
+      hint: 'We’ll send a 6-digit code. Your address stays private.',
     },
     sendCode: 'Send code',
     privacy: 'How we use your data: <a>Privacy notice</a>',
   },
   code: {
     title: 'Enter your code',
-    sentTo: 'We sent a 6-digit code to <b>{{identifier}}</b>. It works for 10 minutes.',
+    sentTo: 'It works for 10 minutes. We sent it to\n<b>{{identifier}}</b>',
     label: 'Sign-in code',
     resend: 'Send a new code',
     resendIn: 'New code in {{time}}',
+    lockoutTitle: 'Try again later',
     lockoutHint: 'Ask for a new code when the timer ends.',
     resent: 'We sent you a new code',
   },
@@ -50,7 +51,7 @@ export const onboarding = {
     },
     noAdvancePayment: {
       title: 'No money before delivery',
-      description: 'No deposit, no transfer. Any difference is paid in cash at the meeting.',
+      description: 'No deposit, no transfer. Pay any difference in cash at the meeting.',
     },
     inspection: {
       title: 'Check before you swap',

@@ -14,7 +14,7 @@ export const errors: typeof english = {
   forbidden: 'Bu işlem için yetkin yok.',
   onboarding_required: 'Önce profilini tamamla.',
   account_suspended: 'Bu hesap askıya alındı.',
-  email_invalid: 'Geçerli bir e-posta adresi gir.',
+  email_invalid: 'Geçerli bir e-posta adresi gir. ı, ş, ğ gibi Türkçe harfler kullanma.',
   phone_invalid: '5 ile başlayan 10 haneli cep numaranı gir.',
   phone_not_mobile: 'Bu bir cep numarası değil. 5 ile başlayan bir numara gir.',
   phone_sign_in_unavailable: 'Telefonla giriş şu an kullanılamıyor. E-postanla giriş yap.',

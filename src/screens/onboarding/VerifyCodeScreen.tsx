@@ -18,6 +18,8 @@ import { signIn } from '@/store/sessionThunks';
 import { getErrorMessage } from '@/utils/errorMessage';
 import { formatIdentifier } from '@/utils/identifier';
 
+const ICON_BY_METHOD = { email: 'mail', phone: 'chatbubble-ellipses' } as const;
+
 export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyCode'>) {
   const { identifier, resendAfterSeconds } = route.params;
   const method = identifier.includes('@') ? 'email' : 'phone';
@@ -73,18 +75,20 @@ export function VerifyCodeScreen({ navigation, route }: RootScreenProps<'VerifyC
       panel={
         <StepPanel
           step={1}
-          icon={method === 'email' ? 'mail' : 'chatbubble-ellipses'}
+          icon={lockout.isRunning ? 'lock-closed' : ICON_BY_METHOD[method]}
           onBack={() => navigation.goBack()}
         />
       }
-      title={t('onboarding.code.title')}
+      title={t(lockout.isRunning ? 'onboarding.code.lockoutTitle' : 'onboarding.code.title')}
       footer={
-        <Button
-          label={t('common.continue')}
-          disabled={code.length < CODE_LENGTH}
-          loading={verification.isLoading || verification.isSuccess}
-          onPress={() => submitCode(code)}
-        />
+        !lockout.isRunning && (
+          <Button
+            label={t('common.continue')}
+            disabled={code.length < CODE_LENGTH}
+            loading={verification.isLoading || verification.isSuccess}
+            onPress={() => submitCode(code)}
+          />
+        )
       }
     >
       {lockout.isRunning ? (
