@@ -35,6 +35,14 @@ interface CategoryIconPickerProps {
 export function CategoryIconPicker({ savedIcon, value, onChange }: CategoryIconPickerProps) {
   const { t } = useTranslation();
   const icons = [...new Set([savedIcon, ...CATEGORY_ICONS])].slice(0, CATEGORY_ICONS.length);
+
+  function getIconLabel(icon: IconName): string {
+    const listedIcon = CATEGORY_ICONS.find((name) => name === icon);
+    return t(
+      listedIcon ? `moderation.categories.icons.${listedIcon}` : 'moderation.categories.savedIcon',
+    );
+  }
+
   return (
     <Field label={t('moderation.categories.icon')}>
       <View role="radiogroup" className="-m-0.5 flex-row flex-wrap">
@@ -42,9 +50,7 @@ export function CategoryIconPicker({ savedIcon, value, onChange }: CategoryIconP
           <Pressable
             key={icon}
             role="radio"
-            aria-label={t('moderation.categories.iconOption', {
-              name: icon.replace('-outline', ''),
-            })}
+            aria-label={getIconLabel(icon)}
             aria-checked={icon === value}
             onPress={() => onChange(icon)}
             // `w-1/6` compiles to 16.67% on a phone, where the sixth icon would wrap.

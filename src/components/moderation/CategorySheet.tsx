@@ -11,9 +11,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/toast';
 import { useCategories } from '@/hooks/useCategories';
-import { countCodePoints } from '@/utils/text';
+import { countCodePoints, normalizeSearchText } from '@/utils/text';
 
 import { CATEGORY_ICONS, CategoryIconPicker } from './CategoryIconPicker';
+
+const NAME_FIELDS = ['nameTr', 'nameEn'] as const;
+type NameField = (typeof NAME_FIELDS)[number];
 
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 30;
@@ -31,23 +34,32 @@ interface CategorySheetProps extends SheetVisibilityProps {
 
 export function CategorySheet({ category, open, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
-  const { getCategoryIcon } = useCategories();
+  const { query, getCategoryIcon } = useCategories();
   const [addCategory] = useAddCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
-  const nameSchema = z
-    .string()
-    .refine(
-      (name) => countCodePoints(name.trim()) >= MIN_NAME_LENGTH,
-      t('moderation.categories.nameTooShort', { min: MIN_NAME_LENGTH }),
-    )
-    .refine(
-      (name) => countCodePoints(name.trim()) <= MAX_NAME_LENGTH,
-      t('common.tooLong', { max: MAX_NAME_LENGTH }),
+  const otherCategories = query.data?.results.filter(({ id }) => id !== category?.id) ?? [];
+  const isNameUnused = (field: NameField, name: string) =>
+    otherCategories.every(
+      (other) => normalizeSearchText(other[field]) !== normalizeSearchText(name),
     );
+  const createNameSchema = (field: NameField) =>
+    z
+      .string()
+      .refine(
+        (name) => countCodePoints(name.trim()) >= MIN_NAME_LENGTH,
+        t('moderation.categories.nameTooShort', { min: MIN_NAME_LENGTH }),
+      )
+      .refine(
+        (name) => countCodePoints(name.trim()) <= MAX_NAME_LENGTH,
+        t('common.tooLong', { max: MAX_NAME_LENGTH }),
+      )
+      .refine((name) => isNameUnused(field, name), t('errors.category_name_taken'));
   const form = useFormik<CategoryForm>({
     initialValues: category ?? NEW_CATEGORY,
     enableReinitialize: true,
-    validate: toFormikValidate<unknown>(z.object({ nameTr: nameSchema, nameEn: nameSchema })),
+    validate: toFormikValidate<unknown>(
+      z.object({ nameTr: createNameSchema('nameTr'), nameEn: createNameSchema('nameEn') }),
+    ),
     async onSubmit(categoryForm, { resetForm }) {
       await (
         category
@@ -67,7 +79,7 @@ export function CategorySheet({ category, open, onClose }: CategorySheetProps) {
       title={t(category ? 'moderation.categories.edit' : 'moderation.categories.add')}
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
-      {(['nameTr', 'nameEn'] as const).map((name) => (
+      {NAME_FIELDS.map((name) => (
         <TextField
           key={name}
           label={t(`moderation.categories.${name}`)}

@@ -73,6 +73,7 @@ export function ComplaintDecisionSheets({
             value,
             label: t(`moderation.reasons.${value}`),
           }))}
+          initialReason={complaint.reason}
           note={{
             maxCodePoints: MAX_NOTE_LENGTH,
             placeholder: t('moderation.sanctionNotePlaceholder'),

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import type { ComplaintDetail } from '@/api/generated';
 import { ItemRow } from '@/components/item/ItemRow';
 import { ItemStatePill } from '@/components/item/ItemStatePill';
+import { ScoreStars } from '@/components/ratings/ScoreStars';
 import { DividedList } from '@/components/ui/Card';
-import { IconText } from '@/components/ui/IconText';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
@@ -43,9 +43,9 @@ export function ComplaintEvidence({ complaint }: { complaint: ComplaintDetail })
           </ItemRow>
         )}
         {rating && (
-          <IconText icon="star" variant="secondary" color="gold" className="p-3">
-            {t('common.user.rating', { rating: rating.score })}
-          </IconText>
+          <View className="p-3">
+            <ScoreStars score={rating.score} size={20} />
+          </View>
         )}
         {reportedText ? (
           <View className="gap-1 p-3">

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSheetSubject } from '@/hooks/useSheetSubject';
 
 import { EmptyModerationList } from './EmptyModerationList';
@@ -25,6 +26,7 @@ export function ItemQueue() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, currentItem, lastResult, approve, reject } = useReviewQueue();
+  const buttonSize = useIsShortWindow() ? 'medium' : 'large';
   const { subject: rejectedItem, openSheet, visibility } = useSheetSubject<ReviewItem>();
 
   async function handleApprove(item: ReviewItem) {
@@ -89,11 +91,13 @@ export function ItemQueue() {
             <Button
               label={t('moderation.queue.reject')}
               variant="secondary"
+              size={buttonSize}
               className="flex-1"
               onPress={() => openSheet(currentItem)}
             />
             <Button
               label={t('moderation.queue.approve')}
+              size={buttonSize}
               className="flex-1"
               onPress={() => handleApprove(currentItem)}
             />

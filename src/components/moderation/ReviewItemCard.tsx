@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TraderName } from '@/components/user/TraderName';
 import { useCategories } from '@/hooks/useCategories';
 import { useCities } from '@/hooks/useCities';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useWantedLabel } from '@/hooks/useWantedLabel';
 import { joinDetails } from '@/utils/text';
 
@@ -21,17 +22,23 @@ export function ReviewItemCard({ item }: { item: ReviewItem }) {
   const { getCategoryName } = useCategories();
   const { formatLocation } = useCities();
   const wantedLabel = useWantedLabel(item);
+  // On a short window the photo fills the view, so the title goes above it.
+  const isShortWindow = useIsShortWindow();
+  const heading = (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <Text variant="heading" role="heading" className="shrink">
+        {item.title}
+      </Text>
+      <BandLabel band={item.band} />
+    </View>
+  );
 
   return (
     <Card>
+      {isShortWindow && <View className="px-3 py-2.5">{heading}</View>}
       <ReviewPhotos photos={item.photos} />
-      <View className="gap-1.5 p-3.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <Text variant="heading" role="heading" className="shrink">
-            {item.title}
-          </Text>
-          <BandLabel band={item.band} />
-        </View>
+      <View className="gap-1.5 p-3">
+        {!isShortWindow && heading}
         <Text variant="secondary" weight="medium">
           {joinDetails(
             getCategoryName(item.categoryId),
@@ -61,7 +68,7 @@ export function ReviewItemSkeleton() {
         <View style={{ height }}>
           <Skeleton className="flex-1" />
         </View>
-        <View className="gap-3 p-3.5">
+        <View className="gap-3 p-3">
           <Skeleton className="h-4 w-2/3 rounded-full" />
           <Skeleton className="h-3 w-1/2 rounded-full" />
           <Skeleton className="h-3 w-full rounded-full" />

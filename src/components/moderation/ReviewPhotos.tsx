@@ -6,8 +6,12 @@ import type { PhotoUrls } from '@/api/generated';
 import { Photo } from '@/components/item/Photo';
 import { PhotoCarousel } from '@/components/item/PhotoCarousel';
 
+const PHOTO_ASPECT_RATIO = 3 / 2;
+/** The screen's gutters and the card's borders. */
+const HORIZONTAL_INSET = 34;
+
 export function useReviewPhotoHeight(): number {
-  return Math.round(useWindowDimensions().height * 0.31);
+  return Math.round((useWindowDimensions().width - HORIZONTAL_INSET) / PHOTO_ASPECT_RATIO);
 }
 
 /** Shows each photo uncropped, because a phone number or a watermark is often at an edge. */
@@ -34,7 +38,7 @@ export function ReviewPhotos({ photos }: { photos: PhotoUrls[] }) {
         onIndexChange={setCurrentIndex}
       />
       {photos.length > 1 && (
-        <View role="tablist" className="flex-row flex-wrap gap-1 px-3 pt-2.5">
+        <View role="tablist" className="flex-row flex-wrap px-2.5 pt-2.5">
           {photos.map((photo, index) => (
             <Pressable
               key={photo.key}
@@ -44,7 +48,7 @@ export function ReviewPhotos({ photos }: { photos: PhotoUrls[] }) {
               onPress={() => selectPhoto(index)}
               className={`rounded-control border-2 active:opacity-70 ${index === currentIndex ? 'border-accent' : 'border-transparent'}`}
             >
-              <Photo url={photo.thumbnailUrl} size={46} />
+              <Photo url={photo.thumbnailUrl} size={40} />
             </Pressable>
           ))}
         </View>

@@ -11,6 +11,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { SanctionDetails } from './SanctionDetails';
 
@@ -33,16 +34,31 @@ export function SanctionPage({
   children,
 }: SanctionPageProps) {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollScreen footer={footer} contentClassName="pb-4">
       <StatusBar style="light" />
       <Gradient className="z-10 rounded-b-header" style={{ paddingTop: insets.top }}>
-        <View className="items-center gap-2 p-6">
-          <IconCircle icon={icon} tone="glass" iconColor="goldOnGradient" size={64} />
-          <Text variant="title" role="heading" color="onPrimary" className="mt-1 text-center">
+        <View className={`items-center ${isShortWindow ? 'gap-1 px-4 pb-4 pt-2' : 'gap-2 p-6'}`}>
+          <IconCircle
+            icon={icon}
+            tone="glass"
+            iconColor="goldOnGradient"
+            size={isShortWindow ? 44 : 64}
+          />
+          <Text
+            variant={isShortWindow ? 'subtitle' : 'title'}
+            role="heading"
+            color="onPrimary"
+            className="mt-1 text-center"
+          >
             {title}
           </Text>
-          <Text color="onPrimary" className="text-center">
+          <Text
+            variant={isShortWindow ? 'secondary' : 'body'}
+            color="onPrimary"
+            className="text-center"
+          >
             {message}
           </Text>
         </View>

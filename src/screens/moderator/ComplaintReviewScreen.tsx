@@ -43,7 +43,7 @@ export function ComplaintReviewScreen({ navigation, route }: RootScreenProps<'Co
                 label={t(`moderation.${decision}.action`)}
                 variant={variant}
                 size="medium"
-                className="grow"
+                className="min-w-[28%] grow"
                 onPress={() => setOpenDecision(decision)}
               />
             ))}
@@ -54,7 +54,7 @@ export function ComplaintReviewScreen({ navigation, route }: RootScreenProps<'Co
       <QueryState query={query} skeleton={<ComplaintDetailSkeleton />}>
         {(complaint) => (
           <>
-            <Card className="p-3.5">
+            <Card className="p-3">
               <ComplaintOverview complaint={complaint} />
             </Card>
             <ComplaintEvidence complaint={complaint} />

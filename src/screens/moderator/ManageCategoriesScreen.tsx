@@ -44,12 +44,12 @@ export function ManageCategoriesScreen() {
       <Button
         label={t(orderedIds ? 'common.cancel' : 'moderation.categories.reorder')}
         variant="secondary"
-        className="grow"
+        className="min-w-[40%] grow"
         onPress={() => setDraftIds(orderedIds ? null : savedIds)}
       />
       <Button
         label={t(orderedIds ? 'moderation.categories.saveOrder' : 'moderation.categories.add')}
-        className="grow"
+        className="min-w-[40%] grow"
         onPress={() => (orderedIds ? saveOrder(orderedIds) : setIsAdding(true))}
       />
     </View>
@@ -61,9 +61,6 @@ export function ManageCategoriesScreen() {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <IconText icon="cloud-done-outline" variant="secondary">
-        {t('moderation.categories.hint')}
-      </IconText>
       <QueryState query={query} skeleton={<ListSkeleton rowCount={8} thumbnailSize={36} />}>
         {({ results }) =>
           orderedIds ? (
@@ -88,6 +85,11 @@ export function ManageCategoriesScreen() {
           )
         }
       </QueryState>
+      {query.data && (
+        <IconText icon="cloud-done-outline" variant="secondary">
+          {t('moderation.categories.hint')}
+        </IconText>
+      )}
       <CategorySheet open={isAdding} onClose={() => setIsAdding(false)} />
       {editSheet.subject && (
         <CategorySheet {...editSheet.visibility} category={editSheet.subject} />
