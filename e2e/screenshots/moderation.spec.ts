@@ -4,7 +4,7 @@ import type { MatchRatings, ModerationSummary } from '@/api/generated';
 
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
-import { test } from '../support/fixtures';
+import { test, type TestUser } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { createLongText, LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { fileComplaint, openQueue, upholdComplaint } from '../support/moderation';
@@ -45,6 +45,31 @@ function forceEmptyBacklog(page: Page, section: keyof ModerationSummary) {
   });
 }
 
+/** Keeps the rows of the list at `path` that name one of `users`, because all tests share it. */
+function restrictList(page: Page, path: string, users: TestUser[]) {
+  return page.route(
+    ({ pathname }) => pathname === path,
+    async (route) => {
+      const response = await route.fetch({
+        url: `${route.request().url().split('?')[0]}?limit=50`,
+      });
+      const list = (await response.json()) as { results: unknown[] };
+      const results = list.results.filter((row) =>
+        users.some(({ id }) => JSON.stringify(row).includes(id)),
+      );
+      await route.fulfill({ response, json: { results, nextCursor: null } });
+    },
+  );
+}
+
+async function captureOffline(page: Page, name: string) {
+  const restoreConnection = await forceOffline(page);
+  await page.getByText(t('common.offline')).last().waitFor();
+  await captureScreen(page, name);
+  await restoreConnection();
+  await page.getByText(t('common.offline')).last().waitFor({ state: 'hidden' });
+}
+
 async function captureSheet(page: Page, buttonName: string, name: string) {
   await page.getByRole('button', { name: buttonName }).first().click();
   await page.getByRole('dialog').waitFor();
@@ -71,7 +96,7 @@ test('item queue', async ({ createTrader, moderator, openApp }) => {
   const page = await openApp(moderator);
   await openQueue(page, owner);
   await page.getByRole('heading', { name: 'Şipşak' }).waitFor();
-  await captureScreen(page, 'review-item');
+  await captureScreen(page, 'review-item-duplicate');
   await captureSheet(page, t('moderation.queue.reject'), 'review-reject-sheet');
 
   await pressButton(page, t('moderation.queue.approve'));
@@ -102,10 +127,8 @@ test('review tab states', async ({ createTrader, moderator, openApp }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await pressButton(page, t('common.retry'));
   await page.getByRole('button', { name: t('moderation.queue.approve') }).waitFor();
-  const restoreConnection = await forceOffline(page);
-  await captureScreen(page, 'review-offline');
-  await restoreConnection();
-  await page.getByText(t('common.offline')).last().waitFor({ state: 'hidden' });
+  await captureScreen(page, 'review-item');
+  await captureOffline(page, 'review-offline');
   await page.getByRole('tab', { name: t('moderation.sections.manage') }).click();
   await captureScreen(page, 'review-manage');
 });
@@ -122,6 +145,7 @@ test('complaints', async ({ createTrader, moderator, openApp }) => {
   const chatComplaint = await fileComplaint(reporter, target, { matchId: match.id, text });
   const item = await publishItem(target, moderator, {
     title: 'Spor ayakkabı',
+    description: 'Orijinal, 42 numara. Bir kez giyildi.',
     photos: ['sneakers'],
   });
   const itemComplaint = await fileComplaint(reporter, target, { itemId: item.id, reason: 'fake' });
@@ -130,6 +154,7 @@ test('complaints', async ({ createTrader, moderator, openApp }) => {
   await page.getByRole('tab', { name: t('moderation.sections.complaints') }).click();
   await page.getByText(t('moderation.complaint.priority')).first().waitFor();
   await captureScreen(page, 'review-complaints');
+  await captureOffline(page, 'review-complaints-offline');
   await page.goto(`/review/complaints/${chatComplaint.id}`);
   await page.getByText('kapora gönder').waitFor();
   await captureScreen(page, 'complaint-chat');
@@ -211,6 +236,7 @@ test('badge candidates and a reported rating', async ({ createTrader, moderator,
   const page = await openApp(moderator, '/review/badge-candidates');
   await page.getByText(t('moderation.badge.grant.action')).first().waitFor();
   await captureScreen(page, 'manage-badge-candidates');
+  await captureOffline(page, 'manage-badge-candidates-offline');
   await page.goto(`/review/complaints/${complaintIds[0]}`);
   await page.getByText(t('moderation.complaint.evidence')).waitFor();
   await captureScreen(page, 'complaint-rating');
@@ -227,27 +253,44 @@ test('warning, suspension and audit log', async ({ createTrader, moderator, open
   await upholdComplaint(moderator, await fileComplaint(reporter, target), 'suspend', sanction);
   await targetPage.getByText(t('moderation.suspended.title')).waitFor();
   await captureScreen(targetPage, 'suspended');
+  await captureOffline(targetPage, 'suspended-offline');
 
-  const page = await openApp(moderator, '/review/suspended-users');
+  const page = await openApp(moderator, BLANK_PAGE);
+  await restrictList(page, '/moderation/suspended-users', [target]);
+  await restrictList(page, '/moderation/audit-log', [target, reporter]);
+  await page.goto('/review/suspended-users');
   await page.getByText('Kerem').first().waitFor();
   await captureScreen(page, 'manage-suspended-users');
+  await captureOffline(page, 'manage-suspended-users-offline');
   await captureSheet(page, t('moderation.suspendedUsers.lift'), 'manage-lift-sheet');
+  await publishItem(reporter, moderator, { title: 'Cruiser kaykay', photos: ['skateboard'] });
+  const { id, revision } = await submitItem(reporter, { title: 'Tablet', photos: ['tablet'] });
+  await moderator.api.post(`/moderation/items/${id}/reject`, {
+    revision,
+    reason: 'unclear_photos',
+  });
+  await moderator.api.put(`/moderation/users/${reporter.id}/badge`);
   await page.goto('/review/audit-log');
-  await page
-    .getByText(t('moderation.audit.moderator', { name: '' }))
-    .first()
-    .waitFor();
+  await page.getByText(t('moderation.audit.actions.badge_granted')).waitFor();
   await captureScreen(page, 'manage-audit-log');
+  await captureOffline(page, 'manage-audit-log-offline');
 });
 
 test('categories', async ({ moderator, openApp }) => {
   const page = await openApp(moderator, '/review/categories');
   await page.getByText('Elektronik').last().waitFor();
   await captureScreen(page, 'manage-categories');
+  await captureOffline(page, 'manage-categories-offline');
   await captureSheet(page, 'Elektronik', 'manage-category-sheet');
   await captureSheet(page, t('moderation.categories.add'), 'manage-category-add-sheet');
   await pressButton(page, t('moderation.categories.reorder'));
   await captureScreen(page, 'manage-category-order');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('moderation.categories.add'));
+  await page.getByLabel(t('moderation.categories.nameTr')).fill('KİTAP');
+  await pressButton(page, t('common.save'));
+  await page.getByText(t('errors.category_name_taken')).waitFor();
+  await captureScreen(page, 'manage-category-errors');
 });
 
 test('category states', async ({ moderator, openApp }) => {

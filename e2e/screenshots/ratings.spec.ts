@@ -23,6 +23,7 @@ test('rating a trade', async ({ createTrader, moderator, openApp }) => {
 
   await pressButton(page, t('ratings.send'));
   await page.getByText(t('ratings.sent')).click();
+  await page.getByText(t('ratings.given')).waitFor();
   await captureScreen(page, 'rating-card-hidden');
 
   await rateTrade(elif, match.id, { score: 5 });
@@ -42,6 +43,7 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   }
   await moderator.api.put(`/moderation/users/${elif.id}/badge`);
   await publishItem(elif, moderator, { title: 'Şehir bisikleti', photos: ['bicycle'] });
+  await publishItem(elif, moderator, { title: 'Cruiser kaykay', photos: ['skateboard'], band: 1 });
   await publishItem(elif, moderator, { title: 'Kamp çadırı', photos: ['tent'], band: 1 });
   await publishItem(elif, moderator, { title: 'Şipşak makine', photos: ['instantCamera'] });
 
@@ -95,10 +97,27 @@ test('trader profile states', async ({ createTrader, openApp }) => {
   await page.getByText(t('ratings.profile.noItems')).waitFor();
   await captureScreen(page, 'trader-items-empty');
 
+  const restoreRatings = await forceError(page, /\/ratings$/);
+  const finishLoadingRatings = await forceLoading(page, /\/ratings$/);
   await page.getByRole('tab', { name: t('ratings.profile.ratingsTab') }).click();
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'trader-ratings-loading');
+
+  await finishLoadingRatings();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen(page, 'trader-ratings-error', {
+    scrollTo: page.getByText(t('common.retry')),
+  });
+
+  await restoreRatings();
+  await pressButton(page, t('common.retry'));
   await page.getByText(t('ratings.profile.noRatings')).waitFor();
   await captureScreen(page, 'trader-ratings-empty');
 
   await pressButton(page, t('common.moreOptions'));
   await captureScreen(page, 'trader-menu');
+
+  await pressButton(page, t('ratings.profile.block'));
+  await page.getByText(t('safety.block.effects.items')).waitFor();
+  await captureScreen(page, 'trader-block-sheet');
 });
