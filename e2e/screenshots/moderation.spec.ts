@@ -274,6 +274,8 @@ test('warning, suspension and audit log', async ({ createTrader, moderator, open
   await page.getByText(t('moderation.audit.actions.badge_granted')).waitFor();
   await captureScreen(page, 'manage-audit-log');
   await captureOffline(page, 'manage-audit-log-offline');
+  // The reconnection refetches the list, and that request may outlive the page.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('categories', async ({ moderator, openApp }) => {

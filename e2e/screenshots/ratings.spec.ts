@@ -48,7 +48,7 @@ test('trader profile', async ({ createTrader, moderator, openApp }) => {
   await publishItem(elif, moderator, { title: 'Şipşak makine', photos: ['instantCamera'] });
 
   const page = await openApp(viewer, `/traders/${elif.id}`);
-  await page.getByText('Şipşak makine').last().waitFor();
+  await page.getByText('Şipşak makine').filter({ visible: true }).waitFor();
   await captureScreen(page, 'trader-items');
 
   await page.getByRole('tab', { name: t('ratings.profile.ratingsTab') }).click();
@@ -106,7 +106,7 @@ test('trader profile states', async ({ createTrader, openApp }) => {
   await finishLoadingRatings();
   await page.getByText(t('common.loadFailed')).waitFor();
   await captureScreen(page, 'trader-ratings-error', {
-    scrollTo: page.getByText(t('common.retry')),
+    scrollTo: page.getByRole('button', { name: t('common.retry') }),
   });
 
   await restoreRatings();

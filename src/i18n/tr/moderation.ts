@@ -227,7 +227,7 @@ export const moderation: typeof english = {
   },
   suspended: {
     title: 'Hesabın askıya alındı',
-    message: 'İlanların yayından kaldırıldı, açık takasların iptal edildi.',
+    message: 'İlanların yayından kaldırıldı, açık takasların\u00A0iptal\u00A0edildi.',
     checkAgain: 'Yeniden kontrol et',
     stillSuspended: 'Hesabın hâlâ askıda.',
   },
