@@ -1,4 +1,5 @@
 import type { Adapters, Tokens } from '@/adapters/types';
+import { OptionList } from '@/components/ui/OptionList';
 
 import { previewStorageKeys } from '../storageKeys';
 import { DateTimeInput } from './DateTimeInput';
@@ -15,6 +16,7 @@ export const previewAdapters: Adapters = {
   },
   PinMap: DrawnMap,
   dateTimePicker: { presentation: 'inline', Picker: DateTimeInput },
+  optionPicker: { presentation: 'inline', Picker: OptionList },
   async appendFilePart(form, fieldName, { uri, name }) {
     const response = await fetch(uri);
     form.append(fieldName, await response.blob(), name);

@@ -1,5 +1,5 @@
 import { pressButton, selectRadio } from '../support/controls';
-import { API_URL } from '../support/environment';
+import { getApiUrl } from '../support/environment';
 import { getItemCard, openCitySheet, openFilterSheet, searchHome } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { BLANK_PAGE, forceLoading, forceOffline } from '../support/networkStates';
@@ -163,7 +163,7 @@ test.describe('a second launch', () => {
     const paths: string[] = [];
     page.on('request', (request) => {
       if (request.resourceType() === 'xhr') {
-        paths.push(request.url().replace(API_URL, ''));
+        paths.push(request.url().replace(getApiUrl(), ''));
       }
     });
 
