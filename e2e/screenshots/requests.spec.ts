@@ -207,6 +207,7 @@ test('offer picker without content', async ({ createTrader, moderator, openApp }
   const releaseRequests = await forceLoading(page, /offer-options$/);
   await page.goto(`/items/${target.id}`);
   await pressButton(page, t('requests.mode.direct.open'));
+  await page.getByRole('dialog').getByRole('progressbar').waitFor();
   await captureScreen(page, 'offer-picker-loading');
   await releaseRequests();
   await captureAfterText(page, t('common.loadFailed'), 'offer-picker-error');

@@ -46,7 +46,7 @@ export function EmptyState({
         <Text
           variant={isCard ? 'secondary' : 'body'}
           color="muted"
-          className="max-w-[300px] text-center"
+          className={joinClassNames('text-center', !isCard && 'max-w-[300px]')}
         >
           {message}
         </Text>
