@@ -18,7 +18,7 @@ export const requests = {
     subtitle: 'Your items that fit this listing',
     pendingTitle: 'Waiting for an answer',
     youOffered: 'You offered this',
-    theyAsked: 'The owner already asked for this',
+    theyAsked: 'The owner asked for this',
     answer: 'Answer the request',
     offerAnother: 'You can offer another item too',
     note: 'Add a note (optional)',

@@ -20,7 +20,7 @@ export const requests: typeof english = {
     subtitle: 'Bu ilana uygun eşyaların',
     pendingTitle: 'Yanıt bekleniyor',
     youOffered: 'Bunu teklif ettin',
-    theyAsked: 'İlan sahibi bu eşyana zaten talip',
+    theyAsked: 'İlan sahibi buna talip',
     answer: 'Teklifi yanıtla',
     offerAnother: 'Başka bir eşya da teklif edebilirsin',
     note: 'Not ekle (isteğe bağlı)',

@@ -162,7 +162,7 @@ li + li {
 }
 
 .identifier {
-  display: block;
+  display: inline-block;
 }
 
 .error {
