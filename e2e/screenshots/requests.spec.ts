@@ -257,7 +257,9 @@ test('offer picker', async ({ createTrader, moderator, openApp }) => {
   await pressButton(page, t('requests.mode.direct.open'));
   await captureAfterText(page, t('requests.picker.refusedCount', { count: 2 }), 'offer-picker');
   await pressButton(page, t('requests.picker.seeWhy'));
-  await captureScreen(page, 'offer-picker-reasons', { scrollTo: page.getByText('Deri kanepe') });
+  await captureScreen(page, 'offer-picker-reasons', {
+    scrollTo: page.getByRole('dialog').getByText('Deri kanepe'),
+  });
 
   await disableLongTimeouts(page);
   await pressButton(page, t('requests.mode.direct.send'));
