@@ -5,7 +5,7 @@ import { addDays } from '@/components/editor/auctionEnd';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { getItemCard } from '../support/feed';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { longestItem } from '../support/longestItem';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import {
@@ -60,7 +60,7 @@ test('photo viewer while loading and after an error', async ({
 }) => {
   const item = await publishItem(await createTrader(), moderator, { photos: ['camera', 'lens'] });
   const page = await openApp(await createTrader(), BLANK_PAGE);
-  await forceError(page, FULL_PHOTO_PATH);
+  const restoreResponses = await forceError(page, FULL_PHOTO_PATH);
   const finishLoading = await forceLoading(page, FULL_PHOTO_PATH);
   await page.goto(`/items/${item.id}`);
   await pressButton(page, t('item.photos.open', { position: 1, total: 2 }));
@@ -70,6 +70,12 @@ test('photo viewer while loading and after an error', async ({
   await finishLoading();
   await page.getByText(t('item.photos.loadFailed')).waitFor();
   await captureScreen(page, 'photo-viewer-error');
+
+  await restoreResponses();
+  await pressButton(page, t('common.retry'));
+  await expect(
+    page.getByRole('img', { name: t('item.photos.label', { position: 1, total: 2 }) }),
+  ).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('item opened from its card', async ({ createTrader, moderator, openApp }) => {
@@ -106,9 +112,9 @@ test('auction with the longest text', async ({ createTrader, moderator, openApp 
 });
 
 test('My items while loading and after an error', async ({ createTrader, openApp }) => {
-  const page = await openApp(await createTrader(), '/saved');
+  const page = await openApp(await createTrader(), BLANK_PAGE);
   await forceError(page, '/me/items');
-  const finishLoading = await forceLoading(page, '/me/items');
+  const finishLoading = await forceLoading(page, /^\/me\/item/);
   await page.goto('/my-items');
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'my-items-loading');
@@ -195,6 +201,8 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   await page.goto(`/items/${match.partner.item.id}`);
   await page.getByText(t('item.ownTrade.matched')).waitFor();
   await captureScreen(page, 'item-of-partner');
+  await pressButton(page, t('requests.openChat'));
+  await page.waitForURL(new RegExp(match.id));
 
   await page.goto(`/items/${auction.id}`);
   await page.getByText(t('item.actions.seeOffers')).waitFor();

@@ -9,7 +9,7 @@ function TileRow({ tiles, columnCount }: { tiles: ReactElement[]; columnCount: n
     <View className="flex-row gap-2">
       {Array.from({ length: columnCount }, (_, index) => (
         <View key={tiles[index]?.key ?? index} className="aspect-square flex-1">
-          {tiles[index]}
+          {tiles[index] ?? <View className="flex-1 rounded-control bg-fill" />}
         </View>
       ))}
     </View>

@@ -7,7 +7,7 @@ import { type Option, OptionRow } from '@/components/ui/OptionRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet, type SheetVisibilityProps } from '@/components/ui/Sheet';
-import { ListSkeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useCities } from '@/hooks/useCities';
 import { compareTurkish, matchesSearchQuery } from '@/utils/text';
 
@@ -19,6 +19,19 @@ interface LocationSheetProps<Value> extends SheetVisibilityProps {
   nullLabel?: string;
   value: Value | null;
   onSelect: (value: Value | null) => void;
+}
+
+function OptionListSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 12 }, (_, index) => (
+        <View key={index} className="h-12 flex-row items-center justify-between">
+          <Skeleton className={`h-3.5 rounded-full ${index % 2 === 0 ? 'w-1/3' : 'w-1/4'}`} />
+          <Skeleton className="size-5 rounded-full" />
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
 }
 
 /** Lists cities or districts in Turkish alphabetical order. Search also matches a plate code. */
@@ -67,7 +80,7 @@ export function LocationSheet<Value extends string | number>({
         />
       }
     >
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={8} thumbnailSize={28} />}>
+      <QueryState query={query} skeleton={<OptionListSkeleton />}>
         {() => (
           <View role="radiogroup">
             {nullLabel && searchText === '' ? (

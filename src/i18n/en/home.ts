@@ -31,7 +31,7 @@ export const home = {
   },
   empty: {
     title: 'Nothing to trade here yet',
-    message: 'New items appear as soon as they’re approved.',
+    message: 'New items will appear here.',
     noResultsMessage: 'Try widening your search.',
     showAllTurkey: 'Look in all of Turkey',
     showAllRanges: 'See all value ranges',
