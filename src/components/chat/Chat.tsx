@@ -23,7 +23,7 @@ export function Chat({ match, historyQuery }: ChatProps) {
   const [openSheet, setOpenSheet] = useState<ChatSheetName | null>(null);
   const openScamComplaint = useCallback(() => setOpenSheet('scamComplaint'), []);
   const footer = match.readOnly ? (
-    <ReadOnlyNotice match={match} />
+    <ReadOnlyNotice match={match} onCancelTrade={() => setOpenSheet('cancellation')} />
   ) : (
     <Composer matchId={match.id} />
   );

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 export function ChatGreeting() {
   const { t } = useTranslation();
   return (
-    <View className="items-center gap-1 px-10 py-5">
+    <View className="items-center gap-1 px-10 py-4">
       <IconCircle icon="chatbubbles-outline" tone="accent" size={52} />
       <Text variant="heading" className="mt-1 text-center">
         {t('chat.empty.title')}

@@ -3,16 +3,25 @@ import { View } from 'react-native';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
+/** The message list and the composer. */
 export function MessagesSkeleton() {
   return (
-    <View className="flex-1 justify-end overflow-hidden p-4">
-      <SkeletonGroup className="gap-1.5">
-        <Skeleton className="h-10 w-3/5 rounded-[18px]" />
-        <Skeleton className="h-10 w-1/2 self-end rounded-[18px]" />
-        <Skeleton className="h-16 w-2/3 rounded-[18px]" />
-        <Skeleton className="h-10 w-2/5 self-end rounded-[18px]" />
-      </SkeletonGroup>
-    </View>
+    <>
+      <View className="flex-1 justify-end overflow-hidden p-4">
+        <SkeletonGroup className="gap-1.5">
+          <Skeleton className="h-10 w-3/5 rounded-[18px]" />
+          <Skeleton className="h-10 w-1/2 self-end rounded-[18px]" />
+          <Skeleton className="h-16 w-2/3 rounded-[18px]" />
+          <Skeleton className="h-10 w-2/5 self-end rounded-[18px]" />
+        </SkeletonGroup>
+      </View>
+      <ScreenFooter>
+        <SkeletonGroup className="flex-row gap-2.5">
+          <Skeleton className="h-[46px] flex-1 rounded-full" />
+          <Skeleton className="h-[46px] w-[46px] rounded-full" />
+        </SkeletonGroup>
+      </ScreenFooter>
+    </>
   );
 }
 
@@ -34,12 +43,6 @@ export function ChatSkeleton() {
         </SkeletonGroup>
       </View>
       <MessagesSkeleton />
-      <ScreenFooter>
-        <SkeletonGroup className="flex-row gap-2.5">
-          <Skeleton className="h-[46px] flex-1 rounded-full" />
-          <Skeleton className="h-[46px] w-[46px] rounded-full" />
-        </SkeletonGroup>
-      </ScreenFooter>
     </>
   );
 }

@@ -33,7 +33,8 @@ export function describeMessage(
       return t('prices.locked.title');
     case 'meeting_changed':
       return t(`chat.events.meeting.${data.meeting.state}`, {
-        time: formatMeetingTime(data.meeting.startsAt, language),
+        // Non-breaking spaces keep the date and the time on one line.
+        time: formatMeetingTime(data.meeting.startsAt, language).replace(/ /g, '\u00A0'),
       });
     case 'completion_marked':
       return data.tradeCompleted

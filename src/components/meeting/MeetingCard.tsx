@@ -88,16 +88,16 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
         <View className="flex-row gap-2.5">
           <Button
             label={t(`meeting.card.propose.${status}`)}
-            variant="secondary"
+            variant={status === 'expired' ? 'primary' : 'secondary'}
             size="medium"
-            className="flex-1"
+            className="flex-auto"
             onPress={() => navigation.navigate('MeetingProposal', { matchId: match.id })}
           />
           {status === 'received' && (
             <Button
               label={t('meeting.card.accept')}
               size="medium"
-              className="flex-1"
+              className="flex-auto"
               onPress={requireConnection(acceptProposal)}
             />
           )}
@@ -105,7 +105,7 @@ export function MeetingCard({ match, meeting }: MeetingCardProps) {
             <Button
               label={t('meeting.card.open')}
               size="medium"
-              className="flex-1"
+              className="flex-auto"
               onPress={() => navigation.navigate('Meeting', { matchId: match.id })}
             />
           )}

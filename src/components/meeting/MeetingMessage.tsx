@@ -5,7 +5,6 @@ import { EventLine } from '@/components/chat/EventLine';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
-import { joinDetails } from '@/utils/text';
 
 import { MeetingCard } from './MeetingCard';
 import { formatMeetingTime } from './meetingTime';
@@ -30,10 +29,10 @@ export function MeetingMessage({ message, match }: MeetingMessageProps) {
     return <MeetingCard key={meeting.id} match={match} meeting={meeting} />;
   }
   if (meeting.state === 'cancelled') {
-    const details = joinDetails(formatMeetingTime(meeting.startsAt, language), meeting.placeName);
     return (
       <Notice icon="close-circle" title={t('meeting.cancel.record')}>
-        <Text variant="secondary">{details}</Text>
+        <Text variant="secondary">{formatMeetingTime(meeting.startsAt, language)}</Text>
+        <Text variant="secondary">{meeting.placeName}</Text>
       </Notice>
     );
   }

@@ -72,12 +72,7 @@ function AgreementActions({ match, onClose }: Omit<AgreementSheetProps, 'open'>)
         </>
       ) : (
         <>
-          <Notice
-            tone="warning"
-            icon="warning"
-            title={t('prices.agreement.changedTitle')}
-            message={t('prices.agreement.changedMessage')}
-          />
+          <Notice tone="warning" icon="warning" title={t('prices.agreement.changedTitle')} />
           <Button
             label={t('prices.agreement.acknowledge')}
             variant="tinted"

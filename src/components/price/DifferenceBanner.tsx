@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { joinClassNames } from '@/utils/classNames';
 
 import { PriceDifference } from './PriceDifference';
@@ -14,6 +15,7 @@ interface DifferenceBannerProps {
 
 export function DifferenceBanner({ difference, detail }: DifferenceBannerProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const isReceiving = difference > 0;
   return (
     <View
@@ -23,7 +25,11 @@ export function DifferenceBanner({ difference, detail }: DifferenceBannerProps) 
         isReceiving ? 'border-success-tint bg-success-tint' : 'border-border bg-background',
       )}
     >
-      <PriceDifference difference={difference} variant="subtitle" className="text-center" />
+      <PriceDifference
+        difference={difference}
+        variant={isNarrow ? 'heading' : 'subtitle'}
+        className="text-center"
+      />
       <Text variant="secondary" color={isReceiving ? 'success' : 'muted'} className="text-center">
         {detail ?? t(difference === 0 ? 'prices.summary.noCash' : 'prices.summary.cash')}
       </Text>

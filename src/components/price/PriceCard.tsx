@@ -18,17 +18,24 @@ const MIN_LONG_PRICE = 100_000;
 interface PriceCardProps {
   side: MatchSideResponse;
   owner: 'own' | 'partner';
+  /** Marks the price as awaiting the viewer's Agreed. */
+  canAgree?: boolean;
   /** Makes the card the button that edits its price. */
   onEdit?: () => void;
 }
 
-export function PriceCard({ side: { item, price, agreed }, owner, onEdit }: PriceCardProps) {
+export function PriceCard({
+  side: { item, price, agreed },
+  owner,
+  canAgree = false,
+  onEdit,
+}: PriceCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isNarrow = useIsNarrowWindow();
   const title = t(`prices.${owner}`);
   const amount = price === null ? null : formatMoney(price, language);
-  const waitingStatus = onEdit ? 'waitingForOwn' : 'notAgreed';
+  const waitingStatus = canAgree ? 'waitingForOwn' : 'notAgreed';
   const status = t(`prices.status.${agreed ? 'agreed' : amount ? waitingStatus : 'missing'}`);
 
   return (

@@ -46,6 +46,7 @@ export function PricePanel(props: PricePanelProps) {
         <PriceCard
           side={own}
           owner="own"
+          canAgree={!readOnly && partner.price !== null}
           onEdit={readOnly ? undefined : requireConnection(onEditPrice)}
         />
         <PriceCard side={partner} owner="partner" />

@@ -2,7 +2,8 @@ export const meeting = {
   openChat: 'Open chat',
   mapLabel: 'Map with a pin at {{place}}',
   warnings: {
-    privatePlace: 'That sounds like a home or a quiet spot. A busy public place is much safer.',
+    privatePlace:
+      'That sounds like a home or a quiet spot. A busy public place is much\u00A0safer.',
     nighttime:
       'It may be dark at that hour. Daylight is safer, and makes it easier to check the item.',
   },
@@ -28,7 +29,7 @@ export const meeting = {
       tip: 'A good choice for phones and other valuable items.',
     },
     square: {
-      label: 'Town square',
+      label: 'Square',
       example: 'Square’s name and a landmark',
       tip: 'Room to try a bike. Pick a landmark that you both know.',
     },
@@ -91,7 +92,7 @@ export const meeting = {
     record: 'Meeting cancelled',
     action: 'Cancel meeting',
     title: 'Cancel this meeting?',
-    message: 'The trade and its prices stay as they are. Either of you can suggest a new meeting.',
+    message: 'The trade and its prices stay as they are. Either of you can suggest a new\u00A0one.',
     confirm: 'Yes, cancel it',
     keep: 'Keep it',
   },

@@ -12,6 +12,7 @@ export const prices = {
   summary: {
     ownMissing: 'What’s yours worth?',
     partnerMissing: 'Waiting for their price',
+    unpriced: 'Prices weren’t set',
     missingDetail: 'We work out the difference',
     frozen: 'Prices can’t be changed',
     cash: 'In cash, at the meeting',
@@ -43,9 +44,8 @@ export const prices = {
     title: 'Agree to these prices?',
     notYet: 'Not yet',
     locks: '{{name}} has agreed, so this locks both prices.',
-    waits: 'Prices lock when you have both agreed. Until then, you can undo this.',
+    waits: 'Prices lock when they agree too. Until\u00A0then, you can undo this.',
     changedTitle: 'The prices have just changed.',
-    changedMessage: 'Check the new amounts before you agree.',
     acknowledge: 'I’ve checked the new prices',
   },
   locked: {

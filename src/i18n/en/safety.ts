@@ -75,7 +75,7 @@ export const safety = {
     secondRule: 'No money before you have the item',
     places: {
       title: 'Where to meet',
-      description: 'Choose a place with people, staff and cameras.',
+      description: 'Look for people, staff and cameras.',
       avoid: 'Not at a home, in a car or in a car park.',
       avoidDetail: 'If the place changes at the last minute, pick another day.',
       bulky: 'Too big to carry? Meet outside the building in daylight, and bring someone along.',
@@ -102,7 +102,7 @@ export const safety = {
     },
     tricks: {
       title: 'Common tricks',
-      description: 'Each one rushes you. An honest trader can wait.',
+      description: 'Scammers rush you. Honest traders wait.',
       deposit: {
         title: 'The deposit',
         quote: '“Others are asking too. Send 500 TL and I’ll hold it for you.”',

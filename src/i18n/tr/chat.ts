@@ -15,8 +15,8 @@ export const chat: typeof english = {
     send: 'Gönder',
   },
   readOnly: {
-    cancelled: 'Takas iptal edildiği için sohbet kapandı.',
-    deleted: 'Bu hesap silindiği için sohbet kapandı.',
+    cancelled: 'Takas iptal edildi, sohbet kapandı.',
+    deleted: 'Hesap silindi, sohbet kapandı.',
     other: 'Bu sohbet yeni mesajlara kapalı.',
   },
   empty: {
@@ -67,7 +67,7 @@ export const chat: typeof english = {
   },
   completion: {
     mark: 'Takası tamamla',
-    title: 'Eşyaları takas ettiniz mi?',
+    title: 'Eşyaları takas ettiniz\u00A0mi?',
     message:
       'Eşyayı teslim aldıysan ve varsa fark ödendiyse takası tamamla. Bu işlem geri alınamaz.',
     partnerPending: '{{name}} onayladığında takas tamamlanır.',
@@ -79,7 +79,7 @@ export const chat: typeof english = {
     celebration: 'Yeni eşyanı güle güle kullan!',
   },
   cancellation: {
-    title: 'Takas iptal edilsin mi?',
+    title: 'Takas iptal edilsin\u00A0mi?',
     subtitle: 'Sohbet kapanır, ilanlar yayına döner. Karşı taraf seçtiğin nedeni görür.',
     withdrawItem: 'İlanımı da yayından kaldır',
     submit: 'Takası iptal et',

@@ -5,7 +5,7 @@ export const meeting: typeof english = {
   mapLabel: 'Haritada işaretli yer: {{place}}',
   warnings: {
     privatePlace:
-      'Burası bir eve ya da tenha bir yere benziyor. Kalabalık bir yer çok daha güvenli.',
+      'Burası bir eve ya da tenha bir yere benziyor. Kalabalık bir yer çok daha\u00A0güvenli.',
     nighttime:
       'Bu saatte hava karanlık olabilir. Gündüz buluşmak daha güvenli, eşyayı incelemek de daha kolay.',
   },
@@ -13,7 +13,7 @@ export const meeting: typeof english = {
     shoppingCentre: {
       label: 'AVM',
       example: 'AVM’nin adı, ana giriş',
-      tip: 'Güvenlik ve kamera var. Hangi girişte ya da katta buluşacağınızı yaz.',
+      tip: 'Güvenlik ve kamera var. Girişi ya da katı\u00A0belirt.',
     },
     station: {
       label: 'Metro',
@@ -93,7 +93,7 @@ export const meeting: typeof english = {
   cancel: {
     record: 'Buluşma iptal edildi',
     action: 'Buluşmayı iptal et',
-    title: 'Buluşma iptal edilsin mi?',
+    title: 'Buluşma iptal edilsin\u00A0mi?',
     message: 'Takas ve fiyatlar olduğu gibi kalır. İkiniz de yeni bir buluşma önerebilirsiniz.',
     confirm: 'Evet, iptal et',
     keep: 'Vazgeç',
@@ -108,7 +108,7 @@ export const meeting: typeof english = {
     withPartner: '{{name}} ile',
     inCash: 'Takas sırasında, nakit',
     change: 'Yeri ya da saati değiştir',
-    noShow: '{{name}} gelmedi mi?',
+    noShow: '{{name}} gelmedi\u00A0mi?',
     noShowHint: 'Önce mesaj yaz. Yanıt gelmezse bize bildir.',
     reportNoShow: 'Gelmediğini bildir',
   },

@@ -44,7 +44,7 @@ export const safety: typeof english = {
     },
   },
   block: {
-    title: '{{name}} engellensin mi?',
+    title: '{{name}} engellensin\u00A0mi?',
     confirm: 'Engelle',
     done: '{{name}} engellendi',
     effects: {
@@ -65,7 +65,7 @@ export const safety: typeof english = {
     unblock: 'Kaldır',
     confirm: 'Engeli kaldır',
     unblockLabel: 'Engeli kaldır: {{name}}',
-    confirmTitle: '{{name}} için engel kaldırılsın mı?',
+    confirmTitle: '{{name}} için engel kaldırılsın\u00A0mı?',
     confirmMessage:
       'Birbirinizin ilanlarını yeniden görür, açık sohbetlerde yazışabilirsiniz. Kapanan teklifler ve iptal edilen buluşmalar geri gelmez.',
     done: 'Engel kaldırıldı: {{name}}',

@@ -158,6 +158,24 @@ test('a read-only chat has no composer', async () => {
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
+test.each([
+  ['negotiating', 1],
+  ['cancelled', 0],
+] as const)(
+  'a read-only chat of a %s trade has %i Cancel trade buttons',
+  async (state, expectedCount) => {
+    await renderChat(createMessages(1, 1), { state, readOnly: true });
+
+    expect(screen.queryAllByRole('button', { name: 'Cancel trade' })).toHaveLength(expectedCount);
+  },
+);
+
+test('the own price does not await Agreed while the partner has no price', async () => {
+  await renderChat([], { own: createMatchSide(OWN_ID, { price: 8_000 }) });
+
+  expect(screen.getByText('Not agreed yet')).toBeOnTheScreen();
+});
+
 test('the price panel is one line while the keyboard is open', async () => {
   const { match } = await renderChat([]);
   jest.mocked(useKeyboardState).mockReturnValue(true);

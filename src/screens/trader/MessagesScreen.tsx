@@ -85,14 +85,16 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>) {
         renderItem={(chat) => <ChatRow chat={chat} />}
         empty={renderEmpty()}
         header={
-          <>
-            {hasOnlyInboxFailed && (
-              <ErrorState variant="card" error={inboxQuery.error} onRetry={refetchPage} />
-            )}
-            {hasContent && <PushPrompt />}
-            {inbox && <IncomingRequests inbox={inbox} />}
-            {hasContent && <SectionHeading title={t('messages.chats')} />}
-          </>
+          (hasContent || hasOnlyInboxFailed) && (
+            <>
+              {hasOnlyInboxFailed && (
+                <ErrorState variant="card" error={inboxQuery.error} onRetry={refetchPage} />
+              )}
+              {hasContent && <PushPrompt />}
+              {inbox && <IncomingRequests inbox={inbox} />}
+              {hasContent && <SectionHeading title={t('messages.chats')} />}
+            </>
+          )
         }
       />
     </Screen>
