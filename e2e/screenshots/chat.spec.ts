@@ -1,22 +1,29 @@
 import type { Page } from '@playwright/test';
 
+import type { MatchResponse } from '@/api/generated';
+
 import { captureScreen } from '../support/captureScreen';
 import { getComposer, getPriceField, typeAndSend } from '../support/chat';
 import { getSheetButton, pressButton } from '../support/controls';
 import { HIGHEST_PRICE, LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import { acceptMeeting, proposeMeeting } from '../support/meetings';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { disableLongTimeouts } from '../support/timeouts';
 import { test } from '../support/tradeFixtures';
 import {
+  acceptRequest,
   agreeToPrices,
   completeTrade,
-  createMatch,
+  type DemoPhoto,
+  publishItem,
+  requestTrade,
   lockPrices,
   sendMessage,
   setPrice,
 } from '../support/trades';
 import { t } from '../support/translations';
 
+const CELEBRATION_ANIMATION_MS = 1_200;
 const MESSAGES_PATH = /^\/matches\/.+\/messages$/;
 
 /** Blurs the field afterwards: it selects its text on focus, which a capture would show. */
@@ -25,8 +32,8 @@ async function fillPrice(page: Page, text: string): Promise<void> {
   await getPriceField(page).blur();
 }
 
-test('negotiation', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
+test('negotiation', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
   const page = await openApp(deniz, chatPath);
   await page.getByText(t('chat.empty.title')).waitFor();
   await captureScreen(page, 'chat-empty');
@@ -61,8 +68,8 @@ test('negotiation', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-offline');
 });
 
-test('lock, meeting and completion', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
+test('lock, meeting and completion', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
   await lockPrices(deniz, elif, matchId);
   await sendMessage(deniz, matchId, 'Harika. Cumartesi?');
   await sendMessage(elif, matchId, 'Hafta içi daha rahat olur. Hemen bir yer öneriyorum.');
@@ -100,6 +107,7 @@ test('longest values and cancellation', async ({ createTrade, openApp }) => {
   await sendMessage(elif, matchId, 'a'.repeat(90));
   const page = await openApp(deniz, chatPath);
   await getComposer(page).fill('Uzun bir mesaj. '.repeat(64));
+  await getComposer(page).press('Control+Home');
   await captureScreen(page, 'chat-longest');
   await getComposer(page).clear();
   await pressButton(page, t('prices.hidePanel'));
@@ -137,6 +145,18 @@ test('paying the highest price', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-cancelled-after-lock');
 });
 
+test('celebration', async ({ pricedTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = pricedTrade;
+  await agreeToPrices(deniz, matchId);
+  const page = await openApp(deniz, chatPath);
+  await getComposer(page).waitFor();
+  await disableLongTimeouts(page);
+  await agreeToPrices(elif, matchId);
+  await page.getByText(t('prices.locked.title')).nth(1).waitFor();
+  await page.waitForTimeout(CELEBRATION_ANIMATION_MS);
+  await captureScreen(page, 'chat-lock-celebration');
+});
+
 test('even trade of a user under 18', async ({ createTrade, openApp }) => {
   const { deniz, elif, matchId, chatPath } = await createTrade({ isMinor: true });
   await setPrice(deniz, matchId, 7_500);
@@ -150,8 +170,8 @@ test('even trade of a user under 18', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-blocked');
 });
 
-test('closed chats', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
+test('closed chats', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
   await sendMessage(elif, matchId, 'Merhaba! Kumaşta leke var mı?');
   const page = await openApp(deniz, chatPath);
   await getComposer(page).waitFor();
@@ -169,8 +189,8 @@ test('closed chats', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-deleted-user');
 });
 
-test('loading and error', async ({ createTrade, openApp }) => {
-  const { deniz, chatPath } = await createTrade();
+test('loading and error', async ({ trade, openApp }) => {
+  const { deniz, chatPath } = trade;
   const page = await openApp(deniz, BLANK_PAGE);
   await forceLoading(page, /^\/(chats|matches)/);
   await page.goto(chatPath);
@@ -183,8 +203,8 @@ test('loading and error', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-error');
 });
 
-test('history that is loading or failed', async ({ createTrade, openApp }) => {
-  const { deniz, chatPath } = await createTrade();
+test('history that is loading or failed', async ({ trade, openApp }) => {
+  const { deniz, chatPath } = trade;
   const page = await openApp(deniz, BLANK_PAGE);
   await forceError(page, MESSAGES_PATH);
   const finishLoading = await forceLoading(page, MESSAGES_PATH);
@@ -197,8 +217,8 @@ test('history that is loading or failed', async ({ createTrade, openApp }) => {
   await captureScreen(page, 'chat-history-error');
 });
 
-test('unread messages', async ({ createTrade, openApp }) => {
-  const { deniz, elif, matchId, chatPath } = await createTrade();
+test('unread messages', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
   await sendMessage(deniz, matchId, 'Pozometresi çalışıyor mu?');
   await deniz.api.put(`/matches/${matchId}/read-position`, { sequence: 1 });
   await sendMessage(elif, matchId, 'Evet, pili de yeni.');
@@ -211,22 +231,27 @@ test('unread messages', async ({ createTrade, openApp }) => {
 
 test('chat list in every stage', async ({ createTrader, moderator, openApp }) => {
   const deniz = await createTrader();
-  async function matchWith(displayName: string) {
+  async function createChat(displayName: string, ownPhoto: DemoPhoto, partnerPhoto: DemoPhoto) {
     const partner = await createTrader({ displayName });
-    const { id: matchId } = await createMatch(deniz, partner, moderator);
-    await deniz.api.put(`/matches/${matchId}/read-position`, { sequence: 0 });
-    return { partner, matchId };
+    const ownItem = await publishItem(deniz, moderator, { photos: [ownPhoto] });
+    const partnerItem = await publishItem(partner, moderator, { photos: [partnerPhoto] });
+    const match = await acceptRequest(deniz, await requestTrade(partner, partnerItem, ownItem));
+    return { partner, matchId: match.id };
   }
-  const kerem = await matchWith('Kerem');
+  const kerem = await createChat('Kerem', 'tent', 'bicycle');
   await deniz.api.post(`/matches/${kerem.matchId}/cancellation`, { reason: 'could_not_meet' });
-  const zeynep = await matchWith('Zeynep');
+  const zeynep = await createChat('Zeynep', 'chairs', 'sofa');
   await completeTrade(deniz, zeynep.partner, zeynep.matchId);
-  const can = await matchWith('Can');
+  const can = await createChat('Can', 'sneakers', 'skateboard');
   await lockPrices(deniz, can.partner, can.matchId);
   await acceptMeeting(deniz, await proposeMeeting(can.partner, can.matchId));
-  const mert = await matchWith('Mert');
+  const mert = await createChat('Mert', 'instantCamera', 'keyboard');
   await setPrice(deniz, mert.matchId, 8_000);
-  const elif = await matchWith('Elif');
+  const elif = await createChat('Elif', 'armchair', 'camera');
+  for (const { matchId } of [kerem, zeynep, can, mert, elif]) {
+    const { lastSequence } = await deniz.api.get<MatchResponse>(`/matches/${matchId}`);
+    await deniz.api.put(`/matches/${matchId}/read-position`, { sequence: lastSequence });
+  }
   await sendMessage(elif.partner, elif.matchId, 'Merhaba! Kumaşta leke var mı?');
 
   const page = await openApp(deniz, '/messages');

@@ -1,6 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
 import { confirmSheet, pressButton } from '../support/controls';
-import { test } from '../support/fixtures';
 import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
 import {
   acceptMeeting,
@@ -11,7 +10,7 @@ import {
   proposeMeeting,
 } from '../support/meetings';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
-import { createMatch } from '../support/trades';
+import { test } from '../support/tradeFixtures';
 import { t } from '../support/translations';
 
 const MATCH_PATHS = /^\/(chats|matches)/;
@@ -19,12 +18,11 @@ const PIN = { lat: 40.9926, lng: 29.0232 };
 const LONGEST_PLACE_NAME =
   'Kadıköy Eminönü–Karaköy İskelesi’nin karşısındaki Haldun Taner Sahnesi’nin önü';
 
-test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
-  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
-  const match = await createLockedMatch(deniz, elif, moderator);
+test('meeting proposal', async ({ lockedTrade, openApp }) => {
+  const { deniz, chatPath } = lockedTrade;
   const page = await openApp(deniz, BLANK_PAGE);
   const finishLoading = await forceLoading(page, MATCH_PATHS);
-  await page.goto(`/chats/${match.id}/meeting-proposal`);
+  await page.goto(`${chatPath}/meeting-proposal`);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'meeting-proposal-loading');
 
@@ -50,20 +48,21 @@ test('meeting proposal', async ({ createTrader, moderator, openApp }) => {
   await pickDateTime(page, 'time', '20:30');
   await page.getByText(t('meeting.warnings.privatePlace')).waitFor();
   await captureScreen(page, 'meeting-proposal-warnings', {
-    scrollTo: page.getByRole('radio').first(),
+    scrollTo: page.getByText(t('meeting.form.date'), { exact: true }),
   });
 
   await forceOffline(page);
   await page.getByText(t('common.offline')).last().waitFor();
-  await captureScreen(page, 'meeting-proposal-offline');
+  await captureScreen(page, 'meeting-proposal-offline', {
+    scrollTo: page.getByText(t('meeting.form.tipTitle')),
+  });
 });
 
-test('meeting that cannot be arranged', async ({ createTrader, moderator, openApp }) => {
-  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
-  const match = await createMatch(deniz, elif, moderator);
+test('meeting that cannot be arranged', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
   const page = await openApp(deniz, BLANK_PAGE);
   const restoreRequests = await forceError(page, MATCH_PATHS);
-  await page.goto(`/chats/${match.id}/meeting-proposal`);
+  await page.goto(`${chatPath}/meeting-proposal`);
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await captureScreen(page, 'meeting-proposal-load-error');
 
@@ -72,22 +71,21 @@ test('meeting that cannot be arranged', async ({ createTrader, moderator, openAp
   await page.getByText(t('meeting.unavailable.negotiating.title')).waitFor();
   await captureScreen(page, 'meeting-proposal-negotiating');
 
-  await elif.api.post(`/matches/${match.id}/cancellation`, { reason: 'could_not_meet' });
-  await page.goto(`/chats/${match.id}/meeting`);
+  await elif.api.post(`/matches/${matchId}/cancellation`, { reason: 'could_not_meet' });
+  await page.goto(`${chatPath}/meeting`);
   await page.getByText(t('meeting.unavailable.closed.title')).waitFor();
   await captureScreen(page, 'meeting-closed');
 });
 
-test('meeting card', async ({ createTrader, moderator, openApp }) => {
-  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
-  const match = await createLockedMatch(deniz, elif, moderator);
-  await proposeMeeting(deniz, match.id);
-  const page = await openApp(deniz, `/chats/${match.id}`);
+test('meeting card', async ({ lockedTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = lockedTrade;
+  await proposeMeeting(deniz, matchId);
+  const page = await openApp(deniz, chatPath);
   await page.getByTestId('meeting-card').waitFor();
   await captureScreen(page, 'meeting-card-sent');
 
   const fields = { placeName: 'Akasya AVM, ana giriş', startsAt: getMeetingTime(20), ...PIN };
-  await proposeMeeting(elif, match.id, fields);
+  await proposeMeeting(elif, matchId, fields);
   await page.getByText(t('meeting.warnings.nighttime')).waitFor();
   await captureScreen(page, 'meeting-card-received');
 
@@ -109,24 +107,22 @@ test('meeting card', async ({ createTrader, moderator, openApp }) => {
   await captureScreen(page, 'meeting-cancelled');
 });
 
-test('expired proposal', async ({ createTrader, moderator, openApp }) => {
-  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
-  const match = await createLockedMatch(deniz, elif, moderator);
-  await proposeMeeting(elif, match.id);
+test('expired proposal', async ({ lockedTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = lockedTrade;
+  await proposeMeeting(elif, matchId);
   const page = await openApp(deniz);
   await page.clock.setSystemTime(getMeetingTime(15));
-  await page.goto(`/chats/${match.id}/meeting`);
+  await page.goto(`${chatPath}/meeting`);
   await page.getByText(t('meeting.card.status.expired')).waitFor();
   await captureScreen(page, 'meeting-expired');
 });
 
-test('meeting day', async ({ createTrader, moderator, openApp }) => {
-  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
-  const match = await createLockedMatch(deniz, elif, moderator);
+test('meeting day', async ({ lockedTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = lockedTrade;
   const page = await openApp(deniz, BLANK_PAGE);
   const restoreRequests = await forceError(page, MATCH_PATHS);
   const finishLoading = await forceLoading(page, MATCH_PATHS);
-  await page.goto(`/chats/${match.id}/meeting`);
+  await page.goto(`${chatPath}/meeting`);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'meeting-loading');
 
@@ -139,7 +135,7 @@ test('meeting day', async ({ createTrader, moderator, openApp }) => {
   await page.getByText(t('meeting.day.emptyTitle')).waitFor();
   await captureScreen(page, 'meeting-empty');
 
-  await acceptMeeting(elif, await proposeMeeting(deniz, match.id, PIN));
+  await acceptMeeting(elif, await proposeMeeting(deniz, matchId, PIN));
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'meeting-day');
@@ -148,7 +144,7 @@ test('meeting day', async ({ createTrader, moderator, openApp }) => {
     scrollTo: page.getByText(t('meeting.cancel.action')),
   });
 
-  await deniz.api.post(`/matches/${match.id}/completion`);
+  await deniz.api.post(`/matches/${matchId}/completion`);
   await page
     .getByText(t('chat.completion.waiting', { name: 'Elif' }))
     .last()
@@ -157,7 +153,7 @@ test('meeting day', async ({ createTrader, moderator, openApp }) => {
     scrollTo: page.getByText(t('meeting.day.inCash')),
   });
 
-  await elif.api.post(`/matches/${match.id}/completion`);
+  await elif.api.post(`/matches/${matchId}/completion`);
   await page.getByText(t('meeting.unavailable.completed.message')).waitFor();
   await captureScreen(page, 'meeting-completed');
 });

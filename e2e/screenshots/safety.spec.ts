@@ -1,9 +1,9 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
-import { test } from '../support/fixtures';
 import { LONGEST_DISPLAY_NAME } from '../support/longestValues';
-import { createLockedMatch } from '../support/meetings';
 import { forceError, forceLoading, forceOffline } from '../support/networkStates';
+import { disableLongTimeouts } from '../support/timeouts';
+import { test } from '../support/tradeFixtures';
 import { sendMessage } from '../support/trades';
 import { t } from '../support/translations';
 
@@ -13,9 +13,9 @@ test('safety guide', async ({ createTrader, openApp }) => {
   await captureScreen(page, 'safety-guide');
 
   for (const [section, centredText] of [
-    ['places', t('safety.guide.places.avoid')],
-    ['steps', t('safety.guide.steps.locks.title')],
-    ['tricks', t('safety.guide.tricks.deposit.advice')],
+    ['places', t('meeting.placeKinds.library.label')],
+    ['steps', t('safety.guide.steps.inspect.description')],
+    ['tricks', t('safety.guide.tricks.deposit.quote')],
     ['badge', t('safety.guide.badge.means')],
     ['help', t('safety.guide.responsibility')],
   ] as const) {
@@ -23,16 +23,16 @@ test('safety guide', async ({ createTrader, openApp }) => {
   }
 });
 
-test('warning, complaint and block', async ({ createTrader, moderator, openApp }) => {
-  const [deniz, elif] = [await createTrader(), await createTrader({ displayName: 'Elif' })];
-  const match = await createLockedMatch(deniz, elif, moderator);
-  await sendMessage(elif, match.id, 'Önce 500 TL kapora gönderir misin?');
-  const page = await openApp(deniz, `/chats/${match.id}`);
+test('warning, complaint and block', async ({ lockedTrade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = lockedTrade;
+  await sendMessage(elif, matchId, 'Önce 500 TL kapora gönderir misin?');
+  const page = await openApp(deniz, chatPath);
   await page.getByText(t('safety.onlyYouSeeThis')).waitFor();
   await captureScreen(page, 'safety-warning');
 
   await pressButton(page, t('complaints.complain'));
   await captureScreen(page, 'safety-complaint-sheet');
+  await disableLongTimeouts(page);
   await pressButton(page, t('complaints.send'));
   await page.getByText(t('complaints.sent')).waitFor();
   await captureScreen(page, 'safety-complaint-sent');
