@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
-from denkas.auctions.tasks import announce_auction_ends, expire_auctions, send_choice_reminders
+from denkas.auctions.jobs import announce_auction_ends, expire_auctions, send_choice_reminders
 from denkas.auth.codes import delete_expired_codes, release_lockouts
 from denkas.auth.sessions import delete_expired_sessions
 from denkas.notifications.outbox import send_pending_pushes

@@ -6,7 +6,7 @@ from typing import NamedTuple
 from sqlalchemy import CTE, ColumnElement, Executable, bindparam, select, tuple_
 
 from denkas.database import build_sql_constant
-from denkas.feed.filters import build_column_conditions
+from denkas.feed.filters import LISTED_ITEM_CONDITIONS, build_column_conditions
 from denkas.feed.partitions import (
     select_all_bands,
     select_compatible_bands,
@@ -14,11 +14,11 @@ from denkas.feed.partitions import (
 )
 from denkas.feed.scan import PageScan, SortOrder
 from denkas.feed.schemas import BandScope
-from denkas.items.access import IS_ACTIVE, build_live_predicate, build_visibility_predicate
+from denkas.items.access import IS_ACTIVE
 from denkas.items.cards import SELECT_CARDS
 from denkas.items.fit import OWN_ITEMS, select_mutual_fit_id, select_offerable_id
 from denkas.items.models import Item, ItemMode
-from denkas.items.viewer import NOW, VIEWER_ID
+from denkas.items.viewer import NOW
 
 _NEWEST_FIRST = SortOrder(Item.published_at, is_ascending=False)
 _ENDING_SOONEST_FIRST = SortOrder(Item.auction_ends_at, is_ascending=True)
@@ -92,11 +92,7 @@ def _build_index_conditions(shape: FeedShape) -> list[ColumnElement[bool]]:
 
 def _build_row_conditions(shape: FeedShape) -> list[ColumnElement[bool]]:
     """Return the conditions that need the table row."""
-    conditions = [
-        Item.owner_id != VIEWER_ID,
-        build_live_predicate(NOW),
-        build_visibility_predicate(VIEWER_ID),
-    ]
+    conditions = list(LISTED_ITEM_CONDITIONS)
     if shape.requires_mutual_fit:
         conditions.append(select_mutual_fit_id(shape.own_items).is_not(None))
     elif shape.has_offered_item:

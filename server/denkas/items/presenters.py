@@ -40,14 +40,7 @@ async def present_detail(transaction: Transaction, viewer: User, item: Item) -> 
         description=item.description,
         revision=item.revision,
         photo_keys=item.photo_keys,
-        photos=[
-            PhotoUrls(
-                key=key,
-                thumbnail_url=build_photo_url(transaction, item.state, key, PhotoSize.THUMBNAIL),
-                full_url=build_photo_url(transaction, item.state, key, PhotoSize.FULL),
-            )
-            for key in item.photo_keys
-        ],
+        photos=present_photos(transaction, item),
         owner=await load_user_summary(transaction, item.owner_id),
         created_at=item.created_at,
         mutual_fit_item=present_snapshot(fit.id, fit.take_snapshot()) if fit else None,
@@ -55,6 +48,17 @@ async def present_detail(transaction: Transaction, viewer: User, item: Item) -> 
         reject_note=item.reject_note,
         pending_request_count=await _count_pending_requests(transaction, item) if is_owner else 0,
     )
+
+
+def present_photos(transaction: Transaction, item: Item) -> list[PhotoUrls]:
+    return [
+        PhotoUrls(
+            key=key,
+            thumbnail_url=build_photo_url(transaction, item.state, key, PhotoSize.THUMBNAIL),
+            full_url=build_photo_url(transaction, item.state, key, PhotoSize.FULL),
+        )
+        for key in item.photo_keys
+    ]
 
 
 async def _find_mutual_fit(transaction: Transaction, viewer: User, item: Item) -> Item | None:

@@ -9,7 +9,7 @@ from denkas.database import lock_row, lock_rows
 from denkas.errors import ApiError, ErrorCode, NotFoundError
 from denkas.matches.models import Match, MatchState
 from denkas.runtime import Transaction
-from denkas.users.access import build_block_predicate
+from denkas.users.access import UserIdExpression, build_block_predicate
 from denkas.users.models import User, UserStatus
 
 IS_READ_ONLY = or_(
@@ -21,7 +21,7 @@ IS_READ_ONLY = or_(
 )
 
 
-def build_participant_predicate(user_id: UUID) -> ColumnElement[bool]:
+def build_participant_predicate(user_id: UserIdExpression) -> ColumnElement[bool]:
     return (Match.user_a_id == user_id) | (Match.user_b_id == user_id)
 
 

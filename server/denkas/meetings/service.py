@@ -89,9 +89,8 @@ async def cancel_meeting(transaction: Transaction, user: User, meeting_id: UUID)
 
 async def cancel_meeting_and_notify(transaction: Transaction, match: Match, actor: User) -> None:
     """Cancel the current meeting, if any, of a match whose lock the caller holds."""
-    meeting = await get_current_meeting(transaction, match)
+    meeting = await cancel_current_meeting(transaction, match)
     if meeting is not None:
-        await cancel_current_meeting(transaction, match)
         await pushes.notify_meeting_partner(
             transaction, match, meeting, actor, pushes.MEETING_CANCELLED
         )

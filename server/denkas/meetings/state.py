@@ -33,9 +33,10 @@ async def announce_meeting(
         await publish_event(transaction, user_id, "meeting:update", response)
 
 
-async def cancel_current_meeting(transaction: Transaction, match: Match) -> None:
+async def cancel_current_meeting(transaction: Transaction, match: Match) -> MeetingProposal | None:
     """Cancel with a notice that names nobody, so that a block looks like any cancellation."""
     meeting = await get_current_meeting(transaction, match)
     if meeting is not None:
         meeting.state = MeetingState.CANCELLED
         await announce_meeting(transaction, match, meeting, actor_id=None)
+    return meeting

@@ -6,6 +6,7 @@ from sqlalchemy import case, distinct, exists, func, select
 
 from denkas.complaints.models import UPHELD_OUTCOMES, Complaint
 from denkas.errors import ApiError, ErrorCode
+from denkas.matches.access import build_participant_predicate
 from denkas.matches.models import Match, MatchState
 from denkas.moderation.access import lock_target_user
 from denkas.moderation.audit import record_action
@@ -21,7 +22,7 @@ _PARTNER_ID = case((Match.user_a_id == User.id, Match.user_b_id), else_=Match.us
 _PARTNER_COUNT = (
     select(func.count(distinct(_PARTNER_ID)))
     .where(
-        (Match.user_a_id == User.id) | (Match.user_b_id == User.id),
+        build_participant_predicate(User.id),
         Match.state == MatchState.COMPLETED,
     )
     .scalar_subquery()

@@ -7,14 +7,12 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from denkas.items.models import Item
+from denkas.items.presenters import present_photos
 from denkas.moderation.access import build_waiting_item_predicate
 from denkas.moderation.history import load_user_histories
 from denkas.moderation.schemas import DuplicatePhoto, ReviewItem, SubmittedListing
 from denkas.pagination import Page, PageQuery, fetch_page
 from denkas.photos.models import Photo
-from denkas.photos.schemas import PhotoUrls
-from denkas.photos.storage import PhotoSize
-from denkas.photos.urls import build_signed_url
 from denkas.runtime import Transaction
 from denkas.safety.signals import detect_safety_signal
 from denkas.users.models import User
@@ -37,7 +35,7 @@ async def list_review_items(
     results = [
         ReviewItem(
             **SubmittedListing.model_validate(item).model_dump(by_alias=False),
-            photos=[_present_photo(transaction, key) for key in item.photo_keys],
+            photos=present_photos(transaction, item),
             duplicate_photos=[
                 DuplicatePhoto(photo_index=index, other_item_id=other_item_id_by_key[key])
                 for index, key in enumerate(item.photo_keys)
@@ -66,11 +64,3 @@ async def _find_duplicate_photos(
         )
     )
     return {row.key: row.other_item_id for row in rows}
-
-
-def _present_photo(transaction: Transaction, key: str) -> PhotoUrls:
-    return PhotoUrls(
-        key=key,
-        thumbnail_url=build_signed_url(transaction, key, PhotoSize.THUMBNAIL),
-        full_url=build_signed_url(transaction, key, PhotoSize.FULL),
-    )

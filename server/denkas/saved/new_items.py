@@ -4,14 +4,14 @@ from functools import cache
 
 from sqlalchemy import Select, bindparam, func, select
 
-from denkas.feed.filters import build_column_conditions, get_column_filters
+from denkas.feed.filters import LISTED_ITEM_CONDITIONS, build_column_conditions, get_column_filters
 from denkas.feed.partitions import select_all_bands
 from denkas.feed.scan import PageScan, SortOrder
 from denkas.feed.schemas import SearchFilters
-from denkas.items.access import IS_ACTIVE, build_live_predicate, build_visibility_predicate
+from denkas.items.access import IS_ACTIVE
 from denkas.items.models import Item
 from denkas.items.search import build_title_query
-from denkas.items.viewer import NOW, VIEWER_ID, bind_viewer
+from denkas.items.viewer import bind_viewer
 from denkas.runtime import Transaction
 from denkas.saved.models import SavedSearch
 from denkas.saved.schemas import MAX_NEW_ITEM_COUNT
@@ -40,11 +40,7 @@ def _build_count_statement(filter_names: tuple[str, ...], has_title_query: bool)
             Item.published_at > bindparam("opened_at"),
             *build_column_conditions(filter_names),
         ],
-        row_conditions=[
-            Item.owner_id != VIEWER_ID,
-            build_live_predicate(NOW),
-            build_visibility_predicate(VIEWER_ID),
-        ],
+        row_conditions=list(LISTED_ITEM_CONDITIONS),
         row_count=MAX_NEW_ITEM_COUNT,
     )
     keys = scan.select_search_page() if has_title_query else scan.select_page()

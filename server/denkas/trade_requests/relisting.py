@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import select
 
 from denkas.items.models import Item
-from denkas.notifications.service import queue_push
+from denkas.notifications.service import queue_pushes
 from denkas.runtime import Transaction
 from denkas.trade_requests import pushes
 from denkas.trade_requests.models import RequestState, TradeRequest
@@ -21,7 +21,6 @@ async def notify_expired_bidders(transaction: Transaction, item: Item, since: da
             ~build_block_predicate(item.owner_id, TradeRequest.from_user_id),
         )
     )
-    for bidder_id in set(bidder_ids):
-        await queue_push(
-            transaction, bidder_id, pushes.AUCTION_RELISTED, item_id=item.id, title=item.title
-        )
+    await queue_pushes(
+        transaction, set(bidder_ids), pushes.AUCTION_RELISTED, item_id=item.id, title=item.title
+    )

@@ -14,7 +14,7 @@ from denkas.items.bands import BANDS
 from denkas.items.deadlines import AUCTION_CHOICE_WINDOW, build_expired_auction_predicate
 from denkas.items.models import Item, ItemMode, ItemState
 from denkas.listings.lifecycle import deactivate_item
-from denkas.notifications.service import PushTemplate, queue_push
+from denkas.notifications.service import PushTemplate, queue_pushes
 from denkas.runtime import Transaction
 from denkas.trade_requests.models import TradeRequest
 
@@ -26,23 +26,22 @@ async def announce_auction_ends(transaction: Transaction) -> None:
     async for item in _claim_step(transaction, AuctionStep.ENDED, timedelta()):
         bidder_ids = await _list_bidder_ids(transaction, item)
         template = pushes.ENDED_WITH_OFFERS if bidder_ids else pushes.ENDED_WITHOUT_OFFERS
-        await _queue_auction_push(transaction, item.owner_id, template, item)
-        for bidder_id in bidder_ids:
-            await _queue_auction_push(transaction, bidder_id, pushes.ENDED_FOR_BIDDER, item)
+        await _queue_auction_pushes(transaction, {item.owner_id}, template, item)
+        await _queue_auction_pushes(transaction, bidder_ids, pushes.ENDED_FOR_BIDDER, item)
 
 
 async def send_choice_reminders(transaction: Transaction) -> None:
     delay = AUCTION_CHOICE_WINDOW - CHOICE_REMINDER_LEAD_TIME
     async for item in _claim_step(transaction, AuctionStep.CHOICE_REMINDER, delay):
         if await _list_bidder_ids(transaction, item):
-            await _queue_auction_push(transaction, item.owner_id, pushes.CHOICE_REMINDER, item)
+            await _queue_auction_pushes(transaction, {item.owner_id}, pushes.CHOICE_REMINDER, item)
 
 
 async def expire_auctions(transaction: Transaction) -> None:
     is_expired = build_expired_auction_predicate(transaction.now)
     async for item in _lock_each_auction(transaction, is_expired):
         await deactivate_item(transaction, item, ItemState.WITHDRAWN)
-        await _queue_auction_push(transaction, item.owner_id, pushes.EXPIRED, item)
+        await _queue_auction_pushes(transaction, {item.owner_id}, pushes.EXPIRED, item)
 
 
 async def _claim_step(
@@ -97,7 +96,7 @@ async def _list_bidder_ids(transaction: Transaction, item: Item) -> set[UUID]:
     return set(await transaction.session.scalars(statement))
 
 
-async def _queue_auction_push(
-    transaction: Transaction, user_id: UUID, template: PushTemplate, item: Item
+async def _queue_auction_pushes(
+    transaction: Transaction, user_ids: set[UUID], template: PushTemplate, item: Item
 ) -> None:
-    await queue_push(transaction, user_id, template, item_id=item.id, title=item.title)
+    await queue_pushes(transaction, user_ids, template, item_id=item.id, title=item.title)
