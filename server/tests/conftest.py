@@ -9,14 +9,14 @@ import pytest
 from denkas.settings import Settings
 from dev.databases import create_database, drop_database, replace_database_name
 from dev.runtime import DevelopmentSettings
+from tests.support.blocks import block_user
 from tests.support.items import approve_item, submit_item
 from tests.support.moderation import suspend_user
 from tests.support.responses import get_body
-from tests.support.safety import block_user
 from tests.support.server import ApiServer
 from tests.support.sockets import open_socket
 from tests.support.trades import accept_request, complete_trade, lock_prices, send_request
-from tests.support.users import create_moderator, create_trader
+from tests.support.users import create_moderator, create_trader, delete_account
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("seeded")
@@ -127,7 +127,7 @@ def hide_user(request, moderator):
             case "suspended":
                 suspend_user(moderator, viewer, user)
             case "deleted":
-                get_body(user.delete("/me"))
+                delete_account(user)
 
     return hide
 

@@ -2,8 +2,7 @@ import pytest
 from typer.testing import CliRunner
 
 from denkas.cli import cli
-from tests.support.responses import get_body
-from tests.support.users import ONBOARDING, ApiUser
+from tests.support.users import ApiUser
 
 
 @pytest.fixture
@@ -35,10 +34,3 @@ def test_grant_moderator_bad_identifier_fails_with_cause(run_command, identifier
 
     assert result.exit_code == 2
     assert expected_text in result.output
-
-
-def test_api_ignores_role_in_profile_bodies(ada):
-    get_body(ada.post("/me/onboarding", {**ONBOARDING, "displayName": "Ada", "role": "moderator"}))
-    get_body(ada.patch("/me", {"role": "moderator"}))
-
-    assert ada.read("/me")["role"] == "trader"

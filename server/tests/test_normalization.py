@@ -1,12 +1,11 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from denkas.normalization import normalize_text, remove_apostrophes, split_words
 
 TURKISH_LOWERCASE = "abcçdefgğhıijklmnoöprsştuüvyzâîû"
 TURKISH_UPPERCASE = "ABCÇDEFGĞHIİJKLMNOÖPRSŞTUÜVYZÂÎÛ"
-SEEDED = settings(derandomize=True, deadline=None)
 
 
 @pytest.mark.parametrize("text", ["Işıklı", "IŞIKLI", "İŞİKLİ", "isikli", "I\u0307s\u0327ikli"])
@@ -22,7 +21,6 @@ def test_normalize_text_styled_letters_become_plain():
     assert normalize_text("\N{MATHEMATICAL BOLD CAPITAL A}\N{FULLWIDTH DIGIT FOUR}") == "a4"
 
 
-@SEEDED
 @given(st.text(TURKISH_LOWERCASE))
 def test_normalize_text_turkish_uppercase_equals_lowercase(text):
     uppercase = text.translate(str.maketrans(TURKISH_LOWERCASE, TURKISH_UPPERCASE))
@@ -30,7 +28,6 @@ def test_normalize_text_turkish_uppercase_equals_lowercase(text):
     assert normalize_text(uppercase) == normalize_text(text)
 
 
-@SEEDED
 @given(st.text())
 def test_normalize_text_is_idempotent(text):
     assert normalize_text(normalize_text(text)) == normalize_text(text)
@@ -55,7 +52,6 @@ def test_split_words_without_letters_or_digits_is_empty(text):
     assert split_words(text) == []
 
 
-@SEEDED
 @given(st.text())
 def test_split_words_gives_only_alphanumeric_words(text):
     assert all(word.isalnum() for word in split_words(text))

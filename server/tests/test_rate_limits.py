@@ -3,9 +3,9 @@ from uuid import uuid4
 from denkas.blocks.service import BLOCK_RATE_LIMIT
 from denkas.photos.upload import UPLOAD_RATE_LIMIT
 from denkas.trade_requests.sending import REQUEST_RATE_LIMIT
+from tests.support.blocks import block_user
 from tests.support.items import create_jpeg
 from tests.support.responses import get_refusal
-from tests.support.safety import block_user
 from tests.support.trades import send_request
 
 

@@ -11,11 +11,7 @@ from tests.support.trades import (
     read_request,
     send_message,
 )
-from tests.support.users import ApiUser, request_code
-
-
-def delete_account(user):
-    get_body(user.delete("/me"))
+from tests.support.users import ApiUser, delete_account, request_code
 
 
 def list_tables_containing(server, text):
@@ -106,23 +102,32 @@ def test_delete_closes_socket(ada, connect_socket):
     assert not socket.client.connected
 
 
-def test_delete_shows_partner_deleted_user_and_keeps_messages(ada, bora, match):
-    message = get_body(send_message(ada, match, "Merhaba"))
-
+def test_delete_shows_partner_deleted_user(ada, bora, match):
     delete_account(ada)
 
     partner = read_match(bora, match)["partner"]
     assert (partner["user"]["isDeleted"], partner["user"]["displayName"]) == (True, None)
     assert partner["item"]["thumbnailUrl"] is None
+
+
+def test_delete_keeps_sent_message_for_partner(ada, bora, match):
+    message = get_body(send_message(ada, match, "Merhaba"))
+
+    delete_account(ada)
+
     assert list_messages(bora, match)[0] == message
 
 
-def test_delete_cancels_open_match_and_reactivates_partners_item(ada, bora, locked_match):
+def test_delete_cancels_open_match(ada, bora, locked_match):
     delete_account(ada)
 
-    match = read_match(bora, locked_match)
-    assert match["state"] == "cancelled"
-    assert get_item_state(bora, match["own"]["item"]) == "active"
+    assert read_match(bora, locked_match)["state"] == "cancelled"
+
+
+def test_delete_reactivates_partners_item(ada, bora, locked_match):
+    delete_account(ada)
+
+    assert get_item_state(bora, locked_match["partner"]["item"]) == "active"
 
 
 def test_delete_makes_completed_chat_read_only_at_once(ada, bora, completed_match, connect_socket):

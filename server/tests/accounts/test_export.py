@@ -1,10 +1,11 @@
 import pytest
 
+from tests.support.blocks import block_user
 from tests.support.codes import EMAIL
 from tests.support.items import submit_item
 from tests.support.moderation import open_complaint, resolve_complaint, suspend_user
+from tests.support.ratings import rate_trade
 from tests.support.responses import get_body, get_refusal
-from tests.support.safety import block_user
 from tests.support.users import ApiUser
 
 
@@ -43,7 +44,7 @@ def test_export_hides_who_blocked_or_reported_user(ada, bora, moderator):
 
 @pytest.mark.parametrize(("days", "expected_count"), [(13, 0), (14, 1)])
 def test_export_hides_rating_until_public(clock, ada, bora, completed_match, days, expected_count):
-    get_body(bora.post(f"/matches/{completed_match['id']}/rating", {"score": 2}))
+    get_body(rate_trade(bora, completed_match, 2))
     clock.advance(days=days)
 
     assert len(export_records(ada)["receivedRatings"]) == expected_count

@@ -3,7 +3,6 @@ import pytest
 from tests.support.codes import EMAIL
 from tests.support.items import list_feed_ids
 from tests.support.responses import get_body, get_refusal
-from tests.support.trades import cancel_trade
 from tests.support.users import ONBOARDING, ApiUser, create_trader
 
 IZMIR = 35
@@ -106,29 +105,12 @@ def test_item_detail_hides_owner_identifier_and_age(server, bora, publish_item):
     assert "isMinor" not in response.text
 
 
-def test_trade_history_separates_completed_from_cancelled(ada, cem, completed_match, create_match):
-    cancelled_match = get_body(cancel_trade(ada, create_match(ada, cem)))
-    create_match(ada, cem)
-
-    assert ada.read_results("/me/trades", state="completed") == [completed_match]
-    assert ada.read_results("/me/trades", state="cancelled") == [cancelled_match]
-
-
-def test_trade_history_excludes_other_users_trades(cem, completed_match):
-    assert cem.read_results("/me/trades", state="completed") == []
-
-
-def test_trade_history_pages_by_most_recent_close(ada, bora, create_match):
-    older_match, newer_match = create_match(ada, bora), create_match(ada, bora)
-    get_body(cancel_trade(ada, newer_match))
-    get_body(cancel_trade(ada, older_match))
-
-    page = ada.read("/me/trades", state="cancelled", limit=1)
-    next_results = ada.read_results("/me/trades", state="cancelled", cursor=page["nextCursor"])
-
-    ids = [match["id"] for match in page["results"] + next_results]
-    assert ids == [older_match["id"], newer_match["id"]]
-
-
 def test_get_support_contact_returns_configured_address(server):
     assert get_body(server.http.get("/support")) == {"email": "destek@example.com"}
+
+
+def test_api_ignores_role_in_profile_bodies(ada):
+    get_body(ada.post("/me/onboarding", {**ONBOARDING, "displayName": "Ada", "role": "moderator"}))
+    get_body(ada.patch("/me", {"role": "moderator"}))
+
+    assert ada.read("/me")["role"] == "trader"

@@ -10,14 +10,14 @@ from tests.support.moderation import (
 )
 from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
-from tests.support.users import ApiUser, request_code
+from tests.support.users import ApiUser, delete_account, request_code
 
 
 @pytest.fixture
 def complaint(ada, bora):
     """An open complaint about Ada, who has deleted her account since."""
     complaint = open_complaint(bora, ada)
-    get_body(ada.delete("/me"))
+    delete_account(ada)
     return complaint
 
 
@@ -30,7 +30,7 @@ def attempt_sign_in(server, user):
 
 
 def test_delete_in_good_standing_keeps_no_hash(server, ada):
-    get_body(ada.delete("/me"))
+    delete_account(ada)
 
     assert count_hashes(server) == 0
 
@@ -38,7 +38,7 @@ def test_delete_in_good_standing_keeps_no_hash(server, ada):
 def test_delete_while_suspended_refuses_identifier(server, ada, bora, moderator):
     suspend_user(moderator, bora, ada)
 
-    get_body(ada.delete("/me"))
+    delete_account(ada)
 
     assert get_refusal(attempt_sign_in(server, ada)) == (403, "account_suspended")
 
@@ -57,7 +57,7 @@ def test_delete_racing_suspension_refuses_identifier(server, ada, bora, moderato
 
 def test_lift_suspension_of_deleted_user_releases_identifier(server, ada, bora, moderator):
     suspend_user(moderator, bora, ada)
-    get_body(ada.delete("/me"))
+    delete_account(ada)
 
     get_body(lift_suspension(moderator, ada))
 
@@ -65,8 +65,11 @@ def test_lift_suspension_of_deleted_user_releases_identifier(server, ada, bora, 
     assert attempt_sign_in(server, ada).status_code == 200
 
 
-def test_delete_with_open_complaint_keeps_hash_and_allows_new_account(server, ada, complaint):
+def test_delete_with_open_complaint_keeps_hash(server, complaint):
     assert count_hashes(server) == 1
+
+
+def test_delete_with_open_complaint_allows_new_account(server, ada, complaint):
     assert attempt_sign_in(server, ada).status_code == 200
 
 
@@ -80,7 +83,7 @@ def test_resolve_last_complaint_releases_hash(server, moderator, complaint, deci
 def test_resolve_one_of_two_complaints_keeps_hash(server, ada, bora, cem, moderator):
     first_complaint = open_complaint(bora, ada)
     open_complaint(cem, ada)
-    get_body(ada.delete("/me"))
+    delete_account(ada)
 
     get_body(resolve_complaint(moderator, first_complaint, "dismiss"))
 
@@ -105,6 +108,6 @@ def test_delete_keeps_complaint_copy_of_listing(ada, bora, moderator, publish_it
     item = publish_item(ada, description="Send a deposit")
     complaint = open_complaint(bora, ada, itemId=item["id"])
 
-    get_body(ada.delete("/me"))
+    delete_account(ada)
 
     assert "Send a deposit" in read_complaint(moderator, complaint)["reportedText"]

@@ -2,7 +2,8 @@
 
 import pytest
 
-from denkas.auctions.tasks import announce_auction_ends, expire_auctions, send_choice_reminders
+from denkas.auctions.jobs import announce_auction_ends, expire_auctions, send_choice_reminders
+from tests.support.items import relist_item
 from tests.support.responses import get_body
 from tests.support.trades import accept_request
 
@@ -22,8 +23,7 @@ def run_jobs(server, ada, bora):
 
 
 def relist_auction(clock, owner, auction):
-    body = {"auctionEndsAt": clock.format_future_time(days=2)}
-    return get_body(owner.post(f"/items/{auction['id']}/relist", body))
+    return get_body(relist_item(owner, auction, auctionEndsAt=clock.format_future_time(days=2)))
 
 
 def test_jobs_before_end_send_nothing(clock, offer, run_jobs):

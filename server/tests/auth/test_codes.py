@@ -92,11 +92,17 @@ def test_verify_racing_wrong_codes_counts_both(server, code):
     ]
 
 
-def test_lockout_refuses_correct_code_and_new_codes(server, clock, code):
+def test_lockout_refuses_correct_code(server, clock, code):
     submit_wrong_codes(server, code, 5)
     clock.advance(minutes=5)
 
     assert get_refusal(post_verification(server, code)) == (429, "identifier_locked")
+
+
+def test_lockout_refuses_code_request(server, clock, code):
+    submit_wrong_codes(server, code, 5)
+    clock.advance(minutes=5)
+
     assert get_refusal(post_code_request(server)) == (429, "identifier_locked")
 
 

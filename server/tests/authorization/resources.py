@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from tests.support.items import build_form, create_jpeg, submit_item
+from tests.support.items import build_form, create_jpeg, submit_item, withdraw_item
 from tests.support.meetings import propose_meeting
 from tests.support.moderation import open_complaint, warn_user
 from tests.support.ratings import rate_trade
@@ -30,7 +30,7 @@ def create_resources(owner, partner, moderator, publish_item, create_match):
         "live_item": live_item,
         "offered_item": offered_item,
         "pending_item": pending_item,
-        "withdrawn_item": get_body(owner.post(f"/items/{publish_item(owner)['id']}/withdraw")),
+        "withdrawn_item": get_body(withdraw_item(owner, publish_item(owner))),
         "auction": publish_item(owner, auctionEndsAt=auction_end),
         "approved_photo": {"id": live_item["photoKeys"][0]},
         "unapproved_photo": {"id": pending_item["photoKeys"][0]},

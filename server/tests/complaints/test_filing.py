@@ -3,15 +3,16 @@ from uuid import uuid4
 import pytest
 
 from denkas.complaints.service import COMPLAINT_RATE_LIMIT
+from tests.support.blocks import block_user
 from tests.support.items import edit_item, submit_item
+from tests.support.moderation import file_complaint
 from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
-from tests.support.safety import block_user, file_complaint
 from tests.support.trades import cancel_trade, send_request
 from tests.support.users import create_trader
 
 
-def read_complaint(server):
+def read_stored_complaint(server):
     [complaint] = server.execute_sql("SELECT * FROM complaints")
     return complaint
 
@@ -29,7 +30,7 @@ def insert_rating(server, match, rater, rated_user, visible_at):
 def test_file_complaint_stores_open_complaint(server, ada, bora):
     receipt = get_body(file_complaint(ada, bora, reason="abusive", text=" Hakaret etti "))
 
-    complaint = read_complaint(server)
+    complaint = read_stored_complaint(server)
     assert receipt == {"id": str(complaint["id"]), "state": "open"}
     assert (complaint["reason"], complaint["text"]) == ("abusive", "Hakaret etti")
 
@@ -37,7 +38,7 @@ def test_file_complaint_stores_open_complaint(server, ada, bora):
 def test_file_complaint_by_minor_records_age_group(server, bora):
     get_body(file_complaint(create_trader(server, "Efe", isMinor=True), bora))
 
-    assert read_complaint(server)["reporter_is_minor"]
+    assert read_stored_complaint(server)["reporter_is_minor"]
 
 
 def test_file_complaint_about_item_keeps_listing_text_after_edit(server, ada, bora, publish_item):
@@ -46,7 +47,7 @@ def test_file_complaint_about_item_keeps_listing_text_after_edit(server, ada, bo
     get_body(file_complaint(ada, bora, itemId=item["id"]))
     get_body(edit_item(bora, item, title="Replika saat"))
 
-    assert read_complaint(server)["reported_text"] == "Orijinal saat\nFaturalı"
+    assert read_stored_complaint(server)["reported_text"] == "Orijinal saat\nFaturalı"
 
 
 def test_file_complaint_about_received_request_copies_note(server, ada, bora, publish_item):
@@ -54,7 +55,7 @@ def test_file_complaint_about_received_request_copies_note(server, ada, bora, pu
 
     get_body(file_complaint(ada, bora, tradeRequestId=request["id"]))
 
-    assert read_complaint(server)["reported_text"] == "Kapora at"
+    assert read_stored_complaint(server)["reported_text"] == "Kapora at"
 
 
 def test_file_complaint_about_sent_request_omits_own_note(server, ada, bora, publish_item):
@@ -62,7 +63,7 @@ def test_file_complaint_about_sent_request_omits_own_note(server, ada, bora, pub
 
     get_body(file_complaint(ada, bora, tradeRequestId=request["id"]))
 
-    assert read_complaint(server)["reported_text"] is None
+    assert read_stored_complaint(server)["reported_text"] is None
 
 
 def test_file_complaint_about_rating_copies_comment(server, clock, ada, bora, completed_match):
@@ -70,7 +71,7 @@ def test_file_complaint_about_rating_copies_comment(server, clock, ada, bora, co
 
     get_body(file_complaint(ada, bora, ratingId=rating_id))
 
-    assert read_complaint(server)["reported_text"] == "Yalancı"
+    assert read_stored_complaint(server)["reported_text"] == "Yalancı"
 
 
 def test_file_complaint_about_hidden_rating_is_refused(server, clock, ada, bora, completed_match):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.items import list_feed_ids
 from tests.support.responses import get_body
-from tests.support.trades import send_request
+from tests.support.trades import send_request, withdraw_request
 
 
 @pytest.fixture
@@ -45,6 +45,6 @@ def test_auction_card_counts_pending_offers(ada, cem, publish_auction, publish_i
     auction = publish_auction(3)
     get_body(send_request(ada, publish_item(ada), auction))
     withdrawn_offer = get_body(send_request(cem, publish_item(cem), auction))
-    get_body(cem.post(f"/trade-requests/{withdrawn_offer['id']}/withdraw"))
+    get_body(withdraw_request(cem, withdrawn_offer))
     [card] = cem.read_results("/items", mode="auction")
     assert card["offerCount"] == 1

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.items import list_feed_ids, reject_item, submit_item
+from tests.support.blocks import block_user
+from tests.support.items import list_feed_ids, reject_item, submit_item, withdraw_item
 from tests.support.responses import get_body, get_refusal
 from tests.support.users import create_trader
 
@@ -74,7 +75,7 @@ def test_feed_omits_own_items(ada, publish_item):
 def test_feed_omits_unpublished_items(ada, bora, moderator, publish_item):
     submit_item(bora)
     get_body(reject_item(moderator, submit_item(bora)))
-    get_body(bora.post(f"/items/{publish_item(bora)['id']}/withdraw"))
+    get_body(withdraw_item(bora, publish_item(bora)))
     assert list_feed_ids(ada) == []
 
 
@@ -87,7 +88,7 @@ def test_feed_omits_matched_items(cem):
 def test_feed_hides_blocked_users_in_both_directions(ada, bora, clock, publish_item, query):
     for owner in (ada, bora):
         publish_item(owner, auctionEndsAt=clock.format_future_time(days=3))
-    get_body(ada.put(f"/blocks/{bora.id}"))
+    get_body(block_user(ada, bora))
     assert (list_feed_ids(ada, **query), list_feed_ids(bora, **query)) == ([], [])
 
 

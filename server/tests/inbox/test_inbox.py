@@ -1,15 +1,11 @@
 import pytest
 
 from tests.support.responses import get_body
-from tests.support.trades import send_message, send_request
+from tests.support.trades import mark_read, send_message, send_request
 
 
 def read_inbox(user):
     return user.read("/me/inbox")
-
-
-def mark_read(user, match, sequence):
-    get_body(user.put(f"/matches/{match['id']}/read-position", {"sequence": sequence}))
 
 
 @pytest.fixture

@@ -1,9 +1,9 @@
 import pytest
 
+from tests.support.blocks import block_user
 from tests.support.meetings import accept_meeting, cancel_meeting, propose_meeting, schedule_meeting
 from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
-from tests.support.safety import block_user
 from tests.support.trades import cancel_trade, complete_trade, list_messages, read_match
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.responses import get_body
-from tests.support.trades import read_match, send_message
+from tests.support.trades import mark_read, read_match, send_message
 
 
 @pytest.fixture
@@ -15,10 +15,6 @@ def chat(ada, match):
 def read_page(user, match, **query):
     page = user.read(f"/matches/{match['id']}/messages", **query)
     return [message["sequence"] for message in page["results"]], page["nextCursor"]
-
-
-def mark_read(user, match, sequence):
-    get_body(user.put(f"/matches/{match['id']}/read-position", {"sequence": sequence}))
 
 
 def get_unread_count(user):

@@ -28,6 +28,10 @@ def complete_five_trades(server, create_match):
     return complete_five_trades
 
 
+def remove_badge(moderator, user):
+    return moderator.delete(f"/moderation/users/{user.id}/badge")
+
+
 def list_candidate_ids(moderator):
     return [entry["user"]["id"] for entry in moderator.read_results("/moderation/badge-candidates")]
 
@@ -89,7 +93,14 @@ def test_grant_badge_to_suspended_user_is_refused(ada, bora, moderator):
 def test_remove_badge_clears_it(ada, moderator):
     get_body(grant_badge(moderator, ada))
 
-    get_body(moderator.delete(f"/moderation/users/{ada.id}/badge"))
+    get_body(remove_badge(moderator, ada))
 
     assert ada.read("/me")["secureTrader"] is False
+
+
+def test_remove_badge_records_action(ada, moderator):
+    get_body(grant_badge(moderator, ada))
+
+    get_body(remove_badge(moderator, ada))
+
     assert list_audit_actions(moderator)[0] == "badge_removed"

@@ -32,8 +32,13 @@ def test_list_complaints_pages_minors_first_then_oldest_first(server, ada, bora,
     ]
 
 
-def test_list_complaints_omits_resolved_and_those_involving_moderator(ada, bora, moderator):
+def test_list_complaints_omits_resolved_complaint(ada, bora, moderator):
     warn_user(moderator, ada, bora)
+
+    assert moderator.read_results("/moderation/complaints") == []
+
+
+def test_list_complaints_omits_those_involving_moderator(ada, moderator):
     open_complaint(ada, moderator)
     open_complaint(moderator, ada)
 

@@ -20,6 +20,11 @@ def test_remove_comment_keeps_score(bora, cem, moderator, rating):
     get_body(remove_comment(moderator, rating))
 
     assert [(row["score"], row["comment"]) for row in list_ratings(cem, bora)] == [(1, None)]
+
+
+def test_remove_comment_records_action(moderator, rating):
+    get_body(remove_comment(moderator, rating))
+
     assert list_audit_actions(moderator)[0] == "rating_comment_removed"
 
 

@@ -13,7 +13,7 @@ from tests.support.moderation import (
 from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
 from tests.support.trades import accept_request, read_match, read_request
-from tests.support.users import create_moderator
+from tests.support.users import create_moderator, delete_account
 
 
 def acknowledge_warning(user, warning):
@@ -70,19 +70,32 @@ def test_suspend_leaves_reason_readable(ada, bora, moderator):
     assert (suspension["reason"], suspension["note"]) == ("fake", "Counterfeit goods.")
 
 
-def test_suspend_emits_account_then_closes_socket(ada, bora, moderator, connect_socket):
+def test_suspend_emits_account(ada, bora, moderator, connect_socket):
+    socket = connect_socket(bora)
+
+    suspend_user(moderator, ada, bora)
+
+    assert socket.wait_for_event("user:update")["status"] == "suspended"
+
+
+def test_suspend_closes_socket(ada, bora, moderator, connect_socket):
     socket = connect_socket(bora)
 
     suspend_user(moderator, ada, bora)
 
     socket.wait_for_disconnect()
-    assert socket.wait_for_event("user:update")["status"] == "suspended"
+    assert not socket.client.connected
 
 
-def test_suspend_cancels_match_and_releases_only_partner_item(ada, bora, moderator, locked_match):
+def test_suspend_cancels_match(ada, bora, moderator, locked_match):
     suspend_user(moderator, ada, bora)
 
     assert read_match(ada, locked_match)["state"] == "cancelled"
+
+
+def test_suspend_reactivates_only_partners_item(ada, bora, moderator, locked_match):
+    suspend_user(moderator, ada, bora)
+
     assert get_item_state(ada, locked_match["own"]["item"]) == "active"
     assert get_item_state(moderator, locked_match["partner"]["item"]) == "withdrawn"
 
@@ -147,7 +160,7 @@ def test_suspend_racing_accept_cancels_new_match(server, ada, bora, moderator, p
 
 def test_suspend_deleted_user_stores_no_note(ada, bora, moderator):
     complaint = open_complaint(ada, bora)
-    get_body(bora.delete("/me"))
+    delete_account(bora)
 
     get_body(resolve_complaint(moderator, complaint, "suspend", note="Bora asked for money."))
 
@@ -163,6 +176,13 @@ def test_lift_suspension_restores_account(ada, bora, moderator):
     account = bora.read("/me")
     assert (account["status"], account["suspension"]) == ("active", None)
     assert moderator.read_results("/moderation/suspended-users") == []
+
+
+def test_lift_suspension_records_action(ada, bora, moderator):
+    suspend_user(moderator, ada, bora)
+
+    get_body(lift_suspension(moderator, bora))
+
     assert list_audit_actions(moderator)[0] == "suspension_lifted"
 
 

@@ -1,11 +1,13 @@
 import pytest
 
 from tests.support.responses import get_body, get_refusal
-from tests.support.trades import agree_to_prices, list_messages, read_match, set_price
-
-
-def undo_agreement(user, match):
-    return user.delete(f"/matches/{match['id']}/agreement")
+from tests.support.trades import (
+    agree_to_prices,
+    list_messages,
+    read_match,
+    set_price,
+    undo_agreement,
+)
 
 
 @pytest.mark.parametrize("price", ["5.000", "5000", True, 12.5, 0, -1, 10_000_001, None])

@@ -110,7 +110,7 @@ class TradeMachine(RuleBasedStateMachine):
     @rule(age=ages, side=side_indexes)
     def undo_agreement(self, age, side):
         trade = select_by_age(self.trades, age)
-        if is_applied(trade.users[side].delete(f"/matches/{trade.match['id']}/agreement")):
+        if is_applied(trades.undo_agreement(trade.users[side], trade.match)):
             trade.agreed_prices.pop(side, None)
 
     @precondition(lambda self: self.trades)

@@ -202,7 +202,7 @@ def test_process_photo_other_format_is_refused(file_format):
     assert get_error_code(encode_image(build_scene(), file_format)) == ErrorCode.PHOTO_UNREADABLE
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(
     signature=st.sampled_from([b"", b"\xff\xd8\xff", b"\x89PNG\r\n\x1a\n", b"\0\0\0\x18ftypheic"]),
     body=st.binary(max_size=64),

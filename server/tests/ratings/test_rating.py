@@ -1,10 +1,11 @@
 import pytest
 
+from tests.support.blocks import block_user
 from tests.support.races import run_race
 from tests.support.ratings import list_ratings, list_scores, rate_trade, read_match_ratings
 from tests.support.responses import get_body, get_refusal
-from tests.support.safety import block_user
 from tests.support.trades import cancel_trade, mark_completed
+from tests.support.users import delete_account
 
 
 def test_rate_completed_trade_returns_given_rating(ada, completed_match):
@@ -57,7 +58,7 @@ def test_rating_routes_for_outsider_are_not_found(cem, completed_match):
 
 
 def test_rate_deleted_partner_is_refused(ada, bora, completed_match):
-    get_body(bora.delete("/me"))
+    delete_account(bora)
 
     assert read_match_ratings(ada, completed_match)["canRate"] is False
     assert get_refusal(rate_trade(ada, completed_match)) == (404, "not_found")

@@ -1,10 +1,10 @@
 import pytest
 
+from tests.support.blocks import block_user
 from tests.support.items import approve_item, edit_item, list_feed_ids, submit_item, upload_photo
 from tests.support.moderation import suspend_user
 from tests.support.races import run_race
 from tests.support.responses import get_body
-from tests.support.safety import block_user
 from tests.support.saved import deliver_search_alerts, list_new_item_counts, save_search
 from tests.support.users import create_trader
 

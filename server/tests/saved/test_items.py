@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.items import edit_item, reject_item, submit_item, upload_photo
+from tests.support.blocks import block_user, unblock_user
+from tests.support.items import edit_item, reject_item, submit_item, upload_photo, withdraw_item
 from tests.support.responses import get_body, get_refusal
-from tests.support.safety import block_user, unblock_user
 from tests.support.saved import list_saved_items, save_item
 from tests.support.trades import complete_trade
 
@@ -83,7 +83,7 @@ def test_list_items_after_trade_reports_state(cem, saved_traded_item):
 
 
 def test_list_items_after_withdrawal_reports_state(ada, cem, saved_item):
-    get_body(ada.post(f"/items/{saved_item['id']}/withdraw"))
+    get_body(withdraw_item(ada, saved_item))
 
     assert [card["state"] for card in list_saved_cards(cem)] == ["withdrawn"]
 
@@ -96,7 +96,7 @@ def test_list_items_after_rejection_has_no_card(cem, moderator, saved_item):
 
 def test_list_items_after_rejection_and_withdrawal_has_no_card(ada, cem, moderator, saved_item):
     get_body(reject_item(moderator, saved_item))
-    get_body(ada.post(f"/items/{saved_item['id']}/withdraw"))
+    get_body(withdraw_item(ada, saved_item))
 
     assert list_saved_cards(cem) == [None]
 
@@ -104,7 +104,7 @@ def test_list_items_after_rejection_and_withdrawal_has_no_card(ada, cem, moderat
 @pytest.mark.parametrize("is_withdrawn", [False, True])
 def test_list_items_with_unreviewed_photo_has_no_card(ada, cem, saved_item, is_withdrawn):
     if is_withdrawn:
-        get_body(ada.post(f"/items/{saved_item['id']}/withdraw"))
+        get_body(withdraw_item(ada, saved_item))
     get_body(edit_item(ada, saved_item, photoKeys=[upload_photo(ada, saved_item["id"])]))
 
     assert list_saved_cards(cem) == [None]

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.items import approve_item, submit_item
+from tests.support.items import approve_item, submit_item, withdraw_item
 from tests.support.races import run_race
 from tests.support.responses import get_body, get_refusal
 from tests.support.saved import list_new_item_counts, list_saved_searches, save_search
@@ -82,10 +82,17 @@ def test_open_search_of_other_user_is_not_found(ada, bora):
     assert get_refusal(bora.post(f"/me/saved-searches/{search['id']}/open")) == (404, "not_found")
 
 
-def test_count_includes_item_from_its_approval(ada, bora, moderator):
+def test_count_excludes_item_in_review(ada, bora):
+    get_body(save_search(ada, query="camera"))
+
+    submit_item(bora)
+
+    assert list_new_item_counts(ada) == [0]
+
+
+def test_count_includes_item_submitted_before_saving_once_approved(ada, bora, moderator):
     item = submit_item(bora)
     get_body(save_search(ada, query="camera"))
-    assert list_new_item_counts(ada) == [0]
 
     get_body(approve_item(moderator, item))
 
@@ -110,10 +117,18 @@ def test_count_after_opening_restarts(ada, bora, publish_item):
     assert list_new_item_counts(ada) == [1]
 
 
-def test_count_excludes_own_and_withdrawn_items(ada, bora, publish_item):
+def test_count_excludes_own_item(ada, publish_item):
     get_body(save_search(ada, query="camera"))
+
     publish_item(ada)
-    get_body(bora.post(f"/items/{publish_item(bora)['id']}/withdraw"))
+
+    assert list_new_item_counts(ada) == [0]
+
+
+def test_count_excludes_withdrawn_item(ada, bora, publish_item):
+    get_body(save_search(ada, query="camera"))
+
+    get_body(withdraw_item(bora, publish_item(bora)))
 
     assert list_new_item_counts(ada) == [0]
 

@@ -2,7 +2,7 @@ from sqlalchemy import event
 
 from tests.support.responses import get_body
 from tests.support.sockets import open_socket
-from tests.support.trades import send_message, send_request, set_price
+from tests.support.trades import mark_read, send_message, send_request, set_price
 
 
 def test_send_message_emits_nothing_to_unrelated_user(
@@ -58,7 +58,7 @@ def test_mark_read_emits_read_position_to_partner(ada, bora, match, connect_sock
     get_body(send_message(ada, match, "Selam"))
     socket = connect_socket(ada)
 
-    get_body(bora.put(f"/matches/{match['id']}/read-position", {"sequence": 1}))
+    mark_read(bora, match, 1)
 
     assert socket.wait_for_event("match:update")["partner"]["readSequence"] == 1
 

@@ -1,7 +1,10 @@
 """Files and resolves complaints through the API."""
 
 from tests.support.responses import get_body
-from tests.support.safety import file_complaint
+
+
+def file_complaint(reporter, target, **fields):
+    return reporter.post("/complaints", {"targetUserId": target.id, "reason": "scam", **fields})
 
 
 def open_complaint(reporter, target, **fields):

@@ -31,6 +31,10 @@ def send_message(sender, match, text, client_message_id=None):
     return sender.post(f"/matches/{match['id']}/messages", body)
 
 
+def mark_read(user, match, sequence):
+    get_body(user.put(f"/matches/{match['id']}/read-position", {"sequence": sequence}))
+
+
 def set_price(user, match, price):
     return user.put(f"/matches/{match['id']}/price", {"price": price})
 
@@ -39,6 +43,10 @@ def agree_to_prices(user, match, price_version=None):
     if price_version is None:
         price_version = read_match(user, match)["priceVersion"]
     return user.post(f"/matches/{match['id']}/agreement", {"priceVersion": price_version})
+
+
+def undo_agreement(user, match):
+    return user.delete(f"/matches/{match['id']}/agreement")
 
 
 def mark_completed(user, match):

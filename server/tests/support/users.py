@@ -75,3 +75,7 @@ def create_moderator(server):
     user = create_trader(server, "Nehir")
     server.execute_sql("UPDATE users SET role = 'moderator' WHERE id = %s", [user.id])
     return user
+
+
+def delete_account(user):
+    get_body(user.delete("/me"))

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.items import submit_item
+from tests.support.items import submit_item, withdraw_item
 from tests.support.moderation import grant_badge, suspend_user
 from tests.support.ratings import rate_trade
 from tests.support.responses import get_body, get_refusal
@@ -67,7 +67,7 @@ def test_list_items_returns_only_active_items(ada, bora, cem, match, publish_ite
     older_item, newer_item = publish_item(ada), publish_item(ada)
     submit_item(ada)
     publish_item(bora)
-    get_body(ada.post(f"/items/{publish_item(ada)['id']}/withdraw"))
+    get_body(withdraw_item(ada, publish_item(ada)))
 
     cards = cem.read_results(f"/traders/{ada.id}/items")
 
