@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import hypothesis
 import pytest
+import structlog
 
 from denkas.settings import Settings
 from dev.databases import create_database, drop_database, replace_database_name
@@ -20,6 +21,10 @@ from tests.support.users import create_moderator, create_trader, delete_account
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("seeded")
+# The default formatter renders every local variable, which blocks the API's event loop for seconds.
+structlog.configure(
+    processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)]
+)
 
 
 @pytest.fixture(scope="session")

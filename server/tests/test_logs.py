@@ -15,10 +15,11 @@ def log_output(monkeypatch):
     monkeypatch.setattr(logging.root, "handlers", [])
     monkeypatch.setattr(logging.root, "level", logging.root.level)
     monkeypatch.setattr(logging.getLogger("httpx2"), "disabled", True)
+    previous_config = structlog.get_config()
     output = StringIO()
     configure_logging(create_log_handler(output))
     yield output
-    structlog.reset_defaults()
+    structlog.configure(**previous_config)
 
 
 def test_request_is_logged_as_json_with_its_request_id(server, log_output):
