@@ -1403,6 +1403,8 @@ export type TradeRequestResponse = {
   closeReason: CloseReason | null;
   createdAt: string;
   expiresAt: string;
+  /** The sender's city; null unless pending. */
+  fromCityCode: number | null;
   fromUser: UserSummary;
   id: string;
   isAuctionOffer: boolean;

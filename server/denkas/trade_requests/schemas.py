@@ -24,6 +24,7 @@ class TradeRequestResponse(Schema):
     state: RequestState
     close_reason: CloseReason | None
     from_user: UserSummary
+    from_city_code: int | None = Field(description="The sender's city; null unless pending.")
     to_user: UserSummary
     offered_item: ItemSummary
     target_item: ItemSummary

@@ -5,10 +5,12 @@ from tests.support.items import submit_item
 from tests.support.responses import get_body, get_refusal
 from tests.support.trades import (
     decline_request,
+    read_request,
     read_request_outcome,
     send_request,
     withdraw_request,
 )
+from tests.support.users import create_trader
 
 
 def send_again(sender, request):
@@ -19,6 +21,20 @@ def test_send_lists_request_as_incoming_for_owner(bora, pending_request):
     [request] = bora.read_results("/trade-requests", direction="incoming")
 
     assert request["id"] == pending_request["id"]
+
+
+def test_pending_request_names_senders_city(server, bora, publish_item):
+    sender = create_trader(server, "Ece", cityCode=35)
+
+    request = get_body(send_request(sender, publish_item(sender), publish_item(bora)))
+
+    assert read_request(bora, request)["fromCityCode"] == 35
+
+
+def test_closed_request_omits_senders_city(ada, bora, pending_request):
+    get_body(block_user(ada, bora))
+
+    assert read_request(bora, pending_request)["fromCityCode"] is None
 
 
 def test_send_pushes_to_owner_in_owners_language(server, ada, bora, publish_item):
