@@ -20,6 +20,7 @@ import { t } from '../support/translations';
 
 const LIST_PATHS = /^\/(chats|trade-requests|me\/inbox|me\/auctions)/;
 const HOUR_MS = 60 * 60 * 1000;
+const IZMIR_CITY_CODE = 35;
 const CELEBRATION_ANIMATION_MS = 1200;
 
 async function captureAfterText(page: Page, text: string, name: string) {
@@ -30,7 +31,7 @@ async function captureAfterText(page: Page, text: string, name: string) {
 test('messages', async ({ createTrader, moderator, openApp }) => {
   const user = await createTrader();
   const elif = await createTrader({ displayName: 'Elif' });
-  const mert = await createTrader({ displayName: 'Mert' });
+  const mert = await createTrader({ displayName: 'Mert', cityCode: IZMIR_CITY_CODE });
   const lockedMatch = await createMatch(user, mert, moderator);
   await lockPrices(user, mert, lockedMatch.id);
   await user.api.put(`/matches/${lockedMatch.id}/read-position`, { sequence: 99 });
@@ -171,7 +172,10 @@ test('auction that ends without offers', async ({ createTrader, moderator, openA
 
 test('longest values', async ({ createTrader, moderator, openApp }) => {
   const user = await createTrader();
-  const partner = await createTrader({ displayName: LONGEST_DISPLAY_NAME });
+  const partner = await createTrader({
+    displayName: LONGEST_DISPLAY_NAME,
+    cityCode: IZMIR_CITY_CODE,
+  });
   const options = { title: LONGEST_ITEM_TITLE, band: 4 };
   const offerOptions = { ...options, photos: ['lens' as const], note: LONGEST_NOTE };
   const auction = await publishAuction(user, moderator, options);

@@ -6,6 +6,7 @@ import type { TradeRequestResponse } from '@/api/generated';
 import { ItemRow } from '@/components/item/ItemRow';
 import { ReceivedNote } from '@/components/requests/ReceivedNote';
 import { RequestStatePill } from '@/components/requests/RequestStatePill';
+import { SenderCity } from '@/components/requests/SenderCity';
 import { Card } from '@/components/ui/Card';
 import { SelectableCard } from '@/components/ui/SelectableCard';
 import { TextLink } from '@/components/ui/TextLink';
@@ -36,6 +37,7 @@ export function AuctionOfferCard({ offer, selected, onSelect, onDecline }: Aucti
       <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
         <TraderName user={fromUser} variant="caption" weight="medium" />
         <TraderStats user={fromUser} variant="caption" />
+        <SenderCity request={offer} />
       </View>
       {state !== 'pending' && (
         <View className="items-start pt-0.5">

@@ -15,6 +15,7 @@ import { getTraderName } from '@/utils/traderName';
 
 import { ReceivedNote } from './ReceivedNote';
 import { RequestItems } from './RequestItems';
+import { SenderCity } from './SenderCity';
 import { useAcceptRequest } from './useAcceptRequest';
 
 interface IncomingRequestCardProps {
@@ -48,6 +49,7 @@ export function IncomingRequestCard({ request, onDecline }: IncomingRequestCardP
         isSender={false}
         onItemPress={(itemId) => navigation.navigate('ItemDetail', { itemId })}
       />
+      <SenderCity request={request} />
       <ReceivedNote request={request} />
       <View className="flex-row gap-2.5">
         <Button
