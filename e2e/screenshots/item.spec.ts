@@ -214,7 +214,9 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
     .getByRole('button', { name: t('item.withdraw.action') })
     .click();
   await page.getByText(t('item.status.withdrawn')).waitFor();
-  await page.getByText(t('item.withdraw.done')).waitFor({ state: 'hidden' });
+  // A new launch, because the withdrawal shows a toast over the header.
+  await page.reload();
+  await page.getByText(t('item.status.withdrawn')).waitFor();
   await captureScreen(page, 'item-own-withdrawn');
   await pressButton(page, t('item.relist.action'));
   await captureScreen(page, 'item-relist');

@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
+import { getItemCard, searchHome } from '../support/feed';
 import { ISTANBUL_CITY_CODE, test } from '../support/fixtures';
 import { BLANK_PAGE, forceError, forceLoading, forceOffline } from '../support/networkStates';
 import { createMatch, findCategoryId, publishItem } from '../support/trades';
@@ -66,10 +67,15 @@ test('saved searches', async ({ createTrader, moderator, openApp }) => {
   await captureScreen(page, 'saved-profile-row', { scrollTo: savedRow });
 
   await page.goto('/');
-  await page.getByPlaceholder(t('home.search')).fill('akçaağaç');
+  await searchHome(page, 'akçaağaç');
   await pressButton(page, t('saved.searches.save'));
-  await page.getByRole('button', { name: t('saved.searches.saved'), exact: true }).waitFor();
-  await page.getByText(t('saved.searches.savedDetail')).waitFor({ state: 'hidden' });
+  const savedChip = page.getByRole('button', { name: t('saved.searches.saved'), exact: true });
+  await savedChip.waitFor();
+  // A new launch, because saving shows a toast over the header.
+  await page.reload();
+  await searchHome(page, 'akçaağaç');
+  await savedChip.waitFor();
+  await getItemCard(page, 'Akçaağaç longboard').waitFor();
   await captureScreen(page, 'saved-search-chip');
 });
 
