@@ -20,8 +20,7 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
-// As in a release build, the debug information goes into a source map, which the app does not ship.
-execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+execFileSync('npx', ['expo', 'export', '--output-dir', OUTPUT_DIRECTORY], {
   env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
   stdio: 'inherit',
 });

@@ -1,4 +1,4 @@
 import type { ItemCondition } from '@/api/generated';
 
 /** Item conditions from best to worst. */
-export const CONDITIONS: readonly ItemCondition[] = ['new', 'like_new', 'good', 'worn'];
+export const CONDITIONS = ['new', 'like_new', 'good', 'worn'] as const satisfies ItemCondition[];

@@ -1,7 +1,5 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
 import { useListCategoriesQuery } from '@/api/catalog';
-import type { IconName } from '@/components/ui/Icon';
+import { isIconName, type IconName } from '@/constants/icons';
 
 import { useLanguage } from './useLanguage';
 
@@ -12,10 +10,6 @@ interface LocalizedCategory {
   name: string;
   icon: IconName;
   active: boolean;
-}
-
-function isIconName(name: string): name is IconName {
-  return name in Ionicons.glyphMap;
 }
 
 /** Returns the categories in the app's language. The getters also resolve inactive categories. */

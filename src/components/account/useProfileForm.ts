@@ -39,12 +39,12 @@ export function useProfileForm({ initialValues, reservedName, onSubmit }: Profil
   });
   const schema = z.object({
     displayName: z
-      .string({ error: lengthError })
+      .string({ message: lengthError })
       .trim()
-      .refine(hasValidLength, { error: lengthError, abort: true })
-      .regex(/[\p{L}\p{N}]/u, t('onboarding.profile.nameWithoutLetter')),
-    cityCode: z.number({ error: t('onboarding.profile.cityRequired') }),
-    ageGroup: z.enum(AGE_GROUPS, { error: t('onboarding.profile.ageRequired') }),
+      .refine(hasValidLength, lengthError)
+      .pipe(z.string().regex(/[\p{L}\p{N}]/u, t('onboarding.profile.nameWithoutLetter'))),
+    cityCode: z.number({ message: t('onboarding.profile.cityRequired') }),
+    ageGroup: z.enum(AGE_GROUPS, { message: t('onboarding.profile.ageRequired') }),
   });
   const form = useFormik<ProfileValues>({
     initialValues,

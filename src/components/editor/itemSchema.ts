@@ -44,9 +44,9 @@ export function createItemSchema(t: TFunction, item?: EditedItem) {
         t('editor.details.titleTooShort', { min: MIN_TITLE_LENGTH }),
       ),
       description: createTextSchema(MAX_DESCRIPTION_LENGTH),
-      categoryId: z.string({ error: t('editor.details.categoryRequired') }),
-      condition: z.enum(CONDITIONS, { error: t('editor.details.conditionRequired') }),
-      band: z.number({ error: t('editor.value.required') }),
+      categoryId: z.string({ message: t('editor.details.categoryRequired') }),
+      condition: z.enum(CONDITIONS, { message: t('editor.details.conditionRequired') }),
+      band: z.number({ message: t('editor.value.required') }),
       openToAll: z.boolean(),
       wantedCategoryIds: z.array(z.string()),
       mode: z.enum(['direct', 'auction']),
@@ -54,14 +54,14 @@ export function createItemSchema(t: TFunction, item?: EditedItem) {
     })
     .refine(({ openToAll, wantedCategoryIds }) => openToAll || wantedCategoryIds.length > 0, {
       path: ['wantedCategoryIds'],
-      error: t('editor.trade.wantedRequired'),
+      message: t('editor.trade.wantedRequired'),
     })
     .refine(
       ({ mode, auctionEndDate: endDate }) =>
         mode === 'direct' ||
         (endDate !== null &&
           (isSavedEndKept(endDate, item) || isAuctionEndDateValid(endDate, Date.now()))),
-      { path: ['auctionEndDate'], error: t('errors.auction_end_invalid') },
+      { path: ['auctionEndDate'], message: t('errors.auction_end_invalid') },
     )
     .transform(({ photos, auctionEndDate, ...fields }): Omit<ItemForm, 'photoKeys'> => {
       const endDate = fields.mode === 'auction' ? auctionEndDate : null;

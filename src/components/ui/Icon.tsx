@@ -1,9 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
 import type { ColorToken } from '@/constants/colors';
+import { Ionicons, type IconName } from '@/constants/icons';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;

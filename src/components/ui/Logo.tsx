@@ -1,15 +1,13 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
-
+import logoImage from '../../../assets/images/logo.svg';
 import { Text } from './Text';
 
 /** The mark and wordmark, for use on the gradient. */
 export function Logo({ size = 28 }: { size?: number }) {
   const { t } = useTranslation();
-  const colors = useThemeColors();
   return (
     <View
       accessible
@@ -17,18 +15,7 @@ export function Logo({ size = 28 }: { size?: number }) {
       aria-label={t('common.appName')}
       className="flex-row items-center gap-2"
     >
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 32 32"
-        fill="none"
-        strokeWidth={3.8}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Path d="M5 12.5H27L20.5 6" stroke={colors.onPrimary} />
-        <Path d="M27 19.5H5L11.5 26" stroke={colors.goldOnGradient} />
-      </Svg>
+      <Image source={logoImage} accessibilityLabel="" style={{ width: size, height: size }} />
       <Text
         variant="title"
         color="onPrimary"
