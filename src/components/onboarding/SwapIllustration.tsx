@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BandMeter } from '@/components/item/BandMeter';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -42,7 +42,14 @@ function ItemPicture({ icon, tone, band, className }: ItemPictureProps) {
 
 /** Two item cards and the swap mark, for the gradient. */
 export function SwapIllustration() {
-  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
+  const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
+  // With enlarged text, the sign-in field and its error need the whole of a short window.
+  if (isShortWindow && fontScale > 1) {
+    return null;
+  }
+
+  const scale = isShortWindow ? SHORT_WINDOW_SCALE : 1;
   return (
     <LightSchemeView
       aria-hidden

@@ -29,6 +29,7 @@ export function ProfileIdentity({ user, details }: ProfileIdentityProps) {
             variant={isShortWindow ? 'heading' : 'subtitle'}
             role="heading"
             color="onPrimary"
+            maxFontSizeMultiplier={1.15}
             className="max-w-full"
           >
             {getTraderName(user, t)}
