@@ -81,10 +81,12 @@ export function ItemCard({ item, onPress, action, pill, dimmed = false }: ItemCa
             )}
           </View>
         </Photo>
-        <View className="grow gap-[3px] p-2.5">
-          <Text variant="label" numberOfLines={isNarrow ? 2 : 1} className="grow">
-            {item.title}
-          </Text>
+        <View className="grow gap-[3px] px-2 py-2.5">
+          <View className="grow">
+            <Text variant="label" numberOfLines={isNarrow ? 2 : 1}>
+              {item.title}
+            </Text>
+          </View>
           <BandLabel band={item.band} hideMeter={isNarrow} />
           <IconText icon="swap-horizontal" numberOfLines={1}>
             {isNarrow && item.openToAll ? t('item.openToAllShort') : wantedLabel}

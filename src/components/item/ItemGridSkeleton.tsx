@@ -7,7 +7,7 @@ function ItemCardSkeleton() {
   return (
     <Card className="flex-1">
       <Skeleton className="aspect-[8/7] w-full" />
-      <View className="gap-2.5 px-2.5 py-4">
+      <View className="gap-2.5 px-2 py-4">
         <Skeleton className="h-3.5 rounded-full" />
         <Skeleton className="h-3.5 w-3/4 rounded-full" />
         <Skeleton className="h-3.5 w-1/2 rounded-full" />
