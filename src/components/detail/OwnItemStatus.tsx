@@ -5,8 +5,12 @@ import { itemStateTones } from '@/components/item/itemStateTones';
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/tones';
 
 import type { DisplayedItem } from './useDisplayedItem';
+
+// The accent tone of the `matched` pill would read as an error in a notice.
+const noticeTones: Record<ItemState, Tone> = { ...itemStateTones, matched: 'success' };
 
 const stateIcons: Record<ItemState, IconName> = {
   pending_review: 'time',
@@ -34,7 +38,7 @@ export function OwnItemStatus({ item }: { item: DisplayedItem }) {
 
   return (
     <Notice
-      tone={itemStateTones[state]}
+      tone={noticeTones[state]}
       icon={stateIcons[state]}
       title={`${t(`common.itemState.${state}`)}.`}
       message={getMessage()}
