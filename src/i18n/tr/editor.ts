@@ -25,7 +25,7 @@ export const editor: typeof english = {
     gallery: 'Galeri',
     cover: 'Kapak',
     hint: 'Varsa kusurları da göster. Konum bilgisi her fotoğraftan silinir.',
-    reorderHint: 'Taşımak ya da silmek için fotoğrafa dokun.',
+    reorderHint: 'Taşımak ya da kaldırmak için fotoğrafa dokun.',
     required: 'En az bir fotoğraf ekle.',
     limitReached: 'Bir ilanda en fazla 6 fotoğraf olabilir, kalanları eklemedik.',
     uploadFailed: 'Yüklenemedi',
