@@ -155,6 +155,7 @@ test('own items', async ({ createTrader, moderator, openApp }) => {
   const itemInReview = await submitItem(elif, {
     title: 'Cruiser kaykay',
     photos: ['skateboard'],
+    categoryId: await findCategoryId(elif, 'Sports & Outdoors'),
     band: 1,
   });
   const rejectedItem = await submitItem(elif, {
