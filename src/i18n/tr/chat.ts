@@ -74,7 +74,7 @@ export const chat: typeof english = {
     partnerMarked: '{{name}} onayladı. Sen de onaylayınca takas tamamlanır.',
     confirm: 'Evet, takas ettik',
     notYet: 'Henüz değil',
-    waiting: '{{name}} henüz onaylamadı',
+    waiting: '{{name}} takası henüz tamamlamadı',
     completed: 'Takas tamamlandı',
     celebration: 'Yeni eşyanı güle güle kullan!',
   },
