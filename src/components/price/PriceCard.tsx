@@ -12,12 +12,11 @@ import { joinClassNames } from '@/utils/classNames';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
-/** From this amount, a price is set in smaller type to fit the card. */
-const MIN_LONG_PRICE = 100_000;
-
 interface PriceCardProps {
   side: MatchSideResponse;
   owner: 'own' | 'partner';
+  /** Sets the price in smaller type. */
+  compact: boolean;
   /** Marks the price as awaiting the viewer's Agreed. */
   canAgree?: boolean;
   /** Makes the card the button that edits its price. */
@@ -27,6 +26,7 @@ interface PriceCardProps {
 export function PriceCard({
   side: { item, price, agreed },
   owner,
+  compact,
   canAgree = false,
   onEdit,
 }: PriceCardProps) {
@@ -61,7 +61,7 @@ export function PriceCard({
             {onEdit && <Icon name="pencil" size={14} color="accent" />}
           </View>
           <Text
-            variant={price !== null && price >= MIN_LONG_PRICE ? 'secondary' : 'heading'}
+            variant={compact ? 'secondary' : 'heading'}
             weight="bold"
             color={amount ? 'text' : 'muted'}
             numberOfLines={1}

@@ -13,6 +13,9 @@ import { OutOfBandHint } from './OutOfBandHint';
 import { PriceCard } from './PriceCard';
 import { PriceHeadline } from './PriceHeadline';
 
+/** From this amount on either side, both prices are set in smaller type to fit their cards. */
+const MIN_LONG_PRICE = 100_000;
+
 interface PricePanelProps {
   match: MatchResponse;
   onEditPrice: () => void;
@@ -39,6 +42,7 @@ export function PricePanel(props: PricePanelProps) {
   const requireConnection = useConnectionGuard();
   const { match, onEditPrice } = props;
   const { own, partner, readOnly } = match;
+  const hasLongPrice = Math.max(own.price ?? 0, partner.price ?? 0) >= MIN_LONG_PRICE;
 
   return (
     <View className="gap-2">
@@ -46,10 +50,11 @@ export function PricePanel(props: PricePanelProps) {
         <PriceCard
           side={own}
           owner="own"
+          compact={hasLongPrice}
           canAgree={!readOnly && partner.price !== null}
           onEdit={readOnly ? undefined : requireConnection(onEditPrice)}
         />
-        <PriceCard side={partner} owner="partner" />
+        <PriceCard side={partner} owner="partner" compact={hasLongPrice} />
       </View>
       <OutOfBandHint price={own.price} band={own.item.band} owner="own" />
       <OutOfBandHint price={partner.price} band={partner.item.band} owner="partner" />
