@@ -107,7 +107,8 @@ test('longest values and cancellation', async ({ createTrade, openApp }) => {
   await sendMessage(elif, matchId, 'a'.repeat(90));
   const page = await openApp(deniz, chatPath);
   await getComposer(page).fill('Uzun bir mesaj. '.repeat(64));
-  await getComposer(page).press('Control+Home');
+  await getComposer(page).blur();
+  await getComposer(page).evaluate((field) => field.scrollTo(0, 0));
   await captureScreen(page, 'chat-longest');
   await getComposer(page).clear();
   await pressButton(page, t('prices.hidePanel'));
