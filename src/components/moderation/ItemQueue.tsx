@@ -41,7 +41,7 @@ export function ItemQueue() {
         {lastResult && !lastResult.isSaved && (
           <View role="alert">
             <Notice
-              icon="git-compare-outline"
+              icon="alert-circle-outline"
               tone="accent"
               title={t('moderation.queue.notSaved')}
               message={t(`moderation.queue.conflict.${lastResult.outcome}`, {
