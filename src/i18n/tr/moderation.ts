@@ -83,7 +83,7 @@ export const moderation: typeof english = {
     },
     outcomes: {
       open: 'Açık',
-      dismissed: 'Reddedildi',
+      dismissed: 'Yok sayıldı',
       warned: 'Uyarıldı',
       suspended: 'Askıya alındı',
     },
@@ -97,11 +97,11 @@ export const moderation: typeof english = {
     resolvedFirst: 'Bu şikâyeti başka bir moderatör senden önce sonuçlandırdı.',
   },
   dismiss: {
-    action: 'Reddet',
-    title: 'Şikâyet reddedilsin mi?',
+    action: 'Yok say',
+    title: 'Şikâyet yok sayılsın mı?',
     message: 'Kullanıcıya işlem uygulanmaz ve haber verilmez.',
-    confirm: 'Şikâyeti reddet',
-    done: 'Şikâyet reddedildi',
+    confirm: 'Şikâyeti yok say',
+    done: 'Şikâyet yok sayıldı',
   },
   sanctionNotePlaceholder: 'Şikâyet edeni belli etme',
   warn: {
@@ -203,7 +203,7 @@ export const moderation: typeof english = {
     actions: {
       item_approved: 'İlan onaylandı',
       item_rejected: 'İlan reddedildi',
-      complaint_dismissed: 'Şikâyet reddedildi',
+      complaint_dismissed: 'Şikâyet yok sayıldı',
       user_warned: 'Kullanıcı uyarıldı',
       user_suspended: 'Hesap askıya alındı',
       suspension_lifted: 'Hesap yeniden açıldı',
