@@ -66,7 +66,7 @@ export function SanctionPage({
       <OfflineBanner underRoundedHeader />
       <View className="gap-3 px-4 pt-4">
         {sanction && (
-          <Card className="p-3.5">
+          <Card className="p-3">
             <SanctionDetails sanction={sanction} />
           </Card>
         )}

@@ -51,7 +51,7 @@ export function ComplaintQueueSkeleton() {
 export function ComplaintDetailSkeleton() {
   return (
     <SkeletonGroup className="gap-3">
-      <Card className="gap-3 p-3.5">
+      <Card className="gap-3 p-3">
         <ComplaintOverviewSkeleton />
       </Card>
       <Skeleton className="mt-2 h-4 w-2/5 rounded-full" />
