@@ -23,7 +23,7 @@ export function SavedSearchList({ onBrowse }: { onBrowse: () => void }) {
   return (
     <ScrollView
       refreshControl={refreshControl}
-      contentContainerStyle={{ gap: 12, padding: 16, paddingBottom: 16 + bottomInset }}
+      contentContainerStyle={{ flexGrow: 1, gap: 12, padding: 16, paddingBottom: 16 + bottomInset }}
     >
       <QueryState query={query} skeleton={<ListSkeleton thumbnailSize={40} />}>
         {({ results }) =>
