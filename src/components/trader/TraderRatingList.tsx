@@ -47,7 +47,7 @@ export function TraderRatingList({ trader, header, onRefresh }: TraderRatingList
           title={t('ratings.profile.noRatings')}
           message={t('ratings.profile.noRatingsMessage')}
           action={{
-            label: t('profile.history.browse'),
+            label: t('ratings.profile.browse'),
             variant: 'tinted',
             onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
           }}
