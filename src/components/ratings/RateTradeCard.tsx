@@ -90,9 +90,6 @@ function PublicationHint({ given, received }: MatchRatings) {
   if (!given || received || Date.parse(given.visibleAt) <= now) {
     return null;
   }
-  return (
-    <IconText icon="eye-off-outline">
-      {t('ratings.hiddenUntil', { date: formatDate(given.visibleAt, language) })}
-    </IconText>
-  );
+  const date = formatDate(given.visibleAt, language).replace(/ /g, '\u00A0');
+  return <IconText icon="eye-off-outline">{t('ratings.hiddenUntil', { date })}</IconText>;
 }
