@@ -32,24 +32,26 @@ export function IncomingRequestCard({ request, onDecline }: IncomingRequestCardP
 
   return (
     <Card className="gap-3 p-3">
-      <View className="flex-row items-start gap-1.5">
-        <RichText
-          i18nKey="messages.wantsToTrade"
-          values={{ name: getTraderName(request.fromUser, t) }}
-          variant="secondary"
-          className="shrink"
-        />
-        {request.fromUser.secureTrader && <SecureTraderBadge iconOnly />}
-        <Text variant="caption" color="muted" className="ml-auto shrink-0 pl-1 pt-px">
-          {formatTimeLeft(request.expiresAt, language, now)}
-        </Text>
+      <View className="gap-1">
+        <View className="flex-row items-start gap-1.5">
+          <RichText
+            i18nKey="messages.wantsToTrade"
+            values={{ name: getTraderName(request.fromUser, t) }}
+            variant="secondary"
+            className="shrink"
+          />
+          {request.fromUser.secureTrader && <SecureTraderBadge iconOnly />}
+          <Text variant="caption" color="muted" className="ml-auto shrink-0 pl-1 pt-px">
+            {formatTimeLeft(request.expiresAt, language, now)}
+          </Text>
+        </View>
+        <SenderCity request={request} />
       </View>
       <RequestItems
         request={request}
         isSender={false}
         onItemPress={(itemId) => navigation.navigate('ItemDetail', { itemId })}
       />
-      <SenderCity request={request} />
       <ReceivedNote request={request} />
       <View className="flex-row gap-2.5">
         <Button
