@@ -50,7 +50,7 @@ export function AuctionSummary({ auction, onPress }: { auction: OwnAuction; onPr
       {item.offerCount > 0 && (
         <SectionHeading
           title={t('common.item.offerCount', { count: item.offerCount })}
-          description={t('requests.auction.chooseHint')}
+          description={t('requests.auction.chooseHint', { count: item.offerCount })}
         />
       )}
     </>

@@ -70,7 +70,8 @@ export const requests = {
   },
   auction: {
     title: 'Your auction',
-    chooseHint: 'Choosing one opens a chat and declines the\u00A0others.',
+    chooseHint_one: 'Choosing it opens a chat.',
+    chooseHint_other: 'Choosing one opens a chat and declines the\u00A0others.',
     choose: 'Choose this offer',
     chooseTitle: 'Choose this offer?',
     chooseMessage: 'Your auction ends and a chat opens, where you agree on the prices.',

@@ -72,7 +72,8 @@ export const requests: typeof english = {
   },
   auction: {
     title: 'Açık artırman',
-    chooseHint: 'Birini seçince sohbet açılır, diğerleri reddedilir.',
+    chooseHint_one: 'Teklifi seçince sohbet açılır.',
+    chooseHint_other: 'Birini seçince sohbet açılır, diğerleri reddedilir.',
     choose: 'Bu teklifi seç',
     chooseTitle: 'Bu teklif seçilsin mi?',
     chooseMessage: 'Açık artırman biter ve fiyatlarda anlaşacağınız sohbet açılır.',
