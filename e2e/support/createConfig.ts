@@ -11,13 +11,14 @@ import {
 } from './environment';
 
 const POETRY_RUN = 'poetry -C server run';
+// The headless shell comes first, because it opens a page with much less CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
@@ -77,7 +78,8 @@ export function createConfig(suite: SuiteOptions) {
       timezoneId: 'Europe/Istanbul',
       actionTimeout: 15_000,
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: findChromium() },
+      // Font hinting rounds glyph widths, so lines would wrap differently than on a phone.
+      launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     },
     webServer: {
       name: 'preview',
