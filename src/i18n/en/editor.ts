@@ -6,7 +6,7 @@ export const editor = {
   resubmit: 'Resubmit',
   submitted: 'Saved. We’re checking your photos.',
   saved: 'Changes saved',
-  saveFailed: 'Not saved yet.',
+  saveFailed: 'Not sent yet.',
   notEditable: 'This item can’t be edited',
   steps: { item: 'Item', value: 'Value', trade: 'Trade' },
   draft: {

@@ -8,7 +8,7 @@ export const editor: typeof english = {
   resubmit: 'Yeniden gönder',
   submitted: 'Kaydedildi. Fotoğraflarını kontrol ediyoruz.',
   saved: 'Değişiklikler kaydedildi',
-  saveFailed: 'Henüz kaydedilmedi.',
+  saveFailed: 'Henüz gönderilmedi.',
   notEditable: 'Bu ilan düzenlenemez',
   steps: { item: 'Eşya', value: 'Değer', trade: 'Takas' },
   draft: {
