@@ -77,7 +77,7 @@ export const editor = {
     title: 'Save these changes?',
     confirm: 'Save anyway',
     cancel: 'Keep editing',
-    closesRequestsReason: 'Requests apply only to the earlier version.',
+    closesRequestsReason: 'Offers apply only to the earlier version.',
     leavesFeed: 'Your item goes back to review.',
     leavesFeedReason: 'Others won’t see it until we’ve checked the changes.',
   },

@@ -50,8 +50,8 @@ export const item = {
     matched: 'It’s part of an open trade, so it can’t be changed.',
     traded: 'It has a new owner.',
     withdrawn: 'Only you can see it. You can list it again at any time.',
-    pendingRequests_one: '{{count}} request is pending.',
-    pendingRequests_other: '{{count}} requests are pending.',
+    pendingRequests_one: '{{count}} offer is pending.',
+    pendingRequests_other: '{{count}} offers are pending.',
     moderatorNote: 'Moderator’s note: {{note}}',
   },
   rejection: {
@@ -74,8 +74,8 @@ export const item = {
     action: 'Withdraw',
     title: 'Withdraw this item?',
     message: 'Others won’t see it any more. You can list it again later.',
-    closesRequests_one: '{{count}} pending request will be closed.',
-    closesRequests_other: '{{count}} pending requests will be closed.',
+    closesRequests_one: '{{count}} pending offer will be closed.',
+    closesRequests_other: '{{count}} pending offers will be closed.',
     done: 'Item withdrawn',
   },
   relist: {
