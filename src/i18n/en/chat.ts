@@ -36,7 +36,7 @@ export const chat = {
   },
   events: {
     own: {
-      priceEntered: 'You entered your price: {{price}}',
+      priceEntered: 'You set your price: {{price}}',
       priceChanged: 'You changed your price: {{previousPrice}}\u00A0→\u00A0{{price}}',
       agreed: 'You agreed to these prices',
       agreementUndone: 'You took back your agreement',
