@@ -46,7 +46,7 @@ export function ReviewPhotos({ photos }: { photos: PhotoUrls[] }) {
               aria-label={t('moderation.queue.showPhoto', { position: index + 1 })}
               aria-selected={index === currentIndex}
               onPress={() => selectPhoto(index)}
-              className={`rounded-control border-2 active:opacity-70 ${index === currentIndex ? 'border-accent' : 'border-transparent'}`}
+              className={`rounded-xl border-2 active:opacity-70 ${index === currentIndex ? 'border-accent' : 'border-transparent'}`}
             >
               <Photo url={photo.thumbnailUrl} size={40} />
             </Pressable>
