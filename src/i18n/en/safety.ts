@@ -124,7 +124,7 @@ export const safety = {
         advice: 'Denkas has no payment page and never asks for your card. Don’t open the link.',
       },
       shipFirst: {
-        title: 'Ship first',
+        title: 'The “ship first” trick',
         quote: '“I’m out of town. Send yours today and I’ll post mine tomorrow.”',
         advice: 'A parcel can’t be taken back, and theirs may be empty. Swap in person.',
       },

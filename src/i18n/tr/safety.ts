@@ -126,7 +126,7 @@ export const safety: typeof english = {
         advice: 'Denkas’ın ödeme sayfası yoktur, kart bilgisi istemez. Bağlantıyı açma.',
       },
       shipFirst: {
-        title: 'Önce sen kargola',
+        title: '“Önce kargola” tuzağı',
         quote: '“Şehir dışındayım. Sen bugün gönder, ben de yarın kargolarım.”',
         advice: 'Giden kargo geri gelmez, gelen kutu boş çıkabilir. Takası elden yap.',
       },
