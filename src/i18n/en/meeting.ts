@@ -92,7 +92,8 @@ export const meeting = {
     record: 'Meeting cancelled',
     action: 'Cancel meeting',
     title: 'Cancel this meeting?',
-    message: 'The trade and its prices stay as they are. Either of you can suggest a new\u00A0one.',
+    message:
+      'The trade and its prices stay as they are. Either of you can suggest a new\u00A0meeting.',
     confirm: 'Yes, cancel it',
     keep: 'Keep it',
   },
