@@ -60,7 +60,7 @@ function HiddenItemCard({ entry }: { entry: SavedItemResponse }) {
       <View className="aspect-[8/7] w-full items-center justify-center bg-fill">
         <Icon name="eye-off-outline" size={32} color="muted" />
       </View>
-      <View className="grow gap-[3px] p-2.5">
+      <View className="grow gap-[3px] px-2 py-2.5">
         <Text variant="label">{t('saved.items.gone.unavailable')}</Text>
         <Text variant="caption" color="muted" className="grow">
           {t('saved.items.savedOn', { date: formatDate(entry.createdAt, language) })}
