@@ -53,6 +53,7 @@ export function AuctionListSkeleton() {
           <View className="flex-1 gap-2.5">
             <Skeleton className="h-3.5 w-5/6 rounded-full" />
             <Skeleton className="h-3 w-2/3 rounded-full" />
+            <Skeleton className="h-3 w-3/4 rounded-full" />
             <Skeleton className="h-6 w-1/2 rounded-full" />
           </View>
         </Card>

@@ -62,14 +62,17 @@ export function ReviewItemCard({ item }: { item: ReviewItem }) {
 
 export function ReviewItemSkeleton() {
   const height = useReviewPhotoHeight();
+  const isShortWindow = useIsShortWindow();
+  const heading = <Skeleton className="h-4 w-2/3 rounded-full" />;
   return (
     <SkeletonGroup>
       <Card>
+        {isShortWindow && <View className="px-3 py-3.5">{heading}</View>}
         <View style={{ height }}>
           <Skeleton className="flex-1" />
         </View>
         <View className="gap-3 p-3">
-          <Skeleton className="h-4 w-2/3 rounded-full" />
+          {!isShortWindow && heading}
           <Skeleton className="h-3 w-1/2 rounded-full" />
           <Skeleton className="h-3 w-full rounded-full" />
           <Divider />

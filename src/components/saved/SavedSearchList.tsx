@@ -25,7 +25,7 @@ export function SavedSearchList({ onBrowse }: { onBrowse: () => void }) {
       refreshControl={refreshControl}
       contentContainerStyle={{ flexGrow: 1, gap: 12, padding: 16, paddingBottom: 16 + bottomInset }}
     >
-      <QueryState query={query} skeleton={<ListSkeleton thumbnailSize={40} />}>
+      <QueryState query={query} skeleton={<ListSkeleton round thumbnailSize={40} />}>
         {({ results }) =>
           results.length === 0 ? (
             <EmptyState

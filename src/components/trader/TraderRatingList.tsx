@@ -38,7 +38,7 @@ export function TraderRatingList({ trader, header, onRefresh }: TraderRatingList
       }
       keyExtractor={(rating) => rating.id}
       renderItem={(rating) => <RatingRow rating={rating} ratedUserId={trader.id} />}
-      skeleton={<ListSkeleton rowCount={3} thumbnailSize={40} />}
+      skeleton={<ListSkeleton round rowCount={3} thumbnailSize={40} />}
       empty={
         <EmptyState
           variant="card"

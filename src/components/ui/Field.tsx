@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 import { joinClassNames } from '@/utils/classNames';
 
-import { Icon } from './Icon';
+import { IconText } from './IconText';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -55,11 +55,10 @@ export function Field({
 
 export function FieldError({ message }: { message: string }) {
   return (
-    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
-      <Icon name="alert-circle" size={16} color="accent" />
-      <Text variant="secondary" color="accent" className="flex-1">
+    <View role="alert" aria-live="polite">
+      <IconText icon="alert-circle" variant="secondary" color="accent">
         {message}
-      </Text>
+      </IconText>
     </View>
   );
 }

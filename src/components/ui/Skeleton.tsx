@@ -48,6 +48,8 @@ export function SkeletonGroup({
 interface ListSkeletonProps {
   rowCount?: number;
   thumbnailSize?: number;
+  /** For rows that start with an avatar or an icon circle. */
+  round?: boolean;
   /** `divided`: rows of a single card. `cards`: one card per row. */
   layout?: 'divided' | 'cards';
 }
@@ -55,10 +57,11 @@ interface ListSkeletonProps {
 export function ListSkeleton({
   rowCount = 4,
   thumbnailSize = 52,
+  round,
   layout = 'divided',
 }: ListSkeletonProps) {
   const rows = Array.from({ length: rowCount }, (_, index) => (
-    <RowSkeleton key={index} thumbnailSize={thumbnailSize} className="px-3 py-2.5" />
+    <RowSkeleton key={index} thumbnailSize={thumbnailSize} round={round} className="px-3 py-2.5" />
   ));
   return (
     <SkeletonGroup className="gap-3">
@@ -73,15 +76,16 @@ export function ListSkeleton({
 
 interface RowSkeletonProps {
   thumbnailSize: number;
+  round?: boolean;
   className?: string;
 }
 
 /** A thumbnail beside two lines of text. */
-export function RowSkeleton({ thumbnailSize, className }: RowSkeletonProps) {
+export function RowSkeleton({ thumbnailSize, round = false, className }: RowSkeletonProps) {
   return (
     <View className={joinClassNames('flex-row items-center gap-3', className)}>
       <View style={{ width: thumbnailSize, height: thumbnailSize }}>
-        <Skeleton className="flex-1 rounded-xl" />
+        <Skeleton className={`flex-1 ${round ? 'rounded-full' : 'rounded-xl'}`} />
       </View>
       <View className="flex-1 gap-2">
         <Skeleton className="h-3.5 w-3/4 rounded-full" />

@@ -30,7 +30,7 @@ export const requests = {
     refusedCount_other: '{{count}} of your items don’t fit',
     seeWhy: 'See why',
     hide: 'Hide',
-    bandIncompatible: 'Too far in value from {{band}}',
+    bandIncompatible: 'Too far in value from\n{{band}}',
     categoryMismatch: 'The owner wants only: {{categories}}',
   },
   withdraw: {

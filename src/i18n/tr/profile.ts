@@ -1,7 +1,7 @@
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  stats: { trades: 'Takas', rating: 'Puan', activeItems: 'Aktif ilan' },
+  stats: { trades: 'Takas', rating: 'Puan', activeItems: 'Yayında' },
   saved: 'Kaydedilen ilanlar ve aramalar',
   blockedUsers: 'Engellenen kullanıcılar',
   edit: {

@@ -18,7 +18,7 @@ export function AuditLogScreen() {
         layout="divided"
         keyExtractor={({ id }) => id}
         renderItem={(entry) => <AuditEntryRow entry={entry} />}
-        skeleton={<ListSkeleton rowCount={6} thumbnailSize={36} />}
+        skeleton={<ListSkeleton round rowCount={6} thumbnailSize={36} />}
         empty={
           <EmptyModerationList
             query={query}

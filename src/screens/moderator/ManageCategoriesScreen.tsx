@@ -61,7 +61,7 @@ export function ManageCategoriesScreen() {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={8} thumbnailSize={36} />}>
+      <QueryState query={query} skeleton={<ListSkeleton round rowCount={8} thumbnailSize={36} />}>
         {({ results }) =>
           orderedIds ? (
             <CategoryOrderList categoryIds={orderedIds} onChange={setDraftIds} />

@@ -37,7 +37,7 @@ export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers
         query={query}
         layout="divided"
         keyExtractor={({ user }) => user.id}
-        skeleton={<ListSkeleton thumbnailSize={40} />}
+        skeleton={<ListSkeleton round thumbnailSize={40} />}
         header={
           hasBlocks && (
             <Text variant="secondary" color="muted">

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { showToast } from '@/components/ui/toast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/types';
@@ -49,7 +50,10 @@ export function ItemEditorScreen({ navigation, route }: RootScreenProps<'ItemEdi
     );
   }
   return (
-    <ScrollScreen header={<ScreenHeader title={t('editor.editTitle')} leading="close" />}>
+    <ScrollScreen
+      header={<ScreenHeader title={t('editor.editTitle')} leading="close" />}
+      footer={query.isLoading && <Skeleton className="h-[52px] rounded-control" />}
+    >
       <QueryState query={query} skeleton={<EditorSkeleton />}>
         {() => (
           <EmptyState
