@@ -168,7 +168,7 @@ test("the dark theme's variables reach the content of a sheet", async () => {
   fireEvent.press(screen.getByRole('button', { name: i18n.t('common.moreOptions') }));
   await runPendingWork();
 
-  expect(screen.getByRole('button', { name: i18n.t('common.cancel') })).toHaveStyle({
-    backgroundColor: darkColors.fill,
-  });
+  // The backdrop has the same name, and comes first.
+  const closeButton = screen.getAllByRole('button', { name: i18n.t('common.close') }).at(-1);
+  expect(closeButton).toHaveStyle({ backgroundColor: darkColors.fill });
 });

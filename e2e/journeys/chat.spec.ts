@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getBubbles, getBubbleTexts, getComposer, typeAndSend } from '../support/chat';
-import { pressButton } from '../support/controls';
+import { confirmSheet, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { fetchItem, fetchMatch } from '../support/queries';
 import { waitForStoredSlice } from '../support/storage';
@@ -102,7 +102,7 @@ test('cancelling a trade closes the chat for both users', async ({ trade, openAp
   const [denizPage, elifPage] = [await openApp(deniz, chatPath), await openApp(elif, chatPath)];
   await fillCancellation(denizPage);
 
-  await pressButton(denizPage, t('chat.cancellation.submit'));
+  await confirmSheet(denizPage, t('chat.cancellation.submit'), t('chat.cancellation.title'));
 
   await expect(elifPage.getByText('Deniz cancelled the trade: Couldn’t meet')).toBeVisible();
   await expect(getComposer(elifPage)).toHaveCount(0);
@@ -116,7 +116,7 @@ test('cancelling a trade withdraws the user’s item on request', async ({ trade
   await fillCancellation(page);
 
   await page.getByRole('checkbox').click();
-  await pressButton(page, t('chat.cancellation.submit'));
+  await confirmSheet(page, t('chat.cancellation.submit'), t('chat.cancellation.title'));
 
   await expect.poll(async () => (await fetchItem(deniz, own.item.id)).state).toBe('withdrawn');
 });

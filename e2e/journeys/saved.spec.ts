@@ -70,7 +70,7 @@ test('a saved search counts a newly approved item until it is opened', async ({
   await page.getByRole('tab', { name: t('navigation.profile') }).click();
   await page.getByRole('button', { name: `${t('profile.saved')} ${newItemLabel}` }).click();
   await page.getByRole('tab', { name: newItemLabel }).click();
-  await page.getByRole('button', { name: `teleskop ${newItemLabel}` }).click();
+  await page.getByRole('button', { name: `teleskop ${city.name} ${newItemLabel}` }).click();
   await expect(page.getByRole('button', { name: 'Aynalı teleskop' })).toBeVisible();
 
   await pressButton(page, t('saved.searches.saved'));
