@@ -78,7 +78,7 @@ export function SheetContent({
 function SheetBody({ hasFooter, children }: { hasFooter: boolean; children: ReactNode }) {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight > viewportHeight + 1;
+  const hasDivider = hasFooter && contentHeight > viewportHeight + 1;
   return (
     <View className="shrink grow">
       <ScrollView
@@ -87,9 +87,9 @@ function SheetBody({ hasFooter, children }: { hasFooter: boolean; children: Reac
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
-        <View className="gap-3 px-4">{children}</View>
+        <View className={`gap-3 px-4 ${hasDivider ? 'pb-3' : ''}`}>{children}</View>
       </ScrollView>
-      {hasFooter && isOverflowing && <Divider className="absolute inset-x-0 bottom-0" />}
+      {hasDivider && <Divider className="absolute inset-x-0 bottom-0" />}
     </View>
   );
 }
