@@ -32,7 +32,7 @@ export const requests: typeof english = {
     refusedCount_other: '{{count}} eşyan uymuyor',
     seeWhy: 'Nedenini gör',
     hide: 'Gizle',
-    bandIncompatible: 'İlanın değerinden ({{band}}) çok uzak',
+    bandIncompatible: 'İlanın değerinden çok uzak\n({{band}})',
     categoryMismatch: 'Sahibi yalnızca şunları istiyor: {{categories}}',
   },
   withdraw: {
