@@ -82,14 +82,18 @@ function PriceForm({ match, onSaved }: { match: MatchResponse; onSaved: () => vo
         selectTextOnFocus
         style={{ fontFamily: fontFamilies.bold, fontSize: typeScale.title.fontSize }}
       />
-      <OutOfBandHint price={price} band={own.item.band} owner="own" />
+      <OutOfBandHint price={price} band={own.item.band} owner="own" variant="secondary" />
       {price !== null && partner.price !== null ? (
         <DifferenceBanner difference={price - partner.price} detail={partnerPriceText} />
       ) : (
-        <IconText icon="pricetag-outline">{partnerPriceText}</IconText>
+        <IconText icon="pricetag-outline" variant="secondary">
+          {partnerPriceText}
+        </IconText>
       )}
       {(own.agreed || partner.agreed) && (
-        <IconText icon="refresh-outline">{t('prices.sheet.resetsAgreement')}</IconText>
+        <IconText icon="refresh-outline" variant="secondary">
+          {t('prices.sheet.resetsAgreement')}
+        </IconText>
       )}
       <Button label={t('prices.sheet.save')} loading={isPending} onPress={submit} />
     </>
