@@ -52,7 +52,7 @@ test('markup in a name or a message is shown as typed', async ({ createTrade, op
   await typeAndSend(page, '<b>x</b> {{name}} $t(chat.you)');
 
   await expect.poll(() => getBubbleTexts(page)).toEqual(['<b>x</b> {{name}} $t(chat.you)']);
-  await expect(page.getByText(`${markup} entered a price: 7,200 TL`)).toBeVisible();
+  await expect(page.getByText(`${markup} set their price: 7,200 TL`)).toBeVisible();
 });
 
 test('a draft survives a restart', async ({ trade, openApp }) => {

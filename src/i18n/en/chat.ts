@@ -44,7 +44,7 @@ export const chat = {
       cancelled: 'You cancelled the trade: {{reason}}',
     },
     other: {
-      priceEntered: '{{name}} entered a price: {{price}}',
+      priceEntered: '{{name}} set their price: {{price}}',
       priceChanged: '{{name}} changed their price: {{previousPrice}}\u00A0→\u00A0{{price}}',
       agreed: '{{name}} agreed to these prices',
       agreementUndone: '{{name}} took back their agreement',
