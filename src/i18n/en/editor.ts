@@ -14,7 +14,7 @@ export const editor = {
     restored: 'Continuing your draft',
     discard: 'Start over',
     discardTitle: 'Discard this draft?',
-    discardMessage: 'Your unsaved changes will be lost.',
+    discardMessage: 'Your changes will be lost.',
     discardConfirm: 'Discard draft',
   },
   photos: {

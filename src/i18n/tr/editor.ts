@@ -16,7 +16,7 @@ export const editor: typeof english = {
     restored: 'Taslağın açıldı',
     discard: 'Baştan başla',
     discardTitle: 'Taslak silinsin mi?',
-    discardMessage: 'Kaydetmediğin her şey silinecek.',
+    discardMessage: 'Yaptığın değişiklikler silinecek.',
     discardConfirm: 'Taslağı sil',
   },
   photos: {
