@@ -120,3 +120,15 @@ test('cancelling a trade withdraws the user’s item on request', async ({ trade
 
   await expect.poll(async () => (await fetchItem(deniz, own.item.id)).state).toBe('withdrawn');
 });
+
+test('a blocked user cancels the trade from the read-only chat', async ({ trade, openApp }) => {
+  const { deniz, elif, matchId, chatPath } = trade;
+  await elif.api.put(`/blocks/${deniz.id}`);
+  const page = await openApp(deniz, chatPath);
+
+  await pressButton(page, t('chat.menu.cancelTrade'));
+  await page.getByRole('radio').first().click();
+  await confirmSheet(page, t('chat.cancellation.submit'));
+
+  expect((await fetchMatch(deniz, matchId)).state).toBe('cancelled');
+});

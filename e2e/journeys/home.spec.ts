@@ -181,3 +181,22 @@ test.describe('a second launch', () => {
     await expect(getItemCard(page, ITEM_TITLE)).toBeVisible();
   });
 });
+
+test('the location picker finds a city by its plate code', async ({ createTrader, openApp }) => {
+  const page = await openApp(await createTrader());
+  await openCitySheet(page);
+
+  await page.getByRole('searchbox', { name: t('common.location.searchCities') }).fill('06');
+
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Ankara/]);
+});
+
+test('selecting a chosen filter again clears it', async ({ createTrader, openApp }) => {
+  const sheet = await openFilterSheet(await openApp(await createTrader()));
+  await selectRadio(sheet, t('common.condition.worn'));
+  await sheet.getByRole('radio', { checked: true }).waitFor();
+
+  await selectRadio(sheet, t('common.condition.worn'));
+
+  await expect(sheet.getByRole('radio', { checked: true })).toHaveCount(0);
+});

@@ -3,6 +3,7 @@ import { getSheetButton, pressButton } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { forceOffline } from '../support/networkStates';
 import { offerNewItem, publishAuction } from '../support/offers';
+import { fetchMatch } from '../support/queries';
 import { waitForStoredCache } from '../support/storage';
 import { test } from '../support/tradeFixtures';
 import { findCategoryId, publishItem, sendMessage } from '../support/trades';
@@ -190,4 +191,28 @@ test('a notification tap leaves a pushed screen for Messages', async ({
   );
 
   await expect(page.getByText(t('messages.emptyTitle'))).toBeVisible();
+});
+
+test('a request from another city names that city', async ({
+  city,
+  createResident,
+  createTrader,
+  moderator,
+  openApp,
+}) => {
+  const owner = await createTrader();
+  await offerNewItem(await createResident(), moderator, await publishItem(owner, moderator));
+
+  const page = await openApp(owner, '/messages');
+
+  await expect(page.getByText(city.name, { exact: true })).toBeVisible();
+});
+
+test('the partner’s item leads back to the chat of its trade', async ({ trade, openApp }) => {
+  const { partner } = await fetchMatch(trade.deniz, trade.matchId);
+  const page = await openApp(trade.deniz, `/items/${partner.item.id}`);
+
+  await pressButton(page, t('requests.openChat'));
+
+  await expect(page).toHaveURL(trade.chatPath);
 });
