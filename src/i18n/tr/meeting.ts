@@ -32,7 +32,7 @@ export const meeting: typeof english = {
     },
     square: {
       label: 'Meydan',
-      example: 'Meydanın adı ve bilinen bir nokta',
+      example: 'Meydanın adı, bilinen bir nokta',
       tip: 'Bisiklet denemeye yer var. İkinizin de bildiği bir nokta seç.',
     },
     library: {
