@@ -26,6 +26,27 @@ test('an older revision of a match does not replace a newer one', async () => {
   expect(selectMatch(store.getState()).data?.priceVersion).toBe(2);
 });
 
+test.each([
+  { senderId: 'user-1', expectedTitles: ['Offered', 'Target'] },
+  { senderId: 'user-2', expectedTitles: ['Target', 'Offered'] },
+])(
+  'a match from a request by $senderId names the item of user-1 first',
+  async ({ senderId, expectedTitles }) => {
+    const { store, server } = await createSignedInStore();
+    server.onGet('/me').reply(200, { id: 'user-1' });
+    await store.dispatch(accountApi.endpoints.getMe.initiate());
+
+    getLatestSocket().receiveEvent('request:update', {
+      matchId: MATCH_ID,
+      fromUser: { id: senderId },
+      offeredItem: { id: 'item-1', title: 'Offered' },
+      targetItem: { id: 'item-2', title: 'Target' },
+    });
+
+    expect(store.getState().celebration.visibleMatch?.itemTitles).toEqual(expectedTitles);
+  },
+);
+
 test('an unknown event changes nothing', async () => {
   const { store } = await createSignedInStore();
   const previousState = store.getState();

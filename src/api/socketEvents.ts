@@ -45,11 +45,15 @@ const eventHandlers: { [Name in EventName]: (payload: EventPayloads[Name]) => Ap
     dispatch(invalidateTags(getRequestTags(request)));
   },
 
-  'request:update': (request) => (dispatch) => {
+  'request:update': (request) => (dispatch, getState) => {
     dispatch(invalidateTags(getRequestTags(request)));
-    const { matchId, offeredItem, targetItem } = request;
+    const { matchId, fromUser, offeredItem, targetItem } = request;
     if (matchId !== null) {
-      dispatch(matchReported({ matchId, itemTitles: [offeredItem.title, targetItem.title] }));
+      const isSender = fromUser.id === generatedApi.endpoints.getMe.select()(getState()).data?.id;
+      const [ownItem, partnerItem] = isSender
+        ? [offeredItem, targetItem]
+        : [targetItem, offeredItem];
+      dispatch(matchReported({ matchId, itemTitles: [ownItem.title, partnerItem.title] }));
     }
   },
 

@@ -25,10 +25,10 @@ _TURKISH_AND_ENGLISH = {
     "kept": (
         "Gönderdiğin mesajlar ve takas kayıtları karşı tarafın sohbetinde “Silinmiş kullanıcı”"
         " adıyla kalır. Şikâyet kayıtları da saklanır. Hesabın askıdaysa ya da hakkında açık bir"
-        " şikâyet varsa, bu süre boyunca numaranın ya da adresinin anahtarlı bir özeti tutulur.",
+        " şikâyet varsa, bu süre boyunca numaranın ya da adresinin okunamayan bir izi tutulur.",
         "Messages you sent and the record of each trade stay in the other person’s chat, under"
         " “Deleted user”. Complaint records stay too. While you are suspended or a complaint about"
-        " you is open, we keep a keyed hash of your number or address.",
+        " you is open, we keep an unreadable fingerprint of your number or address.",
     ),
     "email_label": ("E-posta adresin", "Your e-mail address"),
     "identifier_label": (
@@ -38,7 +38,7 @@ _TURKISH_AND_ENGLISH = {
     "send_code": ("Kod gönder", "Send code"),
     "code_sent": (
         "10 dakika geçerli, 6 haneli kodunu şuraya gönderdik:",
-        "We sent a 6-digit code that works for 10 minutes to:",
+        "Your 6-digit code works for 10 minutes. We sent it to:",
     ),
     "code_label": ("Kod", "Code"),
     "irreversible": ("Bu işlem geri alınamaz.", "This can’t be undone."),

@@ -66,7 +66,7 @@ export const editor = {
     openToAllHint: 'When off, you pick categories',
     wantedRequired: 'Choose at least one category, or stay open to all offers.',
     mode: 'Trade type',
-    direct: { label: 'Direct trade', hint: 'Accept or decline each request as it arrives.' },
+    direct: { label: 'Direct trade', hint: 'Accept or decline each offer as it arrives.' },
     auction: { label: 'Auction', hint: 'Collect offers, then choose the best one.' },
     endDate: 'End date',
     dayCount_one: '{{count}} day',
