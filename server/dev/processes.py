@@ -29,7 +29,9 @@ class ApiProcess:
 
 
 @contextmanager
-def run_api(settings: Settings, entry: Sequence[str]) -> Iterator[ApiProcess]:
+def run_api(
+    settings: Settings, entry: Sequence[str], *, stdout: int | None = None
+) -> Iterator[ApiProcess]:
     """Run an API process on a free port, and yield it once it is ready."""
     # The socket listens before the process starts, so that the first request waits for it.
     listener = socket.create_server(("127.0.0.1", 0))
@@ -39,7 +41,7 @@ def run_api(settings: Settings, entry: Sequence[str]) -> Iterator[ApiProcess]:
     arguments = ["uvicorn", *entry, "--fd", str(listener.fileno()), *_UVICORN_OPTIONS]
     with (
         listener,
-        run_module(settings, arguments, pass_fds=[listener.fileno()]) as process,
+        run_module(settings, arguments, pass_fds=[listener.fileno()], stdout=stdout) as process,
         httpx2.Client(base_url=url, timeout=_REQUEST_TIMEOUT_SECONDS, trust_env=False) as http,
     ):
         # Without this process's copy, the port refuses connections once the API exits.
@@ -55,6 +57,7 @@ def run_module(
     *,
     environment: Mapping[str, str] | None = None,
     pass_fds: Sequence[int] = (),
+    stdout: int | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run `python -m` with `settings` in its environment, and kill it when the block ends."""
     process = subprocess.Popen(
@@ -62,6 +65,7 @@ def run_module(
         cwd=SERVER_DIRECTORY,
         env={**os.environ, **_build_environment(settings), **(environment or {})},
         pass_fds=pass_fds,
+        stdout=stdout,
         start_new_session=True,
     )
     try:
