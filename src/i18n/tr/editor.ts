@@ -81,6 +81,6 @@ export const editor: typeof english = {
     cancel: 'Düzenlemeye dön',
     closesRequestsReason: 'Teklifler yalnızca ilanın önceki hâli için geçerli.',
     leavesFeed: 'İlanın yeniden incelenecek.',
-    leavesFeedReason: 'Değişiklikleri kontrol edene kadar başkaları göremeyecek.',
+    leavesFeedReason: 'Biz kontrol edene kadar başkaları göremeyecek.',
   },
 };

@@ -41,7 +41,7 @@ export const home: typeof english = {
   auctions: {
     search: 'Açık artırma ara',
     own: 'Artırmalarım',
-    emptyTitle: 'Süren açık artırma yok',
+    emptyTitle: 'Devam eden açık artırma yok',
     emptyMessage: 'Bir eşyanı açık artırmaya çıkar, teklifleri topla, en iyisini seç.',
     noResultsMessage: 'Kelimeleri ya da filtreleri azalt.',
   },

@@ -21,7 +21,7 @@ export const messages: typeof english = {
     newMatch: 'Yeni eşleşme',
     yourTurn: 'Sıra sende',
     waiting: 'Sıra onda',
-    locked: 'Anlaşıldı',
+    locked: 'Anlaştık',
     meetingSet: 'Buluşma var',
     completed: 'Takas edildi',
     cancelled: 'İptal edildi',

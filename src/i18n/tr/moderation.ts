@@ -49,7 +49,7 @@ export const moderation: typeof english = {
     notePlaceholder: 'Bu notu ilan sahibi görür',
     done: 'İlan reddedildi',
     reasons: {
-      prohibited: 'Yasaklı ürün',
+      prohibited: 'Yasaklı eşya',
       unclear_photos: 'Fotoğraflar net değil',
       not_own_photos: 'Fotoğraflar başkasına ait',
       inappropriate: 'Uygunsuz içerik',
